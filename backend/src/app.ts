@@ -1,0 +1,23 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { AppContext } from './config/context.ts';
+import { createErrorMiddleware, rejectUnknownRoute } from './middleware/error.middleware.ts';
+import { createLoggingMiddleware } from './middleware/logging.middleware.ts';
+import { createApiRouter } from './routes/apiRouter.ts';
+import { API_BASE_PATH } from './routes/apiRoutes.ts';
+
+export function createApp(context: AppContext): Express {
+  const app = express();
+  app.set('trust proxy', context.environment.TRUSTED_PROXY_COUNT);
+  // Cacheable responses set their own ETag; hashing every other body would be wasted work.
+  app.set('etag', false);
+
+  app.use(createLoggingMiddleware(context.logger));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Any origin may call the API, because it authenticates by bearer token and never by cookie.
+  app.use(API_BASE_PATH, cors({ exposedHeaders: ['ETag'], maxAge: 600 }), createApiRouter(context));
+  app.use(rejectUnknownRoute);
+  app.use(createErrorMiddleware(context.logger));
+  return app;
+}

@@ -1,0 +1,27 @@
+import { mkdirSync } from 'node:fs';
+import { pino, type Logger } from 'pino';
+import { createDiskMediaStorage, type MediaStorage } from '../services/mediaStorage.service.ts';
+import { openDatabase, type Database } from './database.ts';
+import type { Environment } from './environment.ts';
+import { getDatabasePath, getMediaDirectory } from './paths.ts';
+
+/** The dependencies that an entry point supplies. Every service takes it as its first parameter. */
+export interface AppContext {
+  environment: Environment;
+  database: Database;
+  mediaStorage: MediaStorage;
+  logger: Logger;
+  getNow: () => Date;
+}
+
+/** Opens the database and media storage in `environment.DATA_DIRECTORY`. */
+export function createAppContext(environment: Environment): AppContext {
+  mkdirSync(environment.DATA_DIRECTORY, { recursive: true, mode: 0o700 });
+  return {
+    environment,
+    database: openDatabase(getDatabasePath(environment.DATA_DIRECTORY)),
+    mediaStorage: createDiskMediaStorage(getMediaDirectory(environment.DATA_DIRECTORY)),
+    logger: pino({ level: environment.LOG_LEVEL }),
+    getNow: () => new Date(),
+  };
+}

@@ -1,0 +1,17 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const customers = sqliteTable('customers', {
+  /** The website's account id. */
+  id: text().primaryKey(),
+  /** Trimmed and lower-cased. */
+  email: text().notNull().unique(),
+  displayName: text().notNull(),
+  passwordHash: text().notNull(),
+  inviteCode: text().notNull().unique(),
+  birthDate: text(),
+  createdAt: text().notNull(),
+  /** The timestamp of the newest `customer.upserted` event applied. */
+  updatedAt: text().notNull(),
+});
+
+export type CustomerRow = typeof customers.$inferSelect;

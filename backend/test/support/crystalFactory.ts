@@ -1,0 +1,12 @@
+import amethyst from '../../content/crystals/amethyst.json';
+import { loadCrystalContent } from '../../src/services/crystalContent.service.ts';
+
+export function buildCrystalContent(overrides = {}) {
+  return { ...amethyst, aliases: [], similarCrystals: [], ...overrides };
+}
+
+export function createCrystal(context, overrides = {}) {
+  const content = buildCrystalContent(overrides);
+  loadCrystalContent(context, [content]);
+  return content;
+}
