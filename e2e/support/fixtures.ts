@@ -1,0 +1,26 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { startBackendProcess } from '../../frontend/test/support/backendProcess';
+
+/** Gives each test its own backend with sample data, and a freshly installed app that uses it. */
+export const test = baseTest.extend({
+  backend: async ({}, provideFixture) => {
+    const backend = await startBackendProcess();
+    await provideFixture(backend);
+    await backend.dispose();
+  },
+  context: async ({ context, backend }, provideFixture) => {
+    await context.addInitScript(
+      (serverUrl) => localStorage.setItem('serverUrl', serverUrl),
+      backend.serverUrl,
+    );
+    await provideFixture(context);
+  },
+});
+
+/** Opens `path` on first launch and answers the consent sheet. */
+export async function launchApp(page, path = '/', consentAnswer = 'No') {
+  await page.goto(path);
+  const answerButton = page.getByRole('button', { name: consentAnswer, exact: true });
+  await answerButton.click();
+  await expect(answerButton).toBeHidden();
+}

@@ -1,0 +1,206 @@
+import { baseApi as api } from '../baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
+      query: () => ({ url: `/crystals` }),
+    }),
+    recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
+      query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.body }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type ListCrystalsApiResponse = /** status 200 Success */ {
+  items: Crystal[];
+};
+export type ListCrystalsApiArg = void;
+export type RecordUsageEventApiResponse = unknown;
+export type RecordUsageEventApiArg = {
+  body: {
+    name: UsageEventName;
+  };
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+};
+export type MaterialType =
+  'mineral' | 'variety' | 'rock' | 'mineraloid' | 'organic' | 'treated' | 'man-made';
+export type CrystalSystem =
+  | 'cubic'
+  | 'tetragonal'
+  | 'hexagonal'
+  | 'trigonal'
+  | 'orthorhombic'
+  | 'monoclinic'
+  | 'triclinic'
+  | 'amorphous';
+export type Habit =
+  | 'point'
+  | 'cluster'
+  | 'prismatic'
+  | 'cubic'
+  | 'octahedral'
+  | 'dodecahedral'
+  | 'rhombohedral'
+  | 'tabular'
+  | 'bladed'
+  | 'acicular'
+  | 'fibrous'
+  | 'rosette'
+  | 'botryoidal'
+  | 'banded'
+  | 'geode'
+  | 'granular'
+  | 'veined'
+  | 'massive'
+  | 'fragment'
+  | 'branching'
+  | 'shell';
+export type Lustre =
+  | 'vitreous'
+  | 'waxy'
+  | 'pearly'
+  | 'silky'
+  | 'resinous'
+  | 'greasy'
+  | 'adamantine'
+  | 'metallic'
+  | 'submetallic'
+  | 'dull';
+export type Colour =
+  | 'purple'
+  | 'blue'
+  | 'green'
+  | 'pink'
+  | 'red'
+  | 'orange'
+  | 'yellow'
+  | 'brown'
+  | 'black'
+  | 'grey'
+  | 'white'
+  | 'clear'
+  | 'gold'
+  | 'silver'
+  | 'multicoloured';
+export type CareRating = 'safe' | 'brief' | 'avoid';
+export type HazardKind =
+  | 'antimony'
+  | 'arsenic'
+  | 'asbestos'
+  | 'copper'
+  | 'lead'
+  | 'mercury'
+  | 'nickel'
+  | 'other-toxic'
+  | 'radioactive'
+  | 'splinters'
+  | 'sharp-edges'
+  | 'strong-magnet';
+export type Hazard = {
+  kind: HazardKind;
+  warning: string;
+};
+export type ImitationRisk = 'low' | 'medium' | 'high';
+export type SimilarCrystal = {
+  crystalId: string;
+  difference: string;
+};
+export type FolkloreTheme =
+  | 'calm'
+  | 'love'
+  | 'protection'
+  | 'luck'
+  | 'courage'
+  | 'clarity'
+  | 'creativity'
+  | 'grounding'
+  | 'intuition'
+  | 'change'
+  | 'joy'
+  | 'communication';
+export type Chakra =
+  'root' | 'sacral' | 'solar-plexus' | 'heart' | 'throat' | 'third-eye' | 'crown';
+export type ZodiacSign =
+  | 'aries'
+  | 'taurus'
+  | 'gemini'
+  | 'cancer'
+  | 'leo'
+  | 'virgo'
+  | 'libra'
+  | 'scorpio'
+  | 'sagittarius'
+  | 'capricorn'
+  | 'aquarius'
+  | 'pisces';
+export type CrystalPhoto = {
+  url: string;
+  thumbnailUrl: string;
+  title: string;
+  author: string;
+  licence: string;
+  sourceUrl: string | null;
+};
+export type Crystal = {
+  id: string;
+  name: string;
+  aliases: string[];
+  summary: string;
+  materialType: MaterialType;
+  parentSpecies: string | null;
+  formula: string | null;
+  /** Null for a rock or mixture. */
+  system: CrystalSystem | null;
+  habit: Habit;
+  lustre: Lustre;
+  hardnessMin: number;
+  hardnessMax: number;
+  colours: Colour[];
+  illustrationColours: {
+    primary: string;
+    secondary: string;
+  };
+  locations: string[];
+  formation: string;
+  care: string;
+  waterRating: CareRating;
+  sunlightRating: CareRating;
+  hazards: Hazard[];
+  fakeChecks: string;
+  imitationRisk: ImitationRisk;
+  similarCrystals: SimilarCrystal[];
+  folklore: string;
+  folkloreThemes: FolkloreTheme[];
+  chakras: Chakra[];
+  zodiac: ZodiacSign[];
+  birthMonths: number[];
+  /** 1 is the most widely sold. */
+  popularityTier: number;
+  photos: CrystalPhoto[];
+};
+export type UsageEventName =
+  | 'app_opened'
+  | 'crystal_viewed'
+  | 'guide_filtered'
+  | 'live_viewed'
+  | 'replay_opened'
+  | 'product_viewed'
+  | 'basket_line_added'
+  | 'checkout_started'
+  | 'collection_item_saved'
+  | 'wishlist_item_added'
+  | 'backup_completed'
+  | 'daily_card_drawn'
+  | 'quiz_finished'
+  | 'crystal_finder_finished'
+  | 'card_shared';

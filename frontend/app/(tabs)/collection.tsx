@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { TitleBar } from '@/components/ui/TitleBar';
+
+export default function CollectionScreen(): ReactNode {
+  return (
+    <Screen hasMotif>
+      <TitleBar title="Collection" />
+      <OfflineBanner className="mx-gutter" />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectSettings, updateSettings } from '@/store/settingsSlice';
+
+/** Asks for consent to usage statistics until the user has answered. */
+export function ConsentSheet(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { analyticsOptIn } = useAppSelector(selectSettings);
+
+  function saveConsent(hasConsented: boolean): void {
+    void dispatch(updateSettings({ analyticsOptIn: hasConsented }));
+  }
+
+  return (
+    <Sheet
+      title="Welcome to Fernstone"
+      isOpen={analyticsOptIn === null}
+      isDismissible={false}
+      footer={
+        <View className="flex-row gap-3">
+          <Button label="No" className="flex-1" onPress={() => saveConsent(false)} />
+          <Button label="Yes" className="flex-1" onPress={() => saveConsent(true)} />
+        </View>
+      }
+    >
+      <HeroCard className="gap-1">
+        <Text variant="overline" color="accent">
+          An honest guide
+        </Text>
+        <Text variant="row" color="onHero" className="pr-16">
+          What each stone is, how to care for it and how to spot a fake.
+        </Text>
+      </HeroCard>
+      <Notice icon={BookOpen} message={FOLKLORE_DISCLAIMER} />
+      <View className="gap-1">
+        <Text role="heading" variant="bodyStrong">
+          Share anonymous usage statistics?
+        </Text>
+        <Text variant="caption" color="foregroundMuted">
+          We would count which features get used, never who uses them. You can change your mind on
+          the Me tab.
+        </Text>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import { ConsentSheet } from './ConsentSheet';
+import { ToastHost } from './ToastHost';
+
+export function RootNavigator(): ReactNode {
+  const colors = useThemeColors();
+  useAppLifecycle();
+
+  return (
+    <>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+      <ConsentSheet />
+      <ToastHost />
+    </>
+  );
+}

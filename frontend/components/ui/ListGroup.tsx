@@ -1,0 +1,23 @@
+import { clsx } from 'clsx';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from './Card';
+
+interface ListGroupProps {
+  children: ReactNode;
+}
+
+/** A card with a divider between its rows. */
+export function ListGroup({ children }: ListGroupProps): ReactNode {
+  return (
+    <Card>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <View key={row.key} className={clsx('border-border', index > 0 && 'border-t')}>
+            {row}
+          </View>
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { clsx } from 'clsx';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { CARD_GAP, RADII, SCREEN_PADDING } from '@/constants/theme';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  /**
+   * Called once the sheet has left the screen, whether the user dismissed it or `isOpen` became
+   * false. iOS cannot present a picker, share sheet or second sheet any earlier.
+   */
+  onClose?: () => void;
+  isDismissible?: boolean;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  isOpen,
+  onClose,
+  isDismissible = true,
+  headerAction,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const colors = useThemeColors();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.show();
+    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+  }, [isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      onClose={() => onClose?.()}
+      closable={isDismissible}
+      gestureEnabled={isDismissible}
+      drawUnderStatusBar={false}
+      backdropProps={{ role: 'button', 'aria-label': 'Close', disabled: !isDismissible }}
+      indicatorStyle={{ width: 40, height: 5, marginTop: 10, backgroundColor: colors.border }}
+      containerStyle={{
+        backgroundColor: colors.surface,
+        borderTopLeftRadius: RADII.hero,
+        borderTopRightRadius: RADII.hero,
+      }}
+    >
+      <View
+        className={clsx('min-h-12 flex-row items-center gap-3 px-gutter', !isDismissible && 'mt-4')}
+      >
+        <Text role="heading" variant="section" className="flex-1">
+          {title}
+        </Text>
+        {headerAction}
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ flexShrink: 1 }}
+        contentContainerStyle={{
+          gap: CARD_GAP,
+          paddingHorizontal: SCREEN_PADDING,
+          paddingBottom: SCREEN_PADDING,
+        }}
+      >
+        {children}
+      </ScrollView>
+      {footer !== undefined && (
+        <View className="gap-2 border-t border-border px-gutter py-3">{footer}</View>
+      )}
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,21 @@
+import './global.css';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+import { AppProviders } from '@/components/shell/AppProviders';
+import type { Services } from '@/services/Services';
+import { createStore } from '@/store/createStore';
+
+export function createApp(services: Services): ComponentType {
+  void preventAutoHideAsync();
+  const store = createStore(services);
+  const routeContext = require.context('./app');
+
+  return function App(): ReactNode {
+    return (
+      <AppProviders services={services} store={store}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  };
+}

@@ -1,0 +1,15 @@
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Services } from '@/services/Services';
+
+/** The device services, with a stand-in for each one that cannot run in a browser. */
+export function createBrowserServices(): Services {
+  // Each end-to-end test sets serverUrl to its own backend.
+  const deviceServices = createDeviceServices(localStorage.getItem('serverUrl') ?? undefined);
+  return {
+    ...deviceServices,
+    linkOpener: {
+      ...deviceServices.linkOpener,
+      openSystemSettings: async () => window.alert('On a phone, this opens Settings.'),
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { baseApi } from '@/api/baseApi';
+import { catalogueSlice } from './guide/catalogueSlice';
+import { lifecycleSlice } from './lifecycleSlice';
+import { settingsSlice } from './settingsSlice';
+
+export const rootReducer = combineSlices(baseApi, lifecycleSlice, settingsSlice, catalogueSlice);

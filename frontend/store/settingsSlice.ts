@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { readSettings, writeSettings } from '@/database/settingsRepository';
+import { showErrorToast } from '@/services/toast';
+import type { Settings } from '@/types/settings';
+import type { AppThunk } from './types';
+
+const initialState: Settings = {
+  analyticsOptIn: null,
+  liveReminders: false,
+  liveReminderMinutes: 30,
+  fullMoonReminder: false,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  selectors: { selectSettings: (state) => state },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const { selectSettings } = settingsSlice.selectors;
+
+export function loadSettings(): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    dispatch(settingsChanged(await database.runTransaction(readSettings)));
+  };
+}
+
+/** Applies `changes` at once, so that an opt-out takes effect even if it cannot be stored. */
+export function updateSettings(changes: Partial<Settings>): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    dispatch(settingsChanged(changes));
+    try {
+      await database.runTransaction((transaction) => writeSettings(transaction, changes));
+    } catch {
+      showErrorToast('We couldn’t save that for next time. Is your phone’s storage full?');
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const BACKEND_DIRECTORY = path.resolve(__dirname, '../../../backend');
+
+async function findFreePort() {
+  const server = createServer().listen(0);
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+function waitUntilListening(childProcess) {
+  return new Promise((resolve, reject) => {
+    createInterface(childProcess.stdout).on('line', (line) => {
+      if (line.includes('server listening')) resolve();
+      if (line.includes('"err":')) process.stderr.write(`${line}\n`);
+    });
+    childProcess.once('exit', (exitCode) =>
+      reject(new Error(`backend exited with code ${exitCode}`)),
+    );
+  });
+}
+
+/**
+ * Runs the backend's dev entry on a free port, with sample data in a temporary directory.
+ * `stop` and `start` keep the data; `dispose` deletes it.
+ */
+export async function startBackendProcess(variables = {}) {
+  const port = await findFreePort();
+  const serverUrl = `http://localhost:${port}`;
+  const env = {
+    ...process.env,
+    PORT: String(port),
+    PUBLIC_URL: serverUrl,
+    WEBSITE_URL: `http://localhost:${await findFreePort()}`,
+    DATA_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'fernstone-')),
+    PHOTO_DIRECTORY: '',
+    LOG_LEVEL: 'info',
+    ...variables,
+  };
+  let childProcess;
+  let exitPromise;
+
+  const backend = {
+    serverUrl,
+    apiBaseUrl: `${serverUrl}/api/v1`,
+    websiteUrl: env.WEBSITE_URL,
+    async start() {
+      childProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/server.ts'], {
+        cwd: BACKEND_DIRECTORY,
+        env,
+        stdio: ['ignore', 'pipe', 'inherit'],
+      });
+      exitPromise = once(childProcess, 'exit');
+      await waitUntilListening(childProcess);
+    },
+    async stop() {
+      childProcess.kill();
+      await exitPromise;
+    },
+    async dispose() {
+      await backend.stop();
+      rmSync(env.DATA_DIRECTORY, { recursive: true, force: true });
+    },
+  };
+  await backend.start();
+  return backend;
+}

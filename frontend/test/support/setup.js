@@ -1,0 +1,18 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// expo-router/testing-library installs Reanimated's mock, which lacks the removeListener that
+// react-native-actions-sheet calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// FlashList renders no rows without measurements. Its own jestSetup crashes in version 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createLayout = (height) => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => createLayout(900),
+    measureFirstChildLayout: () => createLayout(900),
+    measureItemLayout: () => createLayout(100),
+  };
+});
