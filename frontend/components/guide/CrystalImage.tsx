@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Crystal } from '@/api/generated/endpoints';
+import type { IllustratedCrystal } from '@/utils/illustration/types';
+import { CrystalIllustration } from './illustration/CrystalIllustration';
+
+const FADE_IN_DURATION_MS = 180;
+
+interface CrystalImageProps {
+  crystal: IllustratedCrystal & Pick<Crystal, 'photos'>;
+  size: 'thumbnail' | 'full';
+  /** Sets the dimensions and corner radius. */
+  className?: string;
+}
+
+/** The first photo of `crystal`, or its illustration if there is none or it fails to load. */
+export function CrystalImage({ crystal, size, className }: CrystalImageProps): ReactNode {
+  // A URL rather than a flag, because a recycled list row keeps its state for the next crystal.
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const photo = crystal.photos.at(0);
+  const photoUrl = size === 'thumbnail' ? photo?.thumbnailUrl : photo?.url;
+
+  return (
+    <View aria-hidden className={clsx('overflow-hidden bg-surface-muted', className)}>
+      {photoUrl && photoUrl !== failedUrl ? (
+        <Image
+          testID="crystal-photo"
+          source={photoUrl}
+          recyclingKey={photoUrl}
+          cachePolicy="memory-disk"
+          transition={FADE_IN_DURATION_MS}
+          contentFit="cover"
+          onError={() => setFailedUrl(photoUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <CrystalIllustration crystal={crystal} />
+      )}
+    </View>
+  );
+}
