@@ -1,6 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiError } from '@/api/apiError';
+import type { Crystal } from '@/api/generated/endpoints';
 import type { Catalogue } from '@/database/catalogueRepository';
+import type { RootState } from '@/store/types';
 
 interface CatalogueState extends Catalogue {
   refreshError: ApiError | null;
@@ -25,3 +27,14 @@ export const catalogueSlice = createSlice({
 
 export const { catalogueLoaded, catalogueRefreshFailed } = catalogueSlice.actions;
 export const { selectCrystals } = catalogueSlice.selectors;
+
+export const selectCrystalsById = createSelector(
+  [selectCrystals],
+  (crystals): ReadonlyMap<string, Crystal> =>
+    new Map(crystals.map((crystal) => [crystal.id, crystal])),
+);
+
+/** Accepts a null `id`, because a product or collection item need not link to a crystal. */
+export function selectCrystalById(state: RootState, id: string | null): Crystal | undefined {
+  return id === null ? undefined : selectCrystalsById(state).get(id);
+}
