@@ -11,12 +11,29 @@ CREATE TABLE `customers` (
 	`password_hash` text NOT NULL,
 	`invite_code` text NOT NULL,
 	`birth_date` text,
+	`points_balance` integer DEFAULT 0 NOT NULL,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_email_unique` ON `customers` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `customers_inviteCode_unique` ON `customers` (`invite_code`);--> statement-breakpoint
+CREATE TABLE `refresh_tokens` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	`session_id` text NOT NULL,
+	`parent_token_hash` text,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `refresh_tokens_customer` ON `refresh_tokens` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `refresh_tokens_session` ON `refresh_tokens` (`session_id`);--> statement-breakpoint
+CREATE TABLE `shop_settings` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
 CREATE TABLE `usage_counts` (
 	`date` text NOT NULL,
 	`event_name` text NOT NULL,

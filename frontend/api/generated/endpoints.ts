@@ -10,6 +10,18 @@ const injectedRtkApi = api.injectEndpoints({
     recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
       query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.body }),
     }),
+    getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
+      query: () => ({ url: `/shop-settings` }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.body }),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: (queryArg) => ({ url: `/auth/refresh`, method: 'POST', body: queryArg.body }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: (queryArg) => ({ url: `/auth/logout`, method: 'POST', body: queryArg.body }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -26,6 +38,34 @@ export type RecordUsageEventApiResponse = unknown;
 export type RecordUsageEventApiArg = {
   body: {
     name: UsageEventName;
+  };
+};
+export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
+export type GetShopSettingsApiArg = void;
+export type SignInApiResponse = /** status 200 Success */ {
+  accessToken: string;
+  refreshToken: string;
+  customer: Customer;
+};
+export type SignInApiArg = {
+  body: {
+    email: string;
+    password: string;
+  };
+};
+export type RefreshTokensApiResponse = /** status 200 Success */ {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshTokensApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  body: {
+    refreshToken: string;
   };
 };
 export type ErrorBody = {
@@ -204,3 +244,24 @@ export type UsageEventName =
   | 'quiz_finished'
   | 'crystal_finder_finished'
   | 'card_shared';
+export type ShopSettings = {
+  messagingUrl: string | null;
+  registrationUrl: string;
+  passwordResetUrl: string;
+  accountDeletionUrl: string;
+  contactUrl: string;
+  returnsUrl: string;
+  privacyUrl: string;
+  deliveryNote: string;
+  promoterDetails: string;
+  liveReservationHours: number;
+  streakPrizeProductId: string | null;
+};
+export type Customer = {
+  id: string;
+  email: string;
+  displayName: string;
+  pointsBalance: number;
+  inviteCode: string;
+  birthDate: string | null;
+};
