@@ -4,6 +4,20 @@ CREATE TABLE `crystals` (
 	`staff_edited_at` text
 );
 --> statement-breakpoint
+CREATE TABLE `crystal_photos` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`crystal_id` text NOT NULL,
+	`image_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`title` text NOT NULL,
+	`author` text NOT NULL,
+	`licence` text NOT NULL,
+	`source_url` text,
+	`manifest_source_url` text,
+	`removed_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `crystal_photos_manifest_entry` ON `crystal_photos` (`crystal_id`,`manifest_source_url`);--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,
