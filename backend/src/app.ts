@@ -6,6 +6,8 @@ import { createErrorMiddleware, rejectUnknownRoute } from './middleware/error.mi
 import { createLoggingMiddleware } from './middleware/logging.middleware.ts';
 import { createApiRouter } from './routes/apiRouter.ts';
 import { API_BASE_PATH } from './routes/apiRoutes.ts';
+import { createMediaRouter } from './routes/mediaRouter.ts';
+import { MEDIA_BASE_PATH } from './services/publicImage.service.ts';
 
 export function createApp(context: AppContext): Express {
   const app = express();
@@ -17,6 +19,7 @@ export function createApp(context: AppContext): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   // Any origin may call the API, because it authenticates by bearer token and never by cookie.
   app.use(API_BASE_PATH, cors({ exposedHeaders: ['ETag'], maxAge: 600 }), createApiRouter(context));
+  app.use(MEDIA_BASE_PATH, cors(), createMediaRouter(context));
   app.use(rejectUnknownRoute);
   app.use(createErrorMiddleware(context.logger));
   return app;

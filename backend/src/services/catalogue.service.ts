@@ -1,25 +1,29 @@
-import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
 import type { AppContext } from '../config/context.ts';
 import { crystals } from '../models/crystal.model.ts';
-import type { Crystal } from '../validators/crystal.validator.ts';
+import type { Crystal, CrystalPhoto } from '../validators/crystal.validator.ts';
+import { formatCrystalPhoto, listCrystalPhotos } from './crystalPhoto.service.ts';
 
-export interface SerializedCatalogue {
-  json: string;
-  gzippedJson: Buffer;
-  etag: string;
+const nameCollator = new Intl.Collator('en-GB');
+
+function groupPhotosByCrystalId(context: AppContext): Map<string, CrystalPhoto[]> {
+  const photosByCrystalId = new Map<string, CrystalPhoto[]>();
+  for (const row of listCrystalPhotos(context)) {
+    const photos = photosByCrystalId.get(row.crystalId) ?? [];
+    photosByCrystalId.set(row.crystalId, [...photos, formatCrystalPhoto(context, row)]);
+  }
+  return photosByCrystalId;
 }
 
+/** Returns every entry, A to Z, with its photos and without references to missing entries. */
 export function listCrystals(context: AppContext): Crystal[] {
-  return context.database
-    .select()
-    .from(crystals)
-    .all()
-    .map(({ content }) => ({ ...content, photos: [] }))
-    .sort((first, second) => first.name.localeCompare(second.name, 'en-GB'));
-}
-
-export function getSerializedCatalogue(context: AppContext): SerializedCatalogue {
-  const json = JSON.stringify({ items: listCrystals(context) });
-  return { json, gzippedJson: gzipSync(json), etag: `W/"${hash('sha256', json, 'base64url')}"` };
+  const rows = context.database.select().from(crystals).all();
+  const crystalIds = new Set(rows.map((row) => row.id));
+  const photosByCrystalId = groupPhotosByCrystalId(context);
+  return rows
+    .map(({ id, content }) => ({
+      ...content,
+      similarCrystals: content.similarCrystals.filter(({ crystalId }) => crystalIds.has(crystalId)),
+      photos: photosByCrystalId.get(id) ?? [],
+    }))
+    .sort((first, second) => nameCollator.compare(first.name, second.name));
 }
