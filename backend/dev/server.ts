@@ -2,8 +2,15 @@ import { createAppContext } from '../src/config/context.ts';
 import { runServer } from '../src/lifecycle.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
+import { seedSampleData } from './sampleData/seedSampleData.ts';
+import { TEST_CUSTOMERS, TEST_PASSWORD } from './testLogins.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
 loadLaunchContent(context);
+await seedSampleData(context);
+
 console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
+for (const { email } of Object.values(TEST_CUSTOMERS)) {
+  console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
+}
 await runServer(context);

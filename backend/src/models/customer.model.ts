@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const customers = sqliteTable('customers', {
   /** The website's account id. */
@@ -9,6 +9,8 @@ export const customers = sqliteTable('customers', {
   passwordHash: text().notNull(),
   inviteCode: text().notNull().unique(),
   birthDate: text(),
+  /** The sum of the customer's points ledger. It can be negative. */
+  pointsBalance: integer().notNull().default(0),
   createdAt: text().notNull(),
   /** The timestamp of the newest `customer.upserted` event applied. */
   updatedAt: text().notNull(),
