@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { TEST_CUSTOMERS, TEST_PASSWORD } from '../../backend/dev/testLogins';
 import { startBackendProcess } from '../../frontend/test/support/backendProcess';
 
 /** Gives each test its own backend with sample data, and a freshly installed app that uses it. */
@@ -23,4 +24,13 @@ export async function launchApp(page, path = '/', consentAnswer = 'No') {
   const answerButton = page.getByRole('button', { name: consentAnswer, exact: true });
   await answerButton.click();
   await expect(answerButton).toBeHidden();
+}
+
+/** Completes the sign-in screen, which must already be open. */
+export async function submitSignIn(page, customer = TEST_CUSTOMERS.rowan) {
+  const passwordField = page.getByLabel('Password', { exact: true });
+  await page.getByLabel('Email', { exact: true }).fill(customer.email);
+  await passwordField.fill(TEST_PASSWORD);
+  await passwordField.press('Enter');
+  await passwordField.waitFor({ state: 'detached' });
 }

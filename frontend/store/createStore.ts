@@ -3,6 +3,7 @@ import { baseApi } from '@/api/baseApi';
 import { createHttpClient } from '@/api/httpClient';
 import { createDatabase } from '@/database/Database';
 import type { Services } from '@/services/Services';
+import { installAuthInterceptors } from './account/authInterceptors';
 import { trackServerReachability } from './connectivity';
 import { registerListeners } from './registerListeners';
 import { rootReducer } from './rootReducer';
@@ -36,5 +37,6 @@ export function createStore(services: Services): AppStore {
 
   registerListeners(listeners.startListening);
   trackServerReachability(dependencies.httpClient, store.dispatch);
+  store.dispatch(installAuthInterceptors());
   return store;
 }

@@ -1,12 +1,17 @@
+import { loadSession } from './account/sessionThunks';
 import { loadCatalogue } from './guide/catalogueThunks';
 import { appStarted, startupFailed } from './lifecycleSlice';
+import { loadCachedQueries } from './queryPersistence';
 import { loadSettings } from './settingsSlice';
 import type { AppThunk } from './types';
 
 /** Reads everything stored on the device into the store. It sends no request. */
 export function loadStoredState(): AppThunk {
   return async (dispatch) => {
-    await Promise.all([dispatch(loadSettings()), dispatch(loadCatalogue())]);
+    await dispatch(loadSession());
+    await dispatch(loadSettings());
+    await dispatch(loadCachedQueries());
+    await dispatch(loadCatalogue());
   };
 }
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useExpiredSessionRedirect } from '@/hooks/useExpiredSessionRedirect';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { ConsentSheet } from './ConsentSheet';
 import { ToastHost } from './ToastHost';
@@ -9,6 +10,7 @@ import { ToastHost } from './ToastHost';
 export function RootNavigator(): ReactNode {
   const colors = useThemeColors();
   useAppLifecycle();
+  useExpiredSessionRedirect();
 
   return (
     <>

@@ -16,3 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => createLayout(100),
   };
 });
+
+// The presets replace expo-crypto's native module with one that returns no random bytes.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: require('node:crypto').randomFillSync,
+}));

@@ -1,4 +1,6 @@
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { InMemoryTokenStore } from './InMemoryTokenStore';
 import { createSqlConnection } from './sqlConnection';
 
 /** Returns the services of one freshly installed device. Reuse the result to simulate a restart. */
@@ -7,6 +9,7 @@ export async function createTestServices({ apiBaseUrl }, overrides = {}) {
   return {
     apiBaseUrl,
     openSqlConnection: async () => sqlConnection,
+    tokenStore: new InMemoryTokenStore(),
     networkMonitor: new FakeNetworkMonitor(),
     imageCache: { prefetchImages: jest.fn(async () => true) },
     linkOpener: {
@@ -14,6 +17,11 @@ export async function createTestServices({ apiBaseUrl }, overrides = {}) {
       openExternalUrl: jest.fn(async () => undefined),
       openSystemSettings: jest.fn(async () => undefined),
     },
+    fileSharer: {
+      sharePngImage: jest.fn(async () => undefined),
+      shareCsvText: jest.fn(async () => undefined),
+    },
+    DatePicker: FakeDatePicker,
     ...overrides,
   };
 }

@@ -1,0 +1,80 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { useServices } from '@/hooks/useServices';
+import { formatFullDate } from '@/utils/dateFormatting';
+import { formatLocalDate, parseLocalDate } from '@/utils/localDate';
+import { Button } from './Button';
+import { FormField, type FormFieldProps } from './FormField';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const EARLIEST_DATE = new Date(1900, 0, 1);
+
+interface PastDateFieldProps extends FormFieldProps {
+  /** YYYY-MM-DD */
+  value: string | null;
+  onChange: (value: string | null) => void;
+}
+
+/** An optional date, today or earlier, chosen with the system's picker. */
+export function PastDateField({ value, onChange, ...fieldProps }: PastDateFieldProps): ReactNode {
+  const { DatePicker } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [pickerDate, setPickerDate] = useState(() => new Date());
+  const { label } = fieldProps;
+  const valueText = value ? formatFullDate(parseLocalDate(value)) : 'Choose a date';
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setPickerDate(value ? parseLocalDate(value) : new Date());
+    setIsPickerOpen(true);
+  }
+
+  function confirmDate(date: Date): void {
+    setIsPickerOpen(false);
+    onChange(formatLocalDate(date));
+  }
+
+  const pickerProps = {
+    label,
+    value: pickerDate,
+    minimumDate: EARLIEST_DATE,
+    maximumDate: new Date(),
+    onDismiss: (): void => setIsPickerOpen(false),
+  };
+
+  return (
+    <FormField {...fieldProps}>
+      <View className="flex-row items-center rounded-control border border-border bg-surface">
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${valueText}`}
+          onPress={openPicker}
+          className="min-h-12 flex-1 flex-row items-center gap-2.5 px-3.5 active:opacity-60"
+        >
+          <Icon icon={CalendarDays} size={18} color="foregroundMuted" />
+          <Text color={value ? 'foreground' : 'foregroundMuted'} className="shrink">
+            {valueText}
+          </Text>
+        </Pressable>
+        {value !== null && (
+          <IconButton icon={X} label="Clear date" variant="plain" onPress={() => onChange(null)} />
+        )}
+      </View>
+      {Platform.OS === 'android' ? (
+        isPickerOpen && <DatePicker {...pickerProps} onChange={confirmDate} />
+      ) : (
+        <Sheet title={label} isOpen={isPickerOpen} onClose={pickerProps.onDismiss}>
+          <View className="items-center">
+            <DatePicker {...pickerProps} onChange={setPickerDate} />
+          </View>
+          <Button label="Done" onPress={() => confirmDate(pickerDate)} />
+        </Sheet>
+      )}
+    </FormField>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Transaction } from './Database';
+
+const MAX_ENTRIES_PER_ENDPOINT = 30;
+
+export const PUBLIC_SCOPE = 'public';
+
+/** The shape that RTK Query's `upsertQueryEntries` takes. */
+export interface CachedQuery {
+  endpointName: string;
+  arg: unknown;
+  value: unknown;
+}
+
+/** Returns the public entries and those of `accountScope`. */
+export async function readCachedQueries(
+  transaction: Transaction,
+  accountScope: string,
+): Promise<CachedQuery[]> {
+  const rows = await transaction.getAllAsync<{ entryJson: string }>(
+    'SELECT entry_json AS entryJson FROM cached_queries WHERE scope IN (?, ?)',
+    [PUBLIC_SCOPE, accountScope],
+  );
+  return rows.map((row) => JSON.parse(row.entryJson));
+}
+
+/** Stores `query` and evicts its endpoint's least recently written entries. */
+export async function writeCachedQuery(
+  transaction: Transaction,
+  cacheKey: string,
+  scope: string,
+  query: CachedQuery,
+): Promise<void> {
+  await transaction.runAsync(
+    'REPLACE INTO cached_queries (cache_key, endpoint_name, scope, entry_json) VALUES (?, ?, ?, ?)',
+    [cacheKey, query.endpointName, scope, JSON.stringify(query)],
+  );
+  await transaction.runAsync(
+    `DELETE FROM cached_queries WHERE rowid IN (
+       SELECT rowid FROM cached_queries WHERE endpoint_name = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?
+     )`,
+    [query.endpointName, MAX_ENTRIES_PER_ENDPOINT],
+  );
+}
+
+export async function deleteAccountQueries(transaction: Transaction): Promise<void> {
+  await transaction.runAsync('DELETE FROM cached_queries WHERE scope <> ?', [PUBLIC_SCOPE]);
+}

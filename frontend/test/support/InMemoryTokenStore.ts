@@ -1,0 +1,15 @@
+export class InMemoryTokenStore {
+  session = null;
+
+  async readSession() {
+    return this.session;
+  }
+
+  async writeSession(session) {
+    this.session = session;
+  }
+
+  async clearSession() {
+    this.session = null;
+  }
+}

@@ -1,0 +1,7 @@
+export interface Session {
+  /** Identifies one sign-in on this device. It does not change when the tokens rotate. */
+  id: string;
+  customerId: string;
+  accessToken: string;
+  refreshToken: string;
+}
