@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { CrystalDetail } from '@/components/guide/detail/CrystalDetail';
+import { MissingCrystalScreen } from '@/components/guide/detail/MissingCrystalScreen';
+import { Screen } from '@/components/ui/Screen';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCrystal } from '@/hooks/useCrystal';
+import { trackUsageEvent } from '@/store/usageEvents';
+
+export default function CrystalDetailScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const crystal = useCrystal(id);
+
+  useEffect(() => {
+    if (crystal?.id) dispatch(trackUsageEvent('crystal_viewed'));
+  }, [dispatch, crystal?.id]);
+
+  if (!crystal) return <MissingCrystalScreen />;
+
+  return (
+    <Screen isFullBleed>
+      <CrystalDetail key={crystal.id} crystal={crystal} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useReducedMotion,
+  useScrollOffset,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Crystal } from '@/api/generated/endpoints';
+import { CollapsingHeader, HEADER_HEIGHT } from './CollapsingHeader';
+import { CrystalArticle } from './CrystalArticle';
+import { CrystalHero } from './CrystalHero';
+
+const HERO_HEIGHT_RATIO = 0.42;
+
+interface CrystalDetailProps {
+  crystal: Crystal;
+  /** Icon buttons for the right of the header. */
+  headerActions?: ReactNode;
+}
+
+/** Fills the free height of a full-bleed Screen, so an ActionBar can follow it. */
+export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): ReactNode {
+  const router = useRouter();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollViewRef);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const heroHeight = Math.round(height * HERO_HEIGHT_RATIO);
+  const collapseOffset = heroHeight - top - HEADER_HEIGHT;
+
+  function scrollToSection(sectionOffset: number): void {
+    scrollViewRef.current?.scrollTo({
+      y: collapseOffset + sectionOffset,
+      animated: !isMotionReduced,
+    });
+  }
+
+  function openPhotoCredits(): void {
+    router.push({ pathname: '/photo-credits', params: { crystalId: crystal.id } });
+  }
+
+  return (
+    <View className="flex-1">
+      <CollapsingHeader
+        title={crystal.name}
+        actions={headerActions}
+        scrollOffset={scrollOffset}
+        collapseOffset={collapseOffset}
+        isCollapsed={isCollapsed}
+        hasPhoto={crystal.photos.length > 0}
+      />
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y >= collapseOffset)
+        }
+      >
+        <CrystalHero
+          crystal={crystal}
+          height={heroHeight}
+          scrollOffset={scrollOffset}
+          onCreditPress={openPhotoCredits}
+        />
+        <CrystalArticle
+          crystal={crystal}
+          onScrollRequest={scrollToSection}
+          onCreditPress={openPhotoCredits}
+        />
+      </Animated.ScrollView>
+    </View>
+  );
+}
