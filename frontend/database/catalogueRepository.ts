@@ -1,19 +1,34 @@
 import type { Crystal } from '@/api/generated/endpoints';
+import { zCrystal } from '@/api/generated/validators/zod.gen';
 import type { Transaction } from './Database';
 
 export interface Catalogue {
+  /** In the server's order, which is A to Z. */
   crystals: Crystal[];
   etag: string | null;
 }
 
-export async function readCatalogue(transaction: Transaction): Promise<Catalogue> {
+function parseCrystals(crystalsJson: string): Crystal[] | null {
+  try {
+    const crystals = JSON.parse(crystalsJson);
+    // Every entry passed one schema before it was written, so the first shows whether a release
+    // has since added a field. Validating them all would delay the launch.
+    zCrystal.parse(crystals[0]);
+    return crystals;
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null if the cache is absent or unreadable, so that it is downloaded again. */
+export async function readCatalogue(transaction: Transaction): Promise<Catalogue | null> {
   const [row] = await transaction.getAllAsync<{ etag: string | null; crystalsJson: string }>(
     'SELECT etag, crystals_json AS crystalsJson FROM catalogue',
     [],
   );
-  return row
-    ? { crystals: JSON.parse(row.crystalsJson), etag: row.etag }
-    : { crystals: [], etag: null };
+  if (!row) return null;
+  const crystals = parseCrystals(row.crystalsJson);
+  return crystals && { crystals, etag: row.etag };
 }
 
 export async function writeCatalogue(
