@@ -15,3 +15,13 @@ export function formatMaterialKind({ materialType, parentSpecies }: Crystal): st
   if (species && materialType === 'treated') return `Treated ${species}`;
   return MATERIAL_TYPE_LABELS[materialType];
 }
+
+/** Returns the line under a crystal's name in a list: "Quartz · Hardness 7". */
+export function formatCrystalSubtitle(crystal: Crystal): string {
+  const { materialType, parentSpecies } = crystal;
+  const material =
+    materialType === 'variety' && parentSpecies
+      ? parentSpecies
+      : MATERIAL_TYPE_LABELS[materialType];
+  return `${material} · Hardness ${formatHardnessRange(crystal)}`;
+}
