@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { getBackgroundColors } from '@/utils/illustration/color';
+import { drawCrystal } from '@/utils/illustration/drawCrystal';
 import type { IllustratedCrystal } from '@/utils/illustration/types';
+import { SceneSvg } from './SceneSvg';
 
 interface CrystalIllustrationProps {
   crystal: IllustratedCrystal;
@@ -9,13 +11,18 @@ interface CrystalIllustrationProps {
 
 /** Fills its parent, of any aspect ratio, with a drawing of `crystal` on a tinted background. */
 export function CrystalIllustration({ crystal }: CrystalIllustrationProps): ReactNode {
-  const { primary, secondary } = crystal.illustrationColours;
+  const isDarkTheme = useColorScheme() === 'dark';
+  const scene = useMemo(() => drawCrystal(crystal), [crystal]);
+  const background = getBackgroundColors(crystal.illustrationColours.primary, isDarkTheme);
+
   return (
-    <View aria-hidden testID="crystal-illustration" className="absolute inset-0 bg-surface-muted">
-      <Svg width="100%" height="100%" viewBox="0 0 100 100">
-        <Path d="M50 14 34 34V78L50 86Z" fill={secondary} />
-        <Path d="M50 14 66 34V78L50 86Z" fill={primary} />
-      </Svg>
+    <View
+      aria-hidden
+      testID="crystal-illustration"
+      className="pointer-events-none absolute inset-0"
+      style={{ backgroundColor: background.edge }}
+    >
+      <SceneSvg scene={scene} backlightColor={background.center} />
     </View>
   );
 }

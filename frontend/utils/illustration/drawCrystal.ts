@@ -1,0 +1,56 @@
+import type { Habit } from '@/api/generated/endpoints';
+import { drawAcicular } from './habits/acicular';
+import { drawBotryoidal } from './habits/botryoidal';
+import { drawBranching } from './habits/branching';
+import {
+  drawCubic,
+  drawDodecahedral,
+  drawFragment,
+  drawOctahedral,
+  drawRhombohedral,
+  drawTabular,
+} from './habits/equant';
+import { drawGeode } from './habits/nodules';
+import { drawBladed, drawCluster, drawPoint, drawPrismatic } from './habits/prisms';
+import { drawRosette } from './habits/rosette';
+import { drawShell } from './habits/shell';
+import { drawBanded, drawFibrous, drawGranular, drawMassive, drawVeined } from './habits/tumbled';
+import { createMaterial } from './material';
+import { createRandom } from './random';
+import { createScene, type Scene } from './scene';
+import type { DrawShapes, IllustratedCrystal } from './types';
+import { findVariant } from './variants';
+
+const DRAW_FUNCTIONS: Record<Habit, DrawShapes> = {
+  point: drawPoint,
+  cluster: drawCluster,
+  prismatic: drawPrismatic,
+  cubic: drawCubic,
+  octahedral: drawOctahedral,
+  dodecahedral: drawDodecahedral,
+  rhombohedral: drawRhombohedral,
+  tabular: drawTabular,
+  bladed: drawBladed,
+  acicular: drawAcicular,
+  fibrous: drawFibrous,
+  rosette: drawRosette,
+  botryoidal: drawBotryoidal,
+  banded: drawBanded,
+  geode: drawGeode,
+  granular: drawGranular,
+  veined: drawVeined,
+  massive: drawMassive,
+  fragment: drawFragment,
+  branching: drawBranching,
+  shell: drawShell,
+};
+
+/** Draws `crystal` in its habit and colours. The same id always gives the same scene. */
+export function drawCrystal(crystal: IllustratedCrystal): Scene {
+  const shapes = DRAW_FUNCTIONS[crystal.habit]({
+    random: createRandom(crystal.id),
+    material: createMaterial(crystal),
+    variant: findVariant(crystal.id),
+  });
+  return createScene(shapes);
+}

@@ -1,0 +1,56 @@
+import { drawPolishedStones } from '../parts/polishedStones';
+import { drawLayers } from '../patterns/bands';
+import {
+  drawClouds,
+  drawGlitter,
+  drawOrbicules,
+  drawSpherulites,
+  drawSpots,
+} from '../patterns/grains';
+import {
+  drawAsterism,
+  drawChatoyancy,
+  drawPlayOfColor,
+  drawSchiller,
+} from '../patterns/opticalEffects';
+import { drawDendrites, drawVeins } from '../patterns/veins';
+import type { DrawingContext, DrawShapes, Shape } from '../types';
+import type { Variant } from '../variants';
+import { drawAgateNodule } from './nodules';
+import { drawFibrousTower } from './tower';
+
+const VARIANT_PATTERNS: Partial<Record<Variant, DrawShapes>> = {
+  asterism: drawAsterism,
+  chatoyancy: drawChatoyancy,
+  dendrites: drawDendrites,
+  glitter: drawGlitter,
+  orbicules: drawOrbicules,
+  playOfColor: drawPlayOfColor,
+  schiller: drawSchiller,
+  spherulites: drawSpherulites,
+};
+
+function drawTumbled(context: DrawingContext, drawDefaultPattern: DrawShapes): Shape[] {
+  const drawPattern = (context.variant && VARIANT_PATTERNS[context.variant]) ?? drawDefaultPattern;
+  return drawPolishedStones(context, drawPattern(context));
+}
+
+export function drawMassive(context: DrawingContext): Shape[] {
+  return drawTumbled(context, drawClouds);
+}
+
+export function drawGranular(context: DrawingContext): Shape[] {
+  return drawTumbled(context, drawSpots);
+}
+
+export function drawVeined(context: DrawingContext): Shape[] {
+  return drawTumbled(context, drawVeins);
+}
+
+export function drawBanded(context: DrawingContext): Shape[] {
+  return context.variant === 'nodule' ? drawAgateNodule(context) : drawTumbled(context, drawLayers);
+}
+
+export function drawFibrous(context: DrawingContext): Shape[] {
+  return context.material.isPale ? drawFibrousTower(context) : drawTumbled(context, drawChatoyancy);
+}

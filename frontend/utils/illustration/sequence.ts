@@ -1,0 +1,9 @@
+/** Returns `count` items. `fraction` rises evenly from 0 for the first to 1 for the last. */
+export function createSequence<Item>(
+  count: number,
+  createItem: (fraction: number, index: number) => Item,
+): Item[] {
+  return Array.from({ length: count }, (_, index) =>
+    createItem(index / Math.max(1, count - 1), index),
+  );
+}

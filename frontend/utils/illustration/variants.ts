@@ -1,0 +1,22 @@
+/** Features that a trade name implies but that habit, lustre and colour cannot express. */
+const VARIANT_PATTERNS = [
+  ['asterism', /^star-/],
+  ['chatoyancy', /(cats|tigers)-eye/],
+  ['playOfColor', /(precious|black|boulder|ethiopian)-opal|ammolite|fire-agate/],
+  ['schiller', /labradorite|spectrolite|moonstone|sheen|rainbow-obsidian|opalite|hypersthene/],
+  ['needleInclusions', /(rutilated|tourmalinated|actinolite)-quartz/],
+  ['dendrites', /dendritic|(moss|tree|plume)-agate/],
+  ['orbicules', /(ocean|kambaba|leopardskin|poppy)-jasper|petoskey|fossil-coral|flower-agate/],
+  ['spherulites', /snowflake|chrysanthemum/],
+  ['glitter', /goldstone|aventurine|sunstone/],
+  ['chevrons', /chevron|blue-john/],
+  ['nodule', /agate$|thunder-egg/],
+  ['spheres', /^pearl$|marbles/],
+] as const;
+
+export type Variant = (typeof VARIANT_PATTERNS)[number][0];
+
+/** Returns the first variant that matches `crystalId`. A habit ignores variants it cannot show. */
+export function findVariant(crystalId: string): Variant | undefined {
+  return VARIANT_PATTERNS.find(([, pattern]) => pattern.test(crystalId))?.[0];
+}
