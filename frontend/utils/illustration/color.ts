@@ -6,6 +6,9 @@ extend([lchPlugin]);
 /** Maps a tone to a colour: -1 is deep shadow, 0 the base colour and 1 a highlight. */
 export type ColorRamp = (tone: number) => string;
 
+/** Body colours above this CIE lightness need a darker background and host rock. */
+export const PALE_LIGHTNESS = 84;
+
 const TONE_STEP_COUNT = 16;
 
 export function createColorRamp(baseColor: string): ColorRamp {
@@ -45,7 +48,7 @@ export interface BackgroundColors {
 /** Tints the background with `bodyColor`, at a lightness that sets off white and black stones. */
 export function getBackgroundColors(bodyColor: string, isDarkTheme: boolean): BackgroundColors {
   const { l, c, h } = colord(bodyColor).toLch();
-  const isPale = l > 80;
+  const isPale = l > PALE_LIGHTNESS;
   const isNeutral = c < (isPale ? 16 : 9);
   const neutralHue = isPale ? 225 : isDarkTheme ? 175 : 90;
   const createTint = (lightness: number, maxChroma: number): string =>

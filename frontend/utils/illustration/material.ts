@@ -1,5 +1,5 @@
 import type { Lustre } from '@/api/generated/endpoints';
-import { createColorRamp, getLightness, type ColorRamp } from './color';
+import { createColorRamp, getLightness, PALE_LIGHTNESS, type ColorRamp } from './color';
 import type { IllustratedCrystal } from './types';
 
 interface Finish {
@@ -28,7 +28,7 @@ const FINISHES: Record<Lustre, Finish> = {
   waxy: { contrast: 0.52, gloss: 0.65, clarity: 0.35 },
   metallic: { contrast: 0.95, gloss: 1, clarity: 0 },
   submetallic: { contrast: 0.75, gloss: 0.7, clarity: 0 },
-  dull: { contrast: 0.5, gloss: 0.35, clarity: 0 },
+  dull: { contrast: 0.5, gloss: 0.5, clarity: 0 },
 };
 
 /** Body colours darker than this CIE lightness transmit progressively less light. */
@@ -43,6 +43,6 @@ export function createMaterial({ lustre, illustrationColours }: IllustratedCryst
     getPrimary: createColorRamp(illustrationColours.primary),
     getSecondary: createColorRamp(illustrationColours.secondary),
     isMetallic: lustre === 'metallic' || lustre === 'submetallic',
-    isPale: lightness > 80,
+    isPale: lightness > PALE_LIGHTNESS,
   };
 }

@@ -11,6 +11,7 @@ const VARIANT_PATTERNS = [
   ['glitter', /goldstone|aventurine|sunstone/],
   ['chevrons', /chevron|blue-john/],
   ['nodule', /agate$|thunder-egg/],
+  ['nacre', /abalone|mother-of-pearl/],
   ['spheres', /^pearl$|marbles/],
 ] as const;
 

@@ -3,13 +3,14 @@ import { createLinearGradient, createRadialGradient } from '../gradients';
 import { drawGroundShadow, HIGHLIGHT_COLOR } from '../parts/lighting';
 import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
+import { drawAbalone } from './abalone';
 
 const OUTER_RADIUS = 56;
 /** The factor by which the radius shrinks in one turn of the spiral. */
 const WHORL_RATIO = 0.47;
 const TURN_COUNT = 4;
 
-export function drawShell({ random, material }: DrawingContext): Shape[] {
+function drawSpiralShell({ random, material }: DrawingContext): Shape[] {
   const { getPrimary, getSecondary, gloss } = material;
   const apertureAngle = random.nextFloat(0, 35);
   const chamberAngle = random.nextItem([15, 18, 20]);
@@ -68,4 +69,8 @@ export function drawShell({ random, material }: DrawingContext): Shape[] {
     })),
     { contours: [createSpiral(1)], isSmooth: true, stroke: getPrimary(-0.8), strokeWidth: 1.2 },
   ];
+}
+
+export function drawShell(context: DrawingContext): Shape[] {
+  return context.variant === 'nacre' ? drawAbalone(context) : drawSpiralShell(context);
 }

@@ -17,7 +17,7 @@ import { drawDendrites, drawVeins } from '../patterns/veins';
 import type { DrawingContext, DrawShapes, Shape } from '../types';
 import type { Variant } from '../variants';
 import { drawAgateNodule } from './nodules';
-import { drawFibrousTower } from './tower';
+import { drawFibreBundles } from './fibreBundles';
 
 const VARIANT_PATTERNS: Partial<Record<Variant, DrawShapes>> = {
   asterism: drawAsterism,
@@ -52,5 +52,5 @@ export function drawBanded(context: DrawingContext): Shape[] {
 }
 
 export function drawFibrous(context: DrawingContext): Shape[] {
-  return context.material.isPale ? drawFibrousTower(context) : drawTumbled(context, drawChatoyancy);
+  return context.material.isPale ? drawFibreBundles(context) : drawTumbled(context, drawChatoyancy);
 }

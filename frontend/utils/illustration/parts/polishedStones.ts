@@ -26,7 +26,7 @@ function cutCorners(points: Point[], fraction: number): Point[] {
 /** Returns a rounded polygon that runs clockwise from its level bottom edge. */
 function createTumbledOutline(random: Random): Point[] {
   const cornerCount = random.nextItem([5, 5, 6]);
-  const flattening = random.nextFloat(0.74, 0.9);
+  const flattening = random.nextFloat(0.8, 0.96);
   const skew = random.nextOffset(0.2);
   const corners = createRing(cornerCount, (angle, index): Point => {
     const irregularity = index < 2 ? 0.1 : 1;
@@ -62,16 +62,16 @@ function createCrescent(
 }
 
 function drawPolish({ getPrimary, gloss, clarity, isPale }: Material, outline: Point[]): Shape[] {
-  const shade = getPrimary(-1);
+  const shade = getPrimary(isPale ? -0.7 : -1);
   const shading = createRadialGradient(
     [0.4, 0.33],
     0.72,
     [0.3, shade, 0],
     [0.68, shade, 0.3],
-    [0.92, shade, isPale ? 0.66 : 0.78],
+    [0.92, shade, 0.74],
     [1, shade, 0.8],
   );
-  const reflection = createLinearGradient(40, [0.1, HIGHLIGHT_COLOR], [0.8, HIGHLIGHT_COLOR, 0]);
+  const reflection = createLinearGradient(40, [0.25, HIGHLIGHT_COLOR], [0.85, HIGHLIGHT_COLOR, 0]);
   return [
     {
       contours: [outline],
@@ -99,7 +99,7 @@ function drawPolish({ getPrimary, gloss, clarity, isPale }: Material, outline: P
       opacity: gloss * 0.17,
     },
     {
-      contours: [createCrescent(outline, [-162, -92], 0.87, 0.08)],
+      contours: [createCrescent(outline, [-164, -88], 0.87, 0.11)],
       isSmooth: true,
       fill: reflection,
       opacity: gloss,

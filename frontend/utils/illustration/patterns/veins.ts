@@ -4,7 +4,7 @@ import type { Random } from '../random';
 import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { createPatches, drawMottling, drawSpecks } from './grains';
-import { curvePoints, PATTERN_RADIUS } from './surface';
+import { curvePoints, PATTERN_RADIUS, scatterPoints } from './surface';
 
 /** Returns a ribbon of uneven width along `line`. */
 function thickenLine(random: Random, line: Point[], maxWidth: number): Point[] {
