@@ -104,8 +104,8 @@ export const MATERIAL_TYPE_LABELS: Record<MaterialType, string> = {
   variety: 'Mineral variety',
   rock: 'Rock',
   mineraloid: 'Mineraloid',
-  organic: 'Organic material',
-  treated: 'Treated stone',
+  organic: 'Organic',
+  treated: 'Treated',
   'man-made': 'Man-made',
 };
 

@@ -16,12 +16,9 @@ export function formatMaterialKind({ materialType, parentSpecies }: Crystal): st
   return MATERIAL_TYPE_LABELS[materialType];
 }
 
-/** Returns the line under a crystal's name in a list: "Quartz · Hardness 7". */
-export function formatCrystalSubtitle(crystal: Crystal): string {
-  const { materialType, parentSpecies } = crystal;
-  const material =
-    materialType === 'variety' && parentSpecies
-      ? parentSpecies
-      : MATERIAL_TYPE_LABELS[materialType];
-  return `${material} · Hardness ${formatHardnessRange(crystal)}`;
+/** The one-word form of `formatMaterialKind`, for a list row: "Mineral", "Quartz" or "Treated". */
+export function formatShortMaterialKind({ materialType, parentSpecies }: Crystal): string {
+  return materialType === 'variety' && parentSpecies
+    ? parentSpecies
+    : MATERIAL_TYPE_LABELS[materialType];
 }

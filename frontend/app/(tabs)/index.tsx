@@ -1,13 +1,36 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CrystalBrowser } from '@/components/guide/list/CrystalBrowser';
+import { FirstLaunchOfflineState } from '@/components/guide/list/FirstLaunchOfflineState';
+import { GuideSkeleton } from '@/components/guide/list/GuideSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCataloguePolling } from '@/hooks/useCataloguePolling';
+import { useKeyboardTop } from '@/hooks/useKeyboardTop';
+import { selectIsCatalogueLoaded } from '@/store/guide/catalogueSlice';
+import { selectIsOffline } from '@/store/lifecycleSlice';
+
+/** With less height than this above the keyboard, the title would leave under two result rows. */
+const MIN_HEIGHT_FOR_TITLE = 360;
 
 export default function GuideScreen(): ReactNode {
+  const isCatalogueLoaded = useAppSelector(selectIsCatalogueLoaded);
+  const isOffline = useAppSelector(selectIsOffline);
+  const isTitleVisible = useKeyboardTop() >= MIN_HEIGHT_FOR_TITLE;
+  useCataloguePolling(useIsFocused());
+
   return (
-    <Screen hasMotif>
-      <TitleBar title="Crystal guide" />
-      <OfflineBanner className="mx-gutter" />
+    <Screen hasMotif={isTitleVisible}>
+      {isTitleVisible && <TitleBar overline="Fernstone" title="Crystal guide" />}
+      {isOffline && !isCatalogueLoaded ? (
+        <FirstLaunchOfflineState />
+      ) : (
+        <CatalogueGate skeleton={<GuideSkeleton />}>
+          <CrystalBrowser />
+        </CatalogueGate>
+      )}
     </Screen>
   );
 }
