@@ -14,7 +14,10 @@ export function readCrystalFiles(): CrystalContent[] {
 }
 
 /** Inserts or updates each of `entries`, except those that staff have edited. */
-export function loadCrystalContent(context: AppContext, entries: CrystalContent[]): void {
+export function loadCrystalContent(
+  context: Pick<AppContext, 'database'>,
+  entries: CrystalContent[],
+): void {
   for (const content of entries) {
     context.database
       .insert(crystals)

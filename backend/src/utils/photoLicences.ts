@@ -6,3 +6,7 @@ const OPEN_LICENCE_PATTERN =
 export function isOpenLicence(licence: string): boolean {
   return OPEN_LICENCE_PATTERN.test(licence);
 }
+
+export function requiresAttribution(licence: string): boolean {
+  return /^CC[ -]BY/i.test(licence);
+}
