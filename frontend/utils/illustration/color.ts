@@ -18,9 +18,13 @@ export function createColorRamp(baseColor: string): ColorRamp {
   const colorsByTone = new Map<number, string>();
 
   function computeColor(tone: number): string {
-    const highlight = { l: l + tone * Math.min(56, 100 - l), c: c * (1 - 0.85 * tone ** 2), h };
+    const highlight = {
+      l: l + tone * (0.6 + 0.4 * tone) * Math.min(58, 100 - l),
+      c: c * (1 + (l < 45 ? 0.5 : 0) * tone) * (1 - 0.85 * tone ** 2),
+      h,
+    };
     const shadow = {
-      l: l + tone * Math.min(48, l * 0.82),
+      l: l + tone * Math.min(54, l * 0.82),
       c: c * (1 - tone * (l > 60 ? 0.2 : -0.35)),
       h: h - tone * shadowHueShift,
     };
@@ -60,8 +64,8 @@ export function getBackgroundColors(bodyColor: string, isDarkTheme: boolean): Ba
 
   if (isDarkTheme) {
     return l < 32
-      ? { center: createTint(47, 9), edge: createTint(22, 8) }
-      : { center: createTint(27, 13), edge: createTint(13, 8) };
+      ? { center: createTint(47, 5), edge: createTint(21, 5) }
+      : { center: createTint(29, 11), edge: createTint(13, 8) };
   }
   return isPale
     ? { center: createTint(87, 8), edge: createTint(77, 12) }

@@ -9,7 +9,7 @@ import {
   drawOctahedral,
   drawRhombohedral,
   drawTabular,
-} from './habits/equant';
+} from './habits/solids';
 import { drawGeode } from './habits/nodules';
 import { drawBladed, drawCluster, drawPoint, drawPrismatic } from './habits/prisms';
 import { drawRosette } from './habits/rosette';

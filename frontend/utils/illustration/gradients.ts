@@ -1,11 +1,11 @@
-import type { Point } from './geometry/point';
+import { movePoint, type Point } from './geometry/point';
 import type { Gradient, GradientStop } from './types';
 
 /** `angle` is in degrees clockwise: 0 runs from left to right, 90 from top to bottom. */
 export function createLinearGradient(angle: number, ...stops: GradientStop[]): Gradient {
-  const x = Math.cos((angle * Math.PI) / 180) / 2;
-  const y = Math.sin((angle * Math.PI) / 180) / 2;
-  return { type: 'linear', start: [0.5 - x, 0.5 - y], end: [0.5 + x, 0.5 + y], stops };
+  const start = movePoint([0.5, 0.5], angle, -0.5);
+  const end = movePoint([0.5, 0.5], angle, 0.5);
+  return { type: 'linear', start, end, stops };
 }
 
 export function createRadialGradient(

@@ -1,4 +1,5 @@
 import { interpolatePoint, type Point } from './geometry/point';
+import { getCyclicItem } from './sequence';
 
 export type PointFormatter = (point: Point) => string;
 
@@ -19,13 +20,11 @@ export function formatContour(
   const ending = isClosed ? 'Z' : '';
   if (!isSmooth) return `M${points.map(formatPoint).join('L')}${ending}`;
 
-  const lastIndex = points.length - 1;
-  const getCurveEnd = (index: number): Point =>
-    index === lastIndex && !isClosed
-      ? points[index]
-      : interpolatePoint(points[index], points[(index + 1) % points.length], 0.5);
-  const curves = points.map(
-    (point, index) => `Q${formatPoint(point)} ${formatPoint(getCurveEnd(index))}`,
-  );
-  return `M${formatPoint(isClosed ? getCurveEnd(lastIndex) : points[0])}${curves.join('')}${ending}`;
+  const first = getCyclicItem(points, 0);
+  const start = isClosed ? interpolatePoint(getCyclicItem(points, -1), first, 0.5) : first;
+  const curves = points.map((point, index) => {
+    const next = points[index + 1] ?? (isClosed ? first : point);
+    return `Q${formatPoint(point)} ${formatPoint(interpolatePoint(point, next, 0.5))}`;
+  });
+  return `M${formatPoint(start)}${curves.join('')}${ending}`;
 }

@@ -1,4 +1,5 @@
 import alea from 'alea';
+import { getCyclicItem } from './sequence';
 
 export interface Random {
   nextFloat(min: number, max: number): number;
@@ -15,6 +16,6 @@ export function createRandom(seed: string): Random {
     nextFloat: (min, max) => min + nextFraction() * (max - min),
     nextOffset: (amplitude) => (nextFraction() * 2 - 1) * amplitude,
     nextSign: () => (nextFraction() < 0.5 ? -1 : 1),
-    nextItem: (items) => items[Math.floor(nextFraction() * items.length)],
+    nextItem: (items) => getCyclicItem(items, Math.floor(nextFraction() * items.length)),
   };
 }

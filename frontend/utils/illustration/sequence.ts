@@ -7,3 +7,11 @@ export function createSequence<Item>(
     createItem(index / Math.max(1, count - 1), index),
   );
 }
+
+/** Returns the item at `index`, wrapping around at either end of `items`. */
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items.at(index % items.length);
+  if (item === undefined)
+    throw new RangeError(`index ${index} is invalid for ${items.length} items`);
+  return item;
+}

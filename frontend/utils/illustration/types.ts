@@ -13,9 +13,10 @@ export type Gradient =
   | { type: 'linear'; start: Point; end: Point; stops: GradientStop[] }
   | { type: 'radial'; center: Point; radius: number; stops: GradientStop[] };
 
+/** A hex colour, `'none'` or a gradient. */
 export type Paint = string | Gradient;
 
-/** One SVG path. Its contours are closed if it has a fill, and open otherwise. */
+/** One SVG path. Its contours are closed if `fill` is set, even to `'none'`. */
 export interface Shape {
   contours: Point[][];
   /** Treats the points as spline control points instead of corners. */

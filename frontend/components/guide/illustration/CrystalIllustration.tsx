@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { getBackgroundColors } from '@/utils/illustration/color';
 import { drawCrystal } from '@/utils/illustration/drawCrystal';
@@ -12,17 +12,27 @@ interface CrystalIllustrationProps {
 /** Fills its parent, of any aspect ratio, with a drawing of `crystal` on a tinted background. */
 export function CrystalIllustration({ crystal }: CrystalIllustrationProps): ReactNode {
   const isDarkTheme = useColorScheme() === 'dark';
-  const scene = useMemo(() => drawCrystal(crystal), [crystal]);
-  const background = getBackgroundColors(crystal.illustrationColours.primary, isDarkTheme);
+  // A recycled list row redraws at low priority, so that drawing does not hold up scrolling.
+  const drawnCrystal = useDeferredValue(crystal);
+  const scene = useMemo(() => drawCrystal(drawnCrystal), [drawnCrystal]);
+  const isSceneStale = drawnCrystal.id !== crystal.id;
+  const { edge } = getBackgroundColors(crystal.illustrationColours.primary, isDarkTheme);
+  const { center } = getBackgroundColors(drawnCrystal.illustrationColours.primary, isDarkTheme);
 
   return (
     <View
       aria-hidden
       testID="crystal-illustration"
       className="pointer-events-none absolute inset-0"
-      style={{ backgroundColor: background.edge }}
+      style={{ backgroundColor: edge }}
     >
-      <SceneSvg scene={scene} backlightColor={background.center} />
+      <View
+        collapsable={false}
+        className="absolute inset-0"
+        style={{ opacity: isSceneStale ? 0 : 1 }}
+      >
+        <SceneSvg scene={scene} backlightColor={center} />
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Random } from '../random';
-import { createSequence } from '../sequence';
+import { createSequence, getCyclicItem } from '../sequence';
 import { interpolatePoint, movePoint, toRadians, type Point } from './point';
 
 /** Returns one item for each of `count` angles, in degrees, evenly spaced around a circle. */
@@ -30,11 +30,11 @@ export function createBlob(random: Random, center: Point, radius: number, pointC
 
 /** Returns smooth noise, roughly from -1 to 1, that repeats every 360 degrees. */
 export function createNoise(random: Random, frequencies: number[]): (angle: number) => number {
-  const phases = frequencies.map(() => random.nextFloat(0, 360));
+  const waves = frequencies.map((frequency) => ({ frequency, phase: random.nextFloat(0, 360) }));
   return (angle) =>
-    frequencies.reduce(
-      (sum, frequency, index) =>
-        sum + (0.6 * Math.sin(toRadians(angle * frequency + phases[index]))) / (index + 1),
+    waves.reduce(
+      (sum, { frequency, phase }, index) =>
+        sum + (0.6 * Math.sin(toRadians(angle * frequency + phase))) / (index + 1),
       0,
     );
 }
@@ -44,7 +44,7 @@ export function roughenLine(random: Random, line: Point[], amplitude: number, de
   if (depth === 0) return line;
   const subdividedLine = line.flatMap((point, index): Point[] => {
     if (index === 0) return [point];
-    const midpoint = interpolatePoint(line[index - 1], point, 0.5);
+    const midpoint = interpolatePoint(getCyclicItem(line, index - 1), point, 0.5);
     return [jitterPoint(random, midpoint, amplitude), point];
   });
   return roughenLine(random, subdividedLine, amplitude / 2, depth - 1);
@@ -57,8 +57,12 @@ export function jitterPoint(random: Random, point: Point, amplitude: number): Po
 /** Returns a random point inside `outline`, which must be star-shaped around `center`. */
 export function samplePoint(random: Random, outline: Point[], center: Point): Point {
   const index = Math.floor(random.nextFloat(0, outline.length));
-  const nextPoint = outline[(index + 1) % outline.length];
-  const edgePoint = interpolatePoint(outline[index], nextPoint, random.nextFloat(0, 1));
+  const nextPoint = getCyclicItem(outline, index + 1);
+  const edgePoint = interpolatePoint(
+    getCyclicItem(outline, index),
+    nextPoint,
+    random.nextFloat(0, 1),
+  );
   return interpolatePoint(center, edgePoint, Math.sqrt(random.nextFloat(0, 0.92)));
 }
 
@@ -68,5 +72,5 @@ export function createSpeck(random: Random, position: Point): Point[] {
 }
 
 export function closeContour(points: Point[]): Point[] {
-  return [...points, points[0]];
+  return [...points, ...points.slice(0, 1)];
 }

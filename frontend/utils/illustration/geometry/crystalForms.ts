@@ -2,7 +2,6 @@ import type { Random } from '../random';
 import { createRing } from './contours';
 import { toRadians } from './point';
 import type { Plane } from './polyhedron';
-import { createUnitVector } from './vector';
 
 /** `azimuth` turns the normal about the vertical axis and `elevation` raises it, in degrees. */
 function createPlane(azimuth: number, elevation: number, distance: number): Plane {

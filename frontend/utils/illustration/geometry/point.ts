@@ -17,6 +17,11 @@ export function movePoint(point: Point, angle: number, distance: number): Point 
   return [point[0] + Math.cos(radians) * distance, point[1] + Math.sin(radians) * distance];
 }
 
+/** Returns the direction from `start` to `end`, in degrees from -180 to 180. */
+export function getAngle(start: Point, end: Point): number {
+  return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
+}
+
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }

@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../sequence';
 import type { Point } from './point';
 import {
   combineVectors,
@@ -29,7 +30,7 @@ export interface Polyhedron {
   axis: Vector;
 }
 
-export interface Placement extends Rotation, Partial<Vector> {}
+export type Placement = Rotation & Partial<Vector>;
 
 const CAMERA_ROTATION: Rotation = { pitch: 18 };
 const GROUND_PLANE: Plane = { normal: { x: 0, y: -1, z: 0 }, distance: 0 };
@@ -37,7 +38,7 @@ const UNBOUNDED_FACE_RADIUS = 400;
 /** Parallel to no face normal, so its cross product with one is never zero. */
 const SKEW_DIRECTION = createUnitVector(0.137, 0.719, 0.353);
 
-function projectVertex({ x, y }: Vector): Point {
+export function projectVertex({ x, y }: Vector): Point {
   return [x, -y];
 }
 
@@ -58,7 +59,7 @@ function clipPolygon(vertices: Vector[], plane: Plane): Vector[] {
 
   const clippedVertices: Vector[] = [];
   vertices.forEach((vertex, index) => {
-    const intersection = findIntersection(vertex, vertices[(index + 1) % vertices.length], plane);
+    const intersection = findIntersection(vertex, getCyclicItem(vertices, index + 1), plane);
     if (isInside(vertex)) clippedVertices.push(vertex);
     if (intersection) clippedVertices.push(intersection);
   });
@@ -107,8 +108,7 @@ export function sliceFace({ vertices }: Face, direction: Vector, fraction: numbe
   const plane = { normal: direction, distance };
   return vertices
     .flatMap(
-      (vertex, index) =>
-        findIntersection(vertex, vertices[(index + 1) % vertices.length], plane) ?? [],
+      (vertex, index) => findIntersection(vertex, getCyclicItem(vertices, index + 1), plane) ?? [],
     )
     .map(projectVertex);
 }

@@ -11,7 +11,7 @@ import {
 import { createLinearGradient, createRadialGradient } from '../gradients';
 import { getRockColor } from '../parts/hostRock';
 import { drawGlow, drawGroundShadow, HIGHLIGHT_GRADIENT } from '../parts/lighting';
-import { createSequence } from '../sequence';
+import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 const APEX: Point = [-24, 17];
@@ -23,7 +23,7 @@ const RIM = rotatePoints(
   -24,
 );
 const RESPIRATORY_HOLES = [29, 32, 35, 38, 41].map((rimIndex, index) =>
-  createEllipse(interpolatePoint([0, 0], RIM[rimIndex], 0.8), 1.4 + index * 0.3),
+  createEllipse(interpolatePoint([0, 0], getCyclicItem(RIM, rimIndex), 0.8), 1.4 + index * 0.3),
 );
 
 /** Draws the iridescent inside of an ear-shaped shell. */
@@ -60,7 +60,7 @@ export function drawAbalone({ random, material }: DrawingContext): Shape[] {
     ...growthLines.map((line, index) => ({
       contours: [line],
       isSmooth: true,
-      fill: nacreGradients[index % nacreGradients.length],
+      fill: getCyclicItem(nacreGradients, index),
       stroke: getPrimary(-0.6),
       strokeWidth: random.nextFloat(0.1, 0.55),
       clip: RIM,

@@ -32,7 +32,7 @@ export function drawFibreBundles({ random, material }: DrawingContext): Shape[] 
   const bundles = BUNDLES.flatMap(({ x, baseY, halfWidth, height }): Shape[] => {
     const length = height * random.nextFloat(0.9, 1.08);
     const slope = x > 0 ? -14 : 14;
-    const fibres = createSequence(halfWidth * 2, (fraction, index): Point[] => {
+    const fibres = createSequence(halfWidth * 2, (fraction, index): [Point, Point] => {
       const foot: Point = [x + (fraction * 2 - 1) * halfWidth, baseY + random.nextOffset(0.5)];
       const splinterLength = (index % 2) * random.nextFloat(0, 5);
       return [foot, movePoint(foot, direction, length + slope * (fraction - 0.5) + splinterLength)];

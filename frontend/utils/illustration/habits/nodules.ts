@@ -15,10 +15,10 @@ import {
   type Point,
 } from '../geometry/point';
 import { createLinearGradient, createRadialGradient } from '../gradients';
+import { drawDruse } from '../parts/druse';
 import { getRockColor } from '../parts/hostRock';
 import { drawGroundShadow, drawSparkle, HIGHLIGHT_COLOR } from '../parts/lighting';
 import { createBands, drawLaminae } from '../patterns/bands';
-import type { ColorRamp } from '../color';
 import type { Random } from '../random';
 import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
@@ -77,43 +77,6 @@ function drawRind(random: Random, rim: Point[]): Shape[] {
   ];
 }
 
-/** Fills `cavity` with small points that face its centre. Facets of equal tone share a path. */
-function drawDruse(
-  random: Random,
-  cavity: Point[],
-  getColor: ColorRamp,
-  ringScales: number[],
-): Shape[] {
-  const { center, width } = getBounds(cavity);
-  return ringScales.flatMap((ringScale) => {
-    const bases = scalePoints(cavity, center, ringScale).filter(
-      (_, index) => ringScale > 0.6 || index % 2 === 0,
-    );
-    const facets = bases.flatMap((position) => {
-      const size = width * (0.035 + ringScale * 0.04) * random.nextFloat(0.7, 1.25);
-      const base = jitterPoint(random, position, size * 0.3);
-      const angle =
-        (Math.atan2(center[1] - base[1], center[0] - base[0]) * 180) / Math.PI +
-        random.nextOffset(32);
-      const tip = movePoint(base, angle, size * 1.6);
-      const corners = [70, 150, 210, 290].map((turn) => movePoint(base, angle + turn, size));
-      return corners.slice(1).map((corner, index) => ({
-        outline: [tip, corners[index], corner],
-        toneIndex: Math.round(
-          1.5 + 1.49 * Math.cos(((angle + 90 + index * 90 + 135) * Math.PI) / 180),
-        ),
-      }));
-    });
-    return [-0.6, -0.2, 0.15, 0.55].map((tone, toneIndex) => ({
-      contours: facets
-        .filter((facet) => facet.toneIndex === toneIndex)
-        .map((facet) => facet.outline),
-      fill: getColor(tone + (ringScale - 0.85) * 0.6),
-      clip: cavity,
-    }));
-  });
-}
-
 export function drawAgateNodule(context: DrawingContext): Shape[] {
   const { random, material } = context;
   const createLayer = createLayerFactory(random);
@@ -160,6 +123,6 @@ export function drawGeode({ random, material }: DrawingContext): Shape[] {
       stroke: getSecondary(0.5),
       strokeWidth: 0.9,
     },
-    ...drawSparkle(interpolatePoint([0, 0], cavity[4], 0.62), 4.5),
+    ...drawSparkle(interpolatePoint([0, 0], random.nextItem(cavity), 0.62), 4.5),
   ];
 }

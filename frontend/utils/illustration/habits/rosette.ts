@@ -60,9 +60,9 @@ export function drawRosette(context: DrawingContext): Shape[] {
         },
         { contours: ribs, stroke: getPrimary(-0.7), strokeWidth: 0.25, opacity: 0.45 },
         {
-          contours: layerRims.map((rim) => translatePoints(rim, [0.4, 1])),
+          contours: layerRims.map((rim) => translatePoints(rim, [0.15, 0.35])),
           stroke: getPrimary(-0.65),
-          strokeWidth: 1.7,
+          strokeWidth: 2.1,
         },
         { contours: layerRims, stroke: getSecondary(0.4), strokeWidth: 1.1 },
       ];

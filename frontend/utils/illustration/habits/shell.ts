@@ -1,7 +1,7 @@
 import { movePoint, getBounds, type Point } from '../geometry/point';
-import { createLinearGradient, createRadialGradient } from '../gradients';
+import { createLinearGradient } from '../gradients';
 import { drawGroundShadow, HIGHLIGHT_COLOR } from '../parts/lighting';
-import { createSequence } from '../sequence';
+import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { drawAbalone } from './abalone';
 
@@ -28,7 +28,7 @@ function drawSpiralShell({ random, material }: DrawingContext): Shape[] {
       getPoint(angle + Math.sin(across * Math.PI) * 10 - across * 6, across),
     );
   const createSpiral = (across: number): Point[] =>
-    createSequence(150, (fraction) =>
+    createSequence(140, (fraction) =>
       getPoint(fraction * 360 * TURN_COUNT + Math.sin(across * Math.PI) * 10 - across * 6, across),
     );
   const createStrip = (from: number, to: number): Point[] => [
@@ -40,7 +40,7 @@ function drawSpiralShell({ random, material }: DrawingContext): Shape[] {
     createSeptum(index * chamberAngle),
   );
   const chambers = septa.slice(1).map((septum, index) => ({
-    outline: [...septa[index], ...[...septum].reverse()],
+    outline: [...getCyclicItem(septa, index), ...[...septum].reverse()],
     colorIndex: random.nextItem([0, 1, 2, 3]),
   }));
   const { center, height } = getBounds(createSpiral(1));

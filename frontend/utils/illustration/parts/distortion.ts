@@ -7,7 +7,7 @@ const MAX_SEGMENT_LENGTH = 5;
 
 function subdivideLine(line: Point[]): Point[] {
   return line.flatMap((end, index) => {
-    const start = line[Math.max(0, index - 1)];
+    const start = line[index - 1] ?? end;
     const count =
       1 + Math.floor(Math.hypot(end[0] - start[0], end[1] - start[1]) / MAX_SEGMENT_LENGTH);
     return createSequence(count, (_, step) => interpolatePoint(start, end, (step + 1) / count));

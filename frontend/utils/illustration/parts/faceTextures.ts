@@ -9,7 +9,7 @@ import {
 import { sliceFace, type Face, type Polyhedron } from '../geometry/polyhedron';
 import { getCrossProduct, getDotProduct } from '../geometry/vector';
 import type { Random } from '../random';
-import { createSequence } from '../sequence';
+import { createSequence, getCyclicItem } from '../sequence';
 
 /** Returns the fine lines on one face of `polyhedron`. */
 export type FaceTexture = (random: Random, face: Face, polyhedron: Polyhedron) => Point[][];
@@ -55,7 +55,9 @@ export const createCleavageLines: FaceTexture = (random, face, { frontFaces }) =
 
 /** Concentric ripples that spread from one corner, as on broken glass. */
 export const createConchoidalRipples: FaceTexture = (random, { outline }) => {
-  const [start, corner, end] = outline;
+  const start = getCyclicItem(outline, 0);
+  const corner = getCyclicItem(outline, 1);
+  const end = getCyclicItem(outline, 2);
   const control = interpolatePoint(corner, getCentroid(outline), 1.5);
   const arc = createSequence(9, (fraction) =>
     interpolatePoint(

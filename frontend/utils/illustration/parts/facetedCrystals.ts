@@ -1,7 +1,7 @@
 import { samplePoint } from '../geometry/contours';
-import { getBounds, getCentroid, interpolatePoint, type Point } from '../geometry/point';
-import type { Face, Polyhedron } from '../geometry/polyhedron';
-import { createSequence } from '../sequence';
+import { getBounds, getCentroid, scalePoints, type Point } from '../geometry/point';
+import { projectVertex, type Face, type Polyhedron } from '../geometry/polyhedron';
+import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { createFacetPaints, type FacetPaints } from './facetPaints';
 import type { FaceTexture } from './faceTextures';
@@ -9,6 +9,7 @@ import { drawSparkle, getSurfaceTone } from './lighting';
 
 /** Crystals whose width plus height is below this omit their interior and texture. */
 const MIN_DETAILED_SIZE = 58;
+const MIN_SPARKLE_GLOSS = 0.9;
 
 function getOutlines(faces: Face[]): Point[][] {
   return faces.map((face) => face.outline);
@@ -66,18 +67,16 @@ function drawInterior(
   ];
 }
 
-/** Returns a wedge of reflected light along the top corner of a face. */
+/** Returns a wedge of reflected light in the upper left corner of a face. */
 function createGlare({ outline }: Face): Point[] {
-  const heights = outline.map(([x, y]) => x + y);
-  const index = heights.indexOf(Math.min(...heights));
-  const center = getCentroid(outline);
-  const [previous, corner, next] = [-1, 0, 1].map((offset) =>
-    interpolatePoint(center, outline[(index + offset + outline.length) % outline.length], 0.93),
-  );
-  return [interpolatePoint(corner, previous, 0.85), corner, interpolatePoint(corner, next, 0.85)];
+  const diagonalOffsets = outline.map(([x, y]) => x + y);
+  const cornerIndex = diagonalOffsets.indexOf(Math.min(...diagonalOffsets));
+  const insetOutline = scalePoints(outline, getCentroid(outline), 0.93);
+  const wedge = [-1, 0, 1].map((offset) => getCyclicItem(insetOutline, cornerIndex + offset));
+  return scalePoints(wedge, getCyclicItem(insetOutline, cornerIndex), 0.85);
 }
 
-function drawCrystal(
+function drawPolyhedron(
   context: DrawingContext,
   polyhedron: Polyhedron,
   paints: FacetPaints,
@@ -116,6 +115,15 @@ function drawCrystal(
   ];
 }
 
+/** Returns the high, near corner that catches the light. */
+function findSparklePosition(polyhedra: Polyhedron[]): Point {
+  const vertices = polyhedra.flatMap(({ frontFaces }) =>
+    frontFaces.flatMap((face) => face.vertices),
+  );
+  const scores = vertices.map(({ x, y, z }) => y + z * 1.2 - x * 0.3);
+  return projectVertex(getCyclicItem(vertices, scores.indexOf(Math.max(...scores))));
+}
+
 /** Draws `polyhedra` in order, so list them from back to front. */
 export function drawFacetedCrystals(
   context: DrawingContext,
@@ -123,13 +131,11 @@ export function drawFacetedCrystals(
   createTexture: FaceTexture,
 ): Shape[] {
   const paints = createFacetPaints(context.material);
-  const vertices = polyhedra.flatMap(({ frontFaces }) =>
-    frontFaces.flatMap((face) => face.vertices),
-  );
-  const scores = vertices.map(({ x, y, z }) => y + z * 1.2 - x * 0.3);
-  const { x, y } = vertices[scores.indexOf(Math.max(...scores))];
+  const hasSparkle = context.material.gloss >= MIN_SPARKLE_GLOSS;
   return [
-    ...polyhedra.flatMap((polyhedron) => drawCrystal(context, polyhedron, paints, createTexture)),
-    ...(context.material.gloss >= 0.9 ? drawSparkle([x, -y], 3.6) : []),
+    ...polyhedra.flatMap((polyhedron) =>
+      drawPolyhedron(context, polyhedron, paints, createTexture),
+    ),
+    ...(hasSparkle ? drawSparkle(findSparklePosition(polyhedra), 3.6) : []),
   ];
 }

@@ -1,15 +1,17 @@
-import { createColorRamp } from '../color';
+import { createColorRamp, type ColorRamp } from '../color';
 import {
   closeContour,
   createBlob,
   createEllipse,
   createRing,
   createSpeck,
+  jitterPoint,
   roughenLine,
   samplePoint,
 } from '../geometry/contours';
-import { interpolatePoint, movePoint, translatePoints, type Point } from '../geometry/point';
+import { getCentroid, movePoint, translatePoints, type Point } from '../geometry/point';
 import { createLinearGradient } from '../gradients';
+import type { Random } from '../random';
 import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { drawGroundShadow, drawShadow } from './lighting';
@@ -21,62 +23,77 @@ const CORNER_COUNT = 18;
 /** The ratio of depth to width of a horizontal circle as the camera sees it. */
 const FORESHORTENING = 0.32;
 
+/** Returns every second facet between two rows of corners, starting with index `parity`. */
+function createFacets(random: Random, upper: Point[], lower: Point[], parity: number): Point[][] {
+  return createSequence(upper.length - 1, (_, index) => [
+    ...upper.slice(index, index + 2),
+    ...lower.slice(index, index + 2).reverse(),
+  ])
+    .filter((_, index) => index % 2 === parity)
+    .map((facet) =>
+      roughenLine(random, closeContour(facet.slice(0, random.nextItem([3, 4]))), 0.7, 1),
+    );
+}
+
+function drawStippling(random: Random, outline: Point[], getColor: ColorRamp): Shape[] {
+  const center = getCentroid(outline);
+  return [-1, 0.9].map((tone) => ({
+    contours: createSequence(40, () => createSpeck(random, samplePoint(random, outline, center))),
+    stroke: getColor(tone),
+    strokeWidth: 0.45,
+    opacity: 0.55,
+  }));
+}
+
+function drawSide(random: Random, frontCorners: Point[], getColor: ColorRamp): Shape[] {
+  const createRow = (scale: number, depth: number): Point[] =>
+    frontCorners.map(([x, y]) => jitterPoint(random, [x * scale, y * 0.8 + depth], 2));
+  const [middle, foot] = [createRow(1.13, 7), createRow(1.1, 13)];
+  const corners = [
+    ...frontCorners.slice(0, 1),
+    ...middle.slice(0, 1),
+    ...foot,
+    ...middle.slice(-1),
+    ...frontCorners.slice(-1),
+  ];
+  const outline = roughenLine(random, corners, 1.1);
+  return [
+    {
+      contours: [outline],
+      fill: createLinearGradient(20, [0, getColor(-0.1)], [1, getColor(-0.7)]),
+    },
+    { contours: createFacets(random, frontCorners, middle, 0), fill: getColor(0.3), opacity: 0.4 },
+    { contours: createFacets(random, middle, foot, 1), fill: getColor(-1), opacity: 0.35 },
+    ...drawStippling(random, outline, getColor),
+  ];
+}
+
+function drawTop(random: Random, corners: Point[], getColor: ColorRamp): Shape[] {
+  const outline = roughenLine(random, closeContour(corners), 1.3);
+  const grains = createSequence(22, () =>
+    createBlob(random, samplePoint(random, outline, [0, 0]), random.nextFloat(0.8, 2.4), 5),
+  );
+  return [
+    {
+      contours: [outline],
+      fill: createLinearGradient(10, [0, getColor(0.6)], [1, getColor(-0.2)]),
+    },
+    { contours: grains.map((grain) => translatePoints(grain, [0.6, 0.7])), fill: getColor(-0.5) },
+    { contours: grains, fill: getColor(0.5) },
+  ];
+}
+
 /** Draws a slab of matrix whose top surface is centred on the origin. */
 export function drawHostRock({ random, material }: DrawingContext, radius: number): Shape[] {
   const getColor = material.isPale ? getDarkRockColor : getRockColor;
-  const topCorners = createRing(CORNER_COUNT, (angle): Point => {
+  const corners = createRing(CORNER_COUNT, (angle): Point => {
     const [x, y] = movePoint([0, 0], angle, radius * random.nextFloat(0.86, 1.04));
     return [x, y * FORESHORTENING + random.nextOffset(1.8)];
   });
-  const frontCorners = topCorners.slice(0, CORNER_COUNT / 2 + 1);
-  const createLedge = (scale: number, depth: number): Point[] =>
-    frontCorners.map(([x, y]) => [
-      x * scale + random.nextOffset(2.2),
-      y * 0.8 + depth + random.nextOffset(1.8),
-    ]);
-  const [middleCorners, footCorners] = [createLedge(1.13, 7), createLedge(1.1, 13)];
-  const createFacets = (upper: Point[], lower: Point[], parity: number): Point[][] =>
-    upper
-      .slice(1)
-      .map((corner, index) => [
-        upper[index],
-        corner,
-        lower[index + 1],
-        interpolatePoint(lower[index], lower[index + 1], random.nextFloat(0, 0.8)),
-      ])
-      .filter((_, index) => index % 2 === parity)
-      .map((facet) => roughenLine(random, closeContour(facet), 0.7, 1));
-
-  const top = roughenLine(random, closeContour(topCorners), 1.3);
-  const side = roughenLine(
-    random,
-    [
-      frontCorners[0],
-      middleCorners[0],
-      ...footCorners,
-      ...middleCorners.slice(-1),
-      ...frontCorners.slice(-1),
-    ],
-    1.1,
-  );
-  const createSpecks = (): Point[][] =>
-    createSequence(60, (_, index) =>
-      createSpeck(random, samplePoint(random, index % 2 ? top : side, [0, 4])),
-    );
-  const grains = createSequence(22, () =>
-    createBlob(random, samplePoint(random, top, [0, 0]), random.nextFloat(0.8, 2.4), 5),
-  );
-
   return [
     ...drawGroundShadow([0, 13 + radius * 0.17], radius * 1.35),
-    { contours: [side], fill: createLinearGradient(20, [0, getColor(-0.1)], [1, getColor(-0.8)]) },
-    { contours: createFacets(frontCorners, middleCorners, 0), fill: getColor(0.3), opacity: 0.4 },
-    { contours: createFacets(middleCorners, footCorners, 1), fill: getColor(-1), opacity: 0.4 },
-    { contours: [top], fill: createLinearGradient(10, [0, getColor(0.5)], [1, getColor(-0.2)]) },
-    { contours: grains.map((grain) => translatePoints(grain, [0.6, 0.7])), fill: getColor(-0.55) },
-    { contours: grains, fill: getColor(0.45) },
-    { contours: createSpecks(), stroke: getColor(-1), strokeWidth: 0.45, opacity: 0.55 },
-    { contours: createSpecks(), stroke: getColor(0.9), strokeWidth: 0.45, opacity: 0.6 },
+    ...drawSide(random, corners.slice(0, CORNER_COUNT / 2 + 1), getColor),
+    ...drawTop(random, corners, getColor),
     drawShadow(createEllipse([3, 1], radius * 0.92, radius * FORESHORTENING * 0.95), 0.6),
   ];
 }

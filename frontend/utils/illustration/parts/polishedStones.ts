@@ -1,24 +1,25 @@
-import { createEllipse, createRing, jitterPoint } from '../geometry/contours';
+import { createRing, jitterPoint } from '../geometry/contours';
 import {
   getBounds,
   interpolatePoint,
   movePoint,
   rotatePoints,
-  scalePoints,
-  translatePoints,
   type Point,
 } from '../geometry/point';
-import { createGlowGradient, createLinearGradient, createRadialGradient } from '../gradients';
-import type { Material } from '../material';
 import type { Random } from '../random';
+import { getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
-import { drawGlow, drawGroundShadow, HIGHLIGHT_COLOR, HIGHLIGHT_GRADIENT } from './lighting';
+import { drawGroundShadow } from './lighting';
+import { drawPolish } from './polish';
+
+/** Strokes thinner than this would be invisible on the smaller stone. */
+const MIN_SMALL_STONE_STROKE_WIDTH = 0.8;
 
 /** Replaces each corner with two (Chaikin's algorithm). */
 function cutCorners(points: Point[], fraction: number): Point[] {
   return points.flatMap((point, index) =>
     [fraction, 1 - fraction].map((position) =>
-      interpolatePoint(point, points[(index + 1) % points.length], position),
+      interpolatePoint(point, getCyclicItem(points, index + 1), position),
     ),
   );
 }
@@ -40,127 +41,50 @@ function createTumbledOutline(random: Random): Point[] {
   return cutCorners(cutCorners(bevelledCorners, 0.25), 0.25);
 }
 
-/** Returns a crescent that follows `outline` between two directions, in degrees. */
-function createCrescent(
-  outline: Point[],
-  [startAngle, endAngle]: [number, number],
-  scale: number,
-  thickness: number,
-): Point[] {
-  const getAngle = ([x, y]: Point): number => (Math.atan2(y, x) * 180) / Math.PI;
-  const arc = outline
-    .filter((point) => getAngle(point) > startAngle && getAngle(point) < endAngle)
-    .sort((first, second) => getAngle(first) - getAngle(second));
-  const innerArc = arc.map((point, index) =>
-    interpolatePoint(
-      [0, 0],
-      point,
-      scale - thickness * Math.sin((Math.PI * index) / (arc.length - 0.99)) ** 0.6,
-    ),
-  );
-  return [...scalePoints(arc, [0, 0], scale), ...innerArc.reverse()];
+/** Returns the point at which `outline` touches the ground. */
+function getBase(outline: Point[]): Point {
+  const { center, height } = getBounds(outline);
+  return [0, center[1] + height / 2 - 2];
 }
 
-function drawPolish({ getPrimary, gloss, clarity, isPale }: Material, outline: Point[]): Shape[] {
-  const shade = getPrimary(isPale ? -0.7 : -1);
-  const shading = createRadialGradient(
-    [0.4, 0.33],
-    0.72,
-    [0.3, shade, 0],
-    [0.68, shade, 0.3],
-    [0.92, shade, 0.74],
-    [1, shade, 0.8],
-  );
-  const reflection = createLinearGradient(40, [0.25, HIGHLIGHT_COLOR], [0.85, HIGHLIGHT_COLOR, 0]);
+function drawStone({ material }: DrawingContext, outline: Point[], pattern: Shape[]): Shape[] {
   return [
-    {
-      contours: [outline],
-      isSmooth: true,
-      fill: shading,
-      stroke: getPrimary(-0.6),
-      strokeWidth: 0.5,
-    },
-    {
-      ...drawGlow(
-        createGlowGradient(getPrimary(0.4)),
-        rotatePoints(createEllipse([0, 30], 38, 17), -28),
-        0.2 + clarity * 0.5,
-      ),
-      clip: outline,
-    },
-    {
-      ...drawGlow(HIGHLIGHT_GRADIENT, rotatePoints(createEllipse([0, -24], 36, 19), -32), 0.3),
-      clip: outline,
-    },
-    {
-      contours: [createCrescent(outline, [-180, -30], 0.93, 0.42)],
-      isSmooth: true,
-      fill: reflection,
-      opacity: gloss * 0.17,
-    },
-    {
-      contours: [createCrescent(outline, [-164, -88], 0.87, 0.11)],
-      isSmooth: true,
-      fill: reflection,
-      opacity: gloss,
-    },
-    {
-      contours: [createCrescent(outline, [-8, 84], 0.965, 0.04)],
-      isSmooth: true,
-      fill: getPrimary(0.8),
-      opacity: 0.3,
-    },
+    ...drawGroundShadow(getBase(outline), getBounds(outline).width * 0.52),
+    { contours: [outline], isSmooth: true, fill: material.getPrimary(0) },
+    ...pattern.map((shape) => ({ ...shape, clip: outline })),
+    ...drawPolish(material, outline),
   ];
 }
 
-/** Scales and rotates a stone's shapes, then moves them so that the stone is centred on `center`. */
-function placeShapes(
-  shapes: Shape[],
-  outline: Point[],
-  placePoints: (points: Point[]) => Point[],
-  scale: number,
-): Shape[] {
+/** Draws a stone at full size, with `pattern` turned, then shrinks it so that it rests at `base`. */
+function drawSmallStone(context: DrawingContext, base: Point, pattern: Shape[]): Shape[] {
+  const outline = createTumbledOutline(context.random);
+  const scale = context.random.nextFloat(0.32, 0.42);
+  const center = movePoint(base, -90, getBase(outline)[1] * scale);
+  const placePoints = (points: Point[]): Point[] =>
+    points.map((point) => [center[0] + point[0] * scale, center[1] + point[1] * scale]);
+  const turnedPattern = pattern
+    .filter(({ fill, strokeWidth = 0 }) => fill || strokeWidth >= MIN_SMALL_STONE_STROKE_WIDTH)
+    .map((shape) => ({
+      ...shape,
+      contours: shape.contours.map((points) => rotatePoints(points, 130)),
+    }));
   const clip = placePoints(outline);
-  return shapes.map((shape) => ({
+  return drawStone(context, outline, turnedPattern).map((shape) => ({
     ...shape,
     contours: shape.contours.map(placePoints),
-    strokeWidth: shape.strokeWidth && shape.strokeWidth * Math.sqrt(scale),
+    strokeWidth: shape.strokeWidth && shape.strokeWidth * 0.55,
     clip: shape.clip && clip,
   }));
 }
 
 /** Draws a tumbled stone that bears `pattern`, and often a smaller one in front of it. */
-export function drawPolishedStones(
-  { random, material }: DrawingContext,
-  pattern: Shape[],
-): Shape[] {
-  const side = random.nextSign();
-  const placements = [
-    { scale: 1, base: [0, 0] as Point, patternAngle: 0 },
-    { scale: random.nextFloat(0.32, 0.42), base: [side * 37, 7] as Point, patternAngle: 130 },
-  ].slice(0, random.nextItem([1, 2, 2]));
+export function drawPolishedStones(context: DrawingContext, pattern: Shape[]): Shape[] {
+  const outline = createTumbledOutline(context.random);
+  const largeStone = drawStone(context, outline, pattern);
+  const smallStoneSide = context.random.nextItem([-1, 0, 1]);
+  if (smallStoneSide === 0) return largeStone;
 
-  return placements.flatMap(({ scale, base, patternAngle }) => {
-    const outline = createTumbledOutline(random);
-    const { center, width, height } = getBounds(outline);
-    const offset = movePoint(base, -90, (center[1] + height / 2 - 2) * scale);
-    const shapes: Shape[] = [
-      { contours: [outline], isSmooth: true, fill: material.getPrimary(0) },
-      ...pattern.map((shape) => ({
-        ...shape,
-        contours: shape.contours.map((contour) => rotatePoints(contour, patternAngle)),
-        clip: outline,
-      })),
-      ...drawPolish(material, outline),
-    ];
-    return [
-      ...drawGroundShadow(base, width * scale * 0.52),
-      ...placeShapes(
-        shapes,
-        outline,
-        (points) => translatePoints(scalePoints(points, [0, 0], scale), offset),
-        scale,
-      ),
-    ];
-  });
+  const smallStoneBase: Point = [smallStoneSide * 35, getBase(outline)[1] + 7];
+  return [...largeStone, ...drawSmallStone(context, smallStoneBase, pattern)];
 }

@@ -78,7 +78,7 @@ export function drawSpots(context: DrawingContext): Shape[] {
   const { random, material } = context;
   const spots = createPatches(random, 38, random.nextFloat(3.5, 6));
   const satellites = createSequence(130, () =>
-    createSpeck(random, jitterPoint(random, random.nextItem(spots)[0], 6)),
+    createSpeck(random, jitterPoint(random, random.nextItem(random.nextItem(spots)), 6)),
   );
   return [
     ...drawMottling(context),
@@ -109,12 +109,17 @@ export function drawOrbicules(context: DrawingContext): Shape[] {
     center,
     radius: context.random.nextFloat(3, 8.5),
   }));
-  const ringColors = [getPrimary(-0.3), getPrimary(0.4), getSecondary(0), getPrimary(-0.35)];
+  const rings = [
+    { scale: 1.25, fill: getPrimary(-0.3) },
+    { scale: 1, fill: getPrimary(0.4) },
+    { scale: 0.7, fill: getSecondary(0) },
+    { scale: 0.3, fill: getPrimary(-0.35) },
+  ];
   return [
     ...drawMottling(context),
-    ...ringColors.map((fill, index) => ({
+    ...rings.map(({ scale, fill }) => ({
       contours: orbs.map(({ center, radius }) =>
-        curvePoints(createEllipse(center, radius * [1.25, 1, 0.7, 0.3][index])),
+        curvePoints(createEllipse(center, radius * scale)),
       ),
       isSmooth: true,
       fill,

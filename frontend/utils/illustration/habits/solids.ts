@@ -7,12 +7,7 @@ import {
   createRhombohedronForm,
   createTrapezohedronForm,
 } from '../geometry/crystalForms';
-import {
-  createPolyhedron,
-  type Placement,
-  type Plane,
-  type Polyhedron,
-} from '../geometry/polyhedron';
+import { createPolyhedron, type Plane, type Polyhedron } from '../geometry/polyhedron';
 import { drawFacetedCrystals } from '../parts/facetedCrystals';
 import {
   createCleavageLines,
@@ -25,75 +20,18 @@ import { distortShape } from '../parts/distortion';
 import { drawFootprintShadow } from '../parts/lighting';
 import type { Random } from '../random';
 import type { DrawingContext, Shape } from '../types';
-
-interface Solid extends Placement {
-  size: number;
-}
-
-// Each layout lists its solids from back to front.
-const CUBE_LAYOUTS: Solid[][] = [
-  [
-    { size: 14, x: 22, y: 30, z: -16, yaw: 25, pitch: 14, roll: 28 },
-    { size: 22, x: -6, y: 21, yaw: 36, pitch: 10, roll: -9 },
-    { size: 11, x: 25, y: 8, z: 16, yaw: 55, pitch: 8, roll: 12 },
-    { size: 7, x: -24, y: 5, z: 26, yaw: 25, pitch: 12, roll: -16 },
-  ],
-  [
-    { size: 13, x: -8, y: 46, z: -14, yaw: 50, pitch: 20, roll: -24 },
-    { size: 12, x: -27, y: 11, z: -4, yaw: 30, roll: -18 },
-    { size: 21, x: 7, y: 19, yaw: 54, pitch: 8, roll: 7 },
-    { size: 9, x: -12, y: 6, z: 28, yaw: 34, pitch: 10, roll: -8 },
-  ],
-];
-
-const OCTAHEDRON_LAYOUTS: Solid[][] = [
-  [
-    { size: 11, x: 27, y: 11, z: -4, yaw: 20, roll: 28 },
-    { size: 25, x: -3, y: 31, yaw: 18, roll: -10 },
-    { size: 7.5, x: -22, y: 6, z: 22, yaw: 25, roll: -20 },
-  ],
-  [
-    { size: 25, x: -4, y: 28, yaw: 24, pitch: 6, roll: 14 },
-    { size: 11, x: 22, y: 10, z: 20, yaw: 20, roll: 24 },
-  ],
-];
-
-const DODECAHEDRON_LAYOUTS: Solid[][] = [
-  [
-    { size: 29, x: -5, y: 25, yaw: 28, pitch: 4, roll: -12 },
-    { size: 11, x: 26, y: 7, z: 20, yaw: 10, roll: 24 },
-  ],
-  [
-    { size: 15, x: 26, y: 12, z: -6, yaw: 30, roll: 20 },
-    { size: 28, x: -7, y: 24, z: 4, yaw: 12, pitch: 14, roll: 10 },
-  ],
-];
-
-const RHOMBOHEDRON_LAYOUTS: Solid[][] = [
-  [
-    { size: 26, x: -4, y: 26.5, yaw: -28 },
-    { size: 9, x: 30, y: 9.5, z: 36, yaw: -42 },
-  ],
-  [
-    { size: 26, x: 4, y: 26.5, yaw: -36 },
-    { size: 10, x: -26, y: 10.5, z: 38, yaw: -24 },
-  ],
-];
-
-const FRAGMENT_LAYOUTS: Solid[][] = [
-  [
-    { size: 30, x: -4, y: 24, roll: 14 },
-    { size: 9, x: 32, y: 6, z: 32, roll: 30 },
-  ],
-  [
-    { size: 30, y: 25, roll: -20 },
-    { size: 10, x: -29, y: 6, z: 32, roll: -50 },
-    { size: 5, x: 30, y: 3, z: 36, roll: 60 },
-  ],
-];
+import {
+  CUBE_LAYOUTS,
+  DODECAHEDRON_LAYOUTS,
+  FRAGMENT_LAYOUTS,
+  OCTAHEDRON_LAYOUTS,
+  PLATE_LAYOUTS,
+  RHOMBOHEDRON_LAYOUTS,
+  type Solid,
+} from './solidLayouts';
 
 /** Picks one of `layouts`, mirrors it at random and varies each solid. */
-export function createSolids(
+function createSolids(
   random: Random,
   layouts: Solid[][],
   createForm: (size: number) => Plane[],
@@ -158,20 +96,6 @@ export function drawFragment(context: DrawingContext): Shape[] {
     ...drawFacetedCrystals(context, fragments, createConchoidalRipples).map(distortShape),
   ];
 }
-
-const PLATE_LAYOUTS: Solid[][] = [
-  [
-    { size: 24, x: 16, y: 26, z: -14, yaw: 20, pitch: 52, roll: 38 },
-    { size: 31, x: -6, y: 29, z: -2, yaw: 24, pitch: 48, roll: -24 },
-    { size: 17, x: 20, y: 11, z: 18, yaw: 30, pitch: 36, roll: 26 },
-    { size: 13, x: -17, y: 7, z: 26, yaw: 15, pitch: 30, roll: -28 },
-  ],
-  [
-    { size: 30, x: 6, y: 33, z: -14, yaw: 35, pitch: 50, roll: 20 },
-    { size: 27, x: -6, y: 22, z: 2, yaw: 25, pitch: 36, roll: -30 },
-    { size: 19, x: 12, y: 10, z: 22, yaw: 30, pitch: 26, roll: 14 },
-  ],
-];
 
 export function drawTabular(context: DrawingContext): Shape[] {
   const { random } = context;
