@@ -1,0 +1,18 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customers } from './customer.model.ts';
+
+export const devices = sqliteTable(
+  'devices',
+  {
+    /** A random UUID that the app generates for each installation. */
+    id: text().primaryKey(),
+    /** The caller of the latest request, or null for a guest. Used only to erase their data. */
+    customerId: text().references(() => customers.id, { onDelete: 'cascade' }),
+    /** YYYY-MM-DD in the shop's time zone. */
+    lastSeenOn: text().notNull(),
+  },
+  (table) => [
+    index('devices_customer').on(table.customerId),
+    index('devices_last_seen').on(table.lastSeenOn),
+  ],
+);

@@ -1,0 +1,23 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const LIVE_SESSION_STATUSES = ['scheduled', 'live', 'ended', 'cancelled'] as const;
+export type LiveSessionStatus = (typeof LIVE_SESSION_STATUSES)[number];
+
+export const liveSessions = sqliteTable(
+  'live_sessions',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    startsAt: text().notNull(),
+    status: text({ enum: LIVE_SESSION_STATUSES }).notNull(),
+    /** When the status became `ended` or `cancelled`. Null before that. */
+    endedAt: text(),
+    watchUrl: text(),
+    replayUrl: text(),
+    /** In display order. */
+    featuredProductIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  },
+  (table) => [index('live_sessions_status_start').on(table.status, table.startsAt, table.id)],
+);
+
+export type LiveSessionRow = typeof liveSessions.$inferSelect;

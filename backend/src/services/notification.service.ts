@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { subDays } from 'date-fns/subDays';
+import { desc, eq, lt, sql } from 'drizzle-orm';
+import type { AppContext } from '../config/context.ts';
+import { memoizeByDatabase } from '../config/database.ts';
+import { customerNotifications } from '../models/notification.model.ts';
+import type {
+  NotificationContent,
+  QueuedNotification,
+} from '../validators/notification.validator.ts';
+
+const MAX_LISTED_NOTIFICATION_COUNT = 100;
+const NOTIFICATION_RETENTION_DAYS = 30;
+
+const getNotificationsQuery = memoizeByDatabase((database) => {
+  const { id, kind, targetId, title, body, createdAt, customerId } = customerNotifications;
+  return database
+    .select({ id, kind, targetId, title, body, createdAt })
+    .from(customerNotifications)
+    .where(eq(customerId, sql.placeholder('customerId')))
+    .orderBy(desc(createdAt))
+    .limit(MAX_LISTED_NOTIFICATION_COUNT)
+    .prepare();
+});
+
+/** Call it in the transaction that makes the change, so that both are stored or neither is. */
+export function queueCustomerNotification(
+  context: AppContext,
+  customerId: string,
+  content: NotificationContent,
+): void {
+  context.database
+    .insert(customerNotifications)
+    .values({ ...content, id: randomUUID(), customerId, createdAt: context.getNow().toISOString() })
+    .run();
+}
+
+/** Lists newest first. Reading removes nothing, so every device of the customer receives each one. */
+export function listCustomerNotifications(
+  context: AppContext,
+  customerId: string,
+): QueuedNotification[] {
+  return getNotificationsQuery(context.database).all({ customerId });
+}
+
+export function deleteCustomerNotifications(context: AppContext, customerId: string): void {
+  context.database
+    .delete(customerNotifications)
+    .where(eq(customerNotifications.customerId, customerId))
+    .run();
+}
+
+export function deleteExpiredNotifications(context: AppContext): void {
+  const cutoff = subDays(context.getNow(), NOTIFICATION_RETENTION_DAYS).toISOString();
+  context.database
+    .delete(customerNotifications)
+    .where(lt(customerNotifications.createdAt, cutoff))
+    .run();
+}
