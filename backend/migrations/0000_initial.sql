@@ -32,6 +32,40 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_email_unique` ON `customers` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `customers_inviteCode_unique` ON `customers` (`invite_code`);--> statement-breakpoint
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_id` text,
+	`last_seen_on` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `devices_customer` ON `devices` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `devices_last_seen` ON `devices` (`last_seen_on`);--> statement-breakpoint
+CREATE TABLE `live_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`starts_at` text NOT NULL,
+	`status` text NOT NULL,
+	`ended_at` text,
+	`watch_url` text,
+	`replay_url` text,
+	`featured_product_ids` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `live_sessions_status_start` ON `live_sessions` (`status`,`starts_at`,`id`);--> statement-breakpoint
+CREATE TABLE `customer_notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`target_id` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `customer_notifications_customer` ON `customer_notifications` (`customer_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `customer_notifications_created` ON `customer_notifications` (`created_at`);--> statement-breakpoint
 CREATE TABLE `refresh_tokens` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -46,6 +80,11 @@ CREATE INDEX `refresh_tokens_session` ON `refresh_tokens` (`session_id`);--> sta
 CREATE TABLE `shop_settings` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `restocks` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`restocked_at` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `usage_counts` (

@@ -1,18 +1,6 @@
 import { baseApi as api } from '../baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
-    }),
-    listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
-      query: () => ({ url: `/crystals` }),
-    }),
-    recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
-      query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.body }),
-    }),
-    getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
-      query: () => ({ url: `/shop-settings` }),
-    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.body }),
     }),
@@ -22,26 +10,22 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: (queryArg) => ({ url: `/auth/logout`, method: 'POST', body: queryArg.body }),
     }),
+    listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
+      query: () => ({ url: `/crystals` }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
+      query: () => ({ url: `/shop-settings` }),
+    }),
+    recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
+      query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.body }),
+    }),
   }),
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
-export type GetHealthApiResponse = /** status 200 Success */ {
-  status: 'ok';
-};
-export type GetHealthApiArg = void;
-export type ListCrystalsApiResponse = /** status 200 Success */ {
-  items: Crystal[];
-};
-export type ListCrystalsApiArg = void;
-export type RecordUsageEventApiResponse = unknown;
-export type RecordUsageEventApiArg = {
-  body: {
-    name: UsageEventName;
-  };
-};
-export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
-export type GetShopSettingsApiArg = void;
 export type SignInApiResponse = /** status 200 Success */ {
   accessToken: string;
   refreshToken: string;
@@ -67,6 +51,30 @@ export type SignOutApiArg = {
   body: {
     refreshToken: string;
   };
+};
+export type ListCrystalsApiResponse = /** status 200 Success */ {
+  items: Crystal[];
+};
+export type ListCrystalsApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
+export type GetShopSettingsApiArg = void;
+export type RecordUsageEventApiResponse = unknown;
+export type RecordUsageEventApiArg = {
+  body: {
+    name: UsageEventName;
+  };
+};
+export type Customer = {
+  id: string;
+  email: string;
+  displayName: string;
+  pointsBalance: number;
+  inviteCode: string;
+  birthDate: string | null;
 };
 export type ErrorBody = {
   code: string;
@@ -228,6 +236,19 @@ export type Crystal = {
   popularityTier: number;
   photos: CrystalPhoto[];
 };
+export type ShopSettings = {
+  messagingUrl: string | null;
+  registrationUrl: string;
+  passwordResetUrl: string;
+  accountDeletionUrl: string;
+  contactUrl: string;
+  returnsUrl: string;
+  privacyUrl: string;
+  deliveryNote: string;
+  promoterDetails: string;
+  liveReservationHours: number;
+  streakPrizeProductId: string | null;
+};
 export type UsageEventName =
   | 'app_opened'
   | 'crystal_viewed'
@@ -244,24 +265,3 @@ export type UsageEventName =
   | 'quiz_finished'
   | 'crystal_finder_finished'
   | 'card_shared';
-export type ShopSettings = {
-  messagingUrl: string | null;
-  registrationUrl: string;
-  passwordResetUrl: string;
-  accountDeletionUrl: string;
-  contactUrl: string;
-  returnsUrl: string;
-  privacyUrl: string;
-  deliveryNote: string;
-  promoterDetails: string;
-  liveReservationHours: number;
-  streakPrizeProductId: string | null;
-};
-export type Customer = {
-  id: string;
-  email: string;
-  displayName: string;
-  pointsBalance: number;
-  inviteCode: string;
-  birthDate: string | null;
-};
