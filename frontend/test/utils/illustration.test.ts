@@ -27,6 +27,10 @@ const VARIANT_EXAMPLES = [
   ['blue-lace-agate', 'nodule'],
   ['abalone-shell', 'nacre'],
   ['pearl', 'spheres'],
+  ['cats-eye-quartz', 'catsEye'],
+  ['fossil-shark-tooth', 'sharkTooth'],
+  ['trilobite', 'trilobite'],
+  ['belemnite', 'conicalShell'],
   ['amethyst', undefined],
 ];
 

@@ -6,10 +6,12 @@ extend([lchPlugin]);
 /** Maps a tone to a colour: -1 is deep shadow, 0 the base colour and 1 a highlight. */
 export type ColorRamp = (tone: number) => string;
 
-/** Body colours above this CIE lightness need a darker background and host rock. */
-export const PALE_LIGHTNESS = 84;
-
 const TONE_STEP_COUNT = 16;
+
+// Background hues for stones that have no hue of their own.
+const PAPER_HUE = 90;
+const GREEN_HUE = 175;
+const SLATE_HUE = 225;
 
 export function createColorRamp(baseColor: string): ColorRamp {
   const { l, c, h } = colord(baseColor).toLch();
@@ -44,6 +46,12 @@ export function getLightness(color: string): number {
   return colord(color).toLch().l;
 }
 
+/** A pale body colour needs a darker background and host rock to stand out. */
+export function isPaleColor(color: string): boolean {
+  const { l, c } = colord(color).toLch();
+  return l - c * 0.3 > 75;
+}
+
 export interface BackgroundColors {
   center: string;
   edge: string;
@@ -52,9 +60,10 @@ export interface BackgroundColors {
 /** Tints the background with `bodyColor`, at a lightness that sets off white and black stones. */
 export function getBackgroundColors(bodyColor: string, isDarkTheme: boolean): BackgroundColors {
   const { l, c, h } = colord(bodyColor).toLch();
-  const isPale = l > PALE_LIGHTNESS;
-  const isNeutral = c < (isPale ? 16 : 9);
-  const neutralHue = isPale ? 225 : isDarkTheme ? 175 : 90;
+  const isPale = isPaleColor(bodyColor);
+  const isNeutral = isPale || c < 9;
+  const themeHue = isDarkTheme ? GREEN_HUE : PAPER_HUE;
+  const neutralHue = isPale ? SLATE_HUE : themeHue;
   const createTint = (lightness: number, maxChroma: number): string =>
     colord({
       l: lightness,
@@ -63,9 +72,9 @@ export function getBackgroundColors(bodyColor: string, isDarkTheme: boolean): Ba
     }).toHex();
 
   if (isDarkTheme) {
-    return l < 32
+    return l + c * 0.2 < 29
       ? { center: createTint(47, 5), edge: createTint(21, 5) }
-      : { center: createTint(29, 11), edge: createTint(13, 8) };
+      : { center: createTint(25, 10), edge: createTint(14, 7) };
   }
   return isPale
     ? { center: createTint(87, 8), edge: createTint(77, 12) }

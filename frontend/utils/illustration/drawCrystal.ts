@@ -10,6 +10,7 @@ import {
   drawRhombohedral,
   drawTabular,
 } from './habits/solids';
+import { drawConicalShell, drawSharkTooth, drawTrilobite } from './habits/fossils';
 import { drawGeode } from './habits/nodules';
 import { drawBladed, drawCluster, drawPoint, drawPrismatic } from './habits/prisms';
 import { drawRosette } from './habits/rosette';
@@ -19,9 +20,9 @@ import { createMaterial } from './material';
 import { createRandom } from './random';
 import { createScene, type Scene } from './scene';
 import type { DrawShapes, IllustratedCrystal } from './types';
-import { findVariant } from './variants';
+import { findVariant, type Variant } from './variants';
 
-const DRAW_FUNCTIONS: Record<Habit, DrawShapes> = {
+const HABIT_DRAW_FUNCTIONS: Record<Habit, DrawShapes> = {
   point: drawPoint,
   cluster: drawCluster,
   prismatic: drawPrismatic,
@@ -45,12 +46,18 @@ const DRAW_FUNCTIONS: Record<Habit, DrawShapes> = {
   shell: drawShell,
 };
 
+/** No habit describes the shape of these fossils. */
+const FOSSIL_DRAW_FUNCTIONS: Partial<Record<Variant, DrawShapes>> = {
+  sharkTooth: drawSharkTooth,
+  trilobite: drawTrilobite,
+  conicalShell: drawConicalShell,
+};
+
 /** Draws `crystal` in its habit and colours. The same id always gives the same scene. */
 export function drawCrystal(crystal: IllustratedCrystal): Scene {
-  const shapes = DRAW_FUNCTIONS[crystal.habit]({
-    random: createRandom(crystal.id),
-    material: createMaterial(crystal),
-    variant: findVariant(crystal.id),
-  });
-  return createScene(shapes);
+  const variant = findVariant(crystal.id);
+  const drawShapes =
+    (variant && FOSSIL_DRAW_FUNCTIONS[variant]) ?? HABIT_DRAW_FUNCTIONS[crystal.habit];
+  const context = { random: createRandom(crystal.id), material: createMaterial(crystal), variant };
+  return createScene(drawShapes(context));
 }

@@ -1,5 +1,5 @@
 import type { Lustre } from '@/api/generated/endpoints';
-import { createColorRamp, getLightness, PALE_LIGHTNESS, type ColorRamp } from './color';
+import { createColorRamp, getLightness, isPaleColor, type ColorRamp } from './color';
 import type { IllustratedCrystal } from './types';
 
 interface Finish {
@@ -43,6 +43,6 @@ export function createMaterial({ lustre, illustrationColours }: IllustratedCryst
     getPrimary: createColorRamp(illustrationColours.primary),
     getSecondary: createColorRamp(illustrationColours.secondary),
     isMetallic: lustre === 'metallic' || lustre === 'submetallic',
-    isPale: lightness > PALE_LIGHTNESS,
+    isPale: isPaleColor(illustrationColours.primary),
   };
 }

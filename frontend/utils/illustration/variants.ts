@@ -1,7 +1,11 @@
-/** Features that a trade name implies but that habit, lustre and colour cannot express. */
+/**
+ * Features that a trade name implies but that habit, lustre and colour cannot express.
+ * A habit ignores the variants that it cannot show.
+ */
 const VARIANT_PATTERNS = [
   ['asterism', /^star-/],
-  ['chatoyancy', /(cats|tigers)-eye/],
+  ['catsEye', /cats-eye/],
+  ['chatoyancy', /tigers-eye/],
   ['playOfColor', /(precious|black|boulder|ethiopian)-opal|ammolite|fire-agate/],
   ['schiller', /labradorite|spectrolite|moonstone|sheen|rainbow-obsidian|opalite|hypersthene/],
   ['needleInclusions', /(rutilated|tourmalinated|actinolite)-quartz/],
@@ -13,11 +17,14 @@ const VARIANT_PATTERNS = [
   ['nodule', /agate$|thunder-egg/],
   ['nacre', /abalone|mother-of-pearl/],
   ['spheres', /^pearl$|marbles/],
+  ['sharkTooth', /shark-tooth/],
+  ['trilobite', /trilobite/],
+  ['conicalShell', /belemnite|orthoceras/],
 ] as const;
 
 export type Variant = (typeof VARIANT_PATTERNS)[number][0];
 
-/** Returns the first variant that matches `crystalId`. A habit ignores variants it cannot show. */
+/** Returns the first variant that matches `crystalId`. */
 export function findVariant(crystalId: string): Variant | undefined {
   return VARIANT_PATTERNS.find(([, pattern]) => pattern.test(crystalId))?.[0];
 }

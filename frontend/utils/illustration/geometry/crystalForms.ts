@@ -41,9 +41,9 @@ export function createColumnForm(random: Random, radius: number, length: number)
 export function createBladeForm(random: Random, halfWidth: number, length: number): Plane[] {
   return [
     ...createRing(2, (azimuth) => createPlane(azimuth, 0, halfWidth * 0.3)),
-    ...[50, 130, 230, 310].map((azimuth) => createSlope(azimuth, -1.5, halfWidth * 0.8, length)),
-    createSlope(75, random.nextFloat(35, 70), 0, length),
-    createSlope(-70, random.nextFloat(35, 70), 0, length),
+    ...[50, 130, 230, 310].map((azimuth) => createSlope(azimuth, -0.4, halfWidth * 0.56, length)),
+    createSlope(85, random.nextFloat(22, 55), 0, length),
+    createSlope(-80, random.nextFloat(40, 70), halfWidth * 0.6, length),
   ];
 }
 
@@ -112,10 +112,12 @@ export function createRhombohedronForm(inradius: number): Plane[] {
 
 /** An irregular broken block. */
 export function createFragmentForm(random: Random, inradius: number): Plane[] {
+  const slenderness = random.nextFloat(0.82, 1.12);
   const tiers = [
-    { elevation: -35, faceCount: 5, scale: 1.05 },
-    { elevation: 12, faceCount: 6, scale: 0.92 },
-    { elevation: 48, faceCount: 5, scale: 1.12 },
+    { elevation: -32, faceCount: 5, scale: 1 },
+    { elevation: 12, faceCount: 5, scale: 0.9 / slenderness },
+    { elevation: 42, faceCount: 4, scale: 1.14 },
+    { elevation: 68, faceCount: 2, scale: 1.08 * slenderness },
   ];
   return tiers.flatMap(({ elevation, faceCount, scale }) => {
     const phase = random.nextFloat(0, 360);

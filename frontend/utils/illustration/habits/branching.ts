@@ -1,4 +1,4 @@
-import { jitterPoint } from '../geometry/contours';
+import { jitterPoint, roughenLine } from '../geometry/contours';
 import { interpolatePoint, movePoint, translatePoints, type Point } from '../geometry/point';
 import { drawHostRock } from '../parts/hostRock';
 import type { Random } from '../random';
@@ -52,7 +52,7 @@ function getBranchLines(branches: Branch[], depth: number): Point[][] {
 
 export function drawBranching(context: DrawingContext): Shape[] {
   const { random, material } = context;
-  const branches = [-1, 1, 0].flatMap((side) =>
+  const smoothBranches = [-1, 1, 0].flatMap((side) =>
     createBranches(random, {
       start: [side * 5, 2],
       angle: -90 + side * 38 + random.nextOffset(7),
@@ -60,6 +60,9 @@ export function drawBranching(context: DrawingContext): Shape[] {
       depth: MAX_DEPTH - Math.abs(side),
     }),
   );
+  const branches = material.isMetallic
+    ? smoothBranches.map(({ line, depth }) => ({ line: roughenLine(random, line, 3), depth }))
+    : smoothBranches;
   const strokes = STROKE_PASSES.flatMap(({ widthScale, tone }) =>
     createSequence(MAX_DEPTH + 1, (_, depth): Shape => {
       const width = 4 + depth * 1.3;

@@ -68,14 +68,21 @@ export const FRAGMENT_LAYOUTS: Solid[][] = [
 
 export const PLATE_LAYOUTS: Solid[][] = [
   [
-    { size: 24, x: 16, y: 26, z: -14, yaw: 20, pitch: 52, roll: 38 },
-    { size: 31, x: -6, y: 29, z: -2, yaw: 24, pitch: 48, roll: -24 },
-    { size: 17, x: 20, y: 11, z: 18, yaw: 30, pitch: 36, roll: 26 },
-    { size: 13, x: -17, y: 7, z: 26, yaw: 15, pitch: 30, roll: -28 },
+    { size: 31, x: 10, y: 27, z: -12, yaw: 24, pitch: 20, roll: -58 },
+    { size: 27, x: -15, y: 21, z: 0, yaw: 24, pitch: 22, roll: 52 },
+    { size: 19, x: 19, y: 11, z: 14, yaw: 30, pitch: 14, roll: -28 },
+    { size: 12, x: -10, y: 6, z: 26, yaw: 15, pitch: 16, roll: 26 },
   ],
   [
-    { size: 30, x: 6, y: 33, z: -14, yaw: 35, pitch: 50, roll: 20 },
-    { size: 27, x: -6, y: 22, z: 2, yaw: 25, pitch: 36, roll: -30 },
-    { size: 19, x: 12, y: 10, z: 22, yaw: 30, pitch: 26, roll: 14 },
+    { size: 33, x: -9, y: 29, z: -10, yaw: 25, pitch: 22, roll: -68 },
+    { size: 29, x: 9, y: 21, z: 2, yaw: 25, pitch: 16, roll: -46 },
+    { size: 20, x: 17, y: 9, z: 16, yaw: 30, pitch: 10, roll: -22 },
+    { size: 11, x: -23, y: 7, z: 20, yaw: 20, pitch: 20, roll: 38 },
+  ],
+  [
+    { size: 31, y: 7, yaw: 22, pitch: 4, roll: -4 },
+    { size: 29, x: -3, y: 19, yaw: 22, pitch: 7, roll: -10 },
+    { size: 26, x: 1, y: 32, yaw: 22, pitch: 10, roll: -15 },
+    { size: 18, x: -5, y: 42, yaw: 22, pitch: 12, roll: -19 },
   ],
 ];

@@ -53,7 +53,12 @@ export function drawCubic(context: DrawingContext): Shape[] {
     ...createOctahedronForm(size * context.random.nextFloat(1.58, 1.8)),
   ]);
   const texture = context.material.isMetallic ? createLengthStriations : createGrowthSteps;
-  return [...drawHostRock(context, 45), ...drawFacetedCrystals(context, cubes, texture)];
+  // Internal reflections at full strength would obscure the three visible faces of a cube.
+  const material = { ...context.material, clarity: context.material.clarity / 2 };
+  return [
+    ...drawHostRock(context, 45),
+    ...drawFacetedCrystals({ ...context, material }, cubes, texture),
+  ];
 }
 
 export function drawOctahedral(context: DrawingContext): Shape[] {
@@ -101,7 +106,7 @@ export function drawTabular(context: DrawingContext): Shape[] {
   const { random } = context;
   const sideCount = random.nextItem([4, 6]);
   const plates = createSolids(random, PLATE_LAYOUTS, (size) =>
-    createPlateForm(random, sideCount, size, 2.5 + size * 0.11),
+    createPlateForm(random, sideCount, size, 2 + size * 0.1),
   );
   return [...drawHostRock(context, 41), ...drawFacetedCrystals(context, plates, createGrowthSteps)];
 }

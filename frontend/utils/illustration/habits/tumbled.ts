@@ -9,6 +9,7 @@ import {
 } from '../patterns/grains';
 import {
   drawAsterism,
+  drawCatsEye,
   drawChatoyancy,
   drawPlayOfColor,
   drawSchiller,
@@ -19,8 +20,9 @@ import type { Variant } from '../variants';
 import { drawAgateNodule } from './nodules';
 import { drawFibreBundles } from './fibreBundles';
 
-const VARIANT_PATTERNS: Partial<Record<Variant, DrawShapes>> = {
+const PATTERN_DRAW_FUNCTIONS: Partial<Record<Variant, DrawShapes>> = {
   asterism: drawAsterism,
+  catsEye: drawCatsEye,
   chatoyancy: drawChatoyancy,
   dendrites: drawDendrites,
   glitter: drawGlitter,
@@ -31,7 +33,8 @@ const VARIANT_PATTERNS: Partial<Record<Variant, DrawShapes>> = {
 };
 
 function drawTumbled(context: DrawingContext, drawDefaultPattern: DrawShapes): Shape[] {
-  const drawPattern = (context.variant && VARIANT_PATTERNS[context.variant]) ?? drawDefaultPattern;
+  const drawPattern =
+    (context.variant && PATTERN_DRAW_FUNCTIONS[context.variant]) ?? drawDefaultPattern;
   return drawPolishedStones(context, drawPattern(context));
 }
 

@@ -83,6 +83,22 @@ export function drawChatoyancy({ random, material }: DrawingContext): Shape[] {
   ];
 }
 
+export function drawCatsEye({ random, material }: DrawingContext): Shape[] {
+  const angle = random.nextOffset(20);
+  const createRay = (halfWidth: number): Point[] =>
+    rotatePoints(createEllipse([0, 0], halfWidth, 62), angle);
+  return [
+    drawGlow(createGlowGradient(material.getSecondary(0.2)), createRay(24), 0.75),
+    {
+      contours: createStreaks(random, 70, angle, 40),
+      stroke: material.getPrimary(-0.3),
+      strokeWidth: 0.25,
+      opacity: 0.3,
+    },
+    drawGlow(HIGHLIGHT_GRADIENT, createRay(4.5), 1),
+  ];
+}
+
 export function drawAsterism({ random, material }: DrawingContext): Shape[] {
   const phase = random.nextFloat(0, 60);
   const createStar = (waist: number): Point[] =>
