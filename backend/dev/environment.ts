@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnvironment, type Environment } from '../src/config/environment.ts';
-import { BACKEND_DIRECTORY } from '../src/config/paths.ts';
+import { BACKEND_DIRECTORY, DEFAULT_DATA_DIRECTORY } from '../src/config/paths.ts';
 
 const DEFAULT_PORT = 4000;
 const DEFAULT_PHOTO_DIRECTORY = path.resolve(BACKEND_DIRECTORY, '../../shared/photos');
@@ -12,7 +12,7 @@ export function createDevEnvironment(variables: NodeJS.ProcessEnv): Environment 
   const publicUrl = variables.PUBLIC_URL ?? `http://localhost:${port}`;
   return parseEnvironment({
     PORT: String(port),
-    DATA_DIRECTORY: path.join(BACKEND_DIRECTORY, 'data'),
+    DATA_DIRECTORY: DEFAULT_DATA_DIRECTORY,
     PUBLIC_URL: publicUrl,
     JWT_SECRET: 'development-jwt-secret-not-for-production',
     WEBSITE_URL: `http://${new URL(publicUrl).hostname}:${port + 1}`,

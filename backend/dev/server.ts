@@ -1,5 +1,6 @@
 import { createAppContext } from '../src/config/context.ts';
 import { runServer } from '../src/lifecycle.ts';
+import { hasCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';
@@ -12,5 +13,8 @@ await seedSampleData(context);
 console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
 for (const { email } of Object.values(TEST_CUSTOMERS)) {
   console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
+}
+if (!hasCrystalPhotos(context) && !context.environment.PHOTO_DIRECTORY) {
+  console.log('No photographs are stored. Run "npm run import:photos" to download them.');
 }
 await runServer(context);

@@ -1,10 +1,9 @@
-import path from 'node:path';
 import { z } from 'zod';
-import { BACKEND_DIRECTORY } from './paths.ts';
+import { DEFAULT_DATA_DIRECTORY } from './paths.ts';
 
 /** The variables of `npm run import:photos`. None is required, and none is a secret. */
 export const photoImportEnvironmentSchema = z.object({
-  DATA_DIRECTORY: z.string().min(1).default(path.join(BACKEND_DIRECTORY, 'data')),
+  DATA_DIRECTORY: z.string().min(1).default(DEFAULT_DATA_DIRECTORY),
   COMMONS_API_URL: z
     .url({ protocol: /^https?$/ })
     .default('https://commons.wikimedia.org/w/api.php'),
