@@ -14,7 +14,8 @@ const MAX_NODE_COUNT = 130;
 const PATH_DATA_PATTERN = /^(M-?\d+ -?\d+(L-?\d+ -?\d+|Q-?\d+( -?\d+){3})+Z?)+$/;
 
 const VARIANT_EXAMPLES = [
-  ['star-ruby', 'asterism'],
+  ['star-diopside', 'fourRayStar'],
+  ['star-ruby', 'sixRayStar'],
   ['tigers-eye', 'chatoyancy'],
   ['black-opal', 'playOfColor'],
   ['labradorite', 'schiller'],

@@ -3,7 +3,8 @@
  * A habit ignores the variants that it cannot show.
  */
 const VARIANT_PATTERNS = [
-  ['asterism', /^star-/],
+  ['fourRayStar', /^star-diopside/],
+  ['sixRayStar', /^star-/],
   ['catsEye', /cats-eye/],
   ['chatoyancy', /tigers-eye/],
   ['playOfColor', /(precious|black|boulder|ethiopian)-opal|ammolite|fire-agate/],

@@ -7,10 +7,15 @@ import { SceneSvg } from './SceneSvg';
 
 interface CrystalIllustrationProps {
   crystal: IllustratedCrystal;
+  /** The height at the top, such as the status bar's, that shows only background. */
+  topInset?: number;
 }
 
 /** Fills its parent, of any aspect ratio, with a drawing of `crystal` on a tinted background. */
-export function CrystalIllustration({ crystal }: CrystalIllustrationProps): ReactNode {
+export function CrystalIllustration({
+  crystal,
+  topInset = 0,
+}: CrystalIllustrationProps): ReactNode {
   const isDarkTheme = useColorScheme() === 'dark';
   // A recycled list row redraws at low priority, so that drawing does not hold up scrolling.
   const drawnCrystal = useDeferredValue(crystal);
@@ -28,8 +33,8 @@ export function CrystalIllustration({ crystal }: CrystalIllustrationProps): Reac
     >
       <View
         collapsable={false}
-        className="absolute inset-0"
-        style={{ opacity: isSceneStale ? 0 : 1 }}
+        className="absolute inset-x-0 bottom-0"
+        style={{ top: topInset, opacity: isSceneStale ? 0 : 1 }}
       >
         <SceneSvg scene={scene} backlightColor={center} />
       </View>

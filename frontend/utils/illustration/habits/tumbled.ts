@@ -21,7 +21,8 @@ import { drawAgateNodule } from './nodules';
 import { drawFibreBundles } from './fibreBundles';
 
 const PATTERN_DRAW_FUNCTIONS: Partial<Record<Variant, DrawShapes>> = {
-  asterism: drawAsterism,
+  fourRayStar: (context) => drawAsterism(context, 4),
+  sixRayStar: (context) => drawAsterism(context, 6),
   catsEye: drawCatsEye,
   chatoyancy: drawChatoyancy,
   dendrites: drawDendrites,

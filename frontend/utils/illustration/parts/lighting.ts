@@ -6,7 +6,7 @@ import { createGlowGradient } from '../gradients';
 import type { Gradient, Shape } from '../types';
 
 export const HIGHLIGHT_COLOR = '#FFFFFF';
-export const SHADOW_COLOR = '#0B0F0E';
+const SHADOW_COLOR = '#0B0F0E';
 
 const LIGHT_DIRECTION = createUnitVector(-0.66, 0.62, 0.42);
 const SHADOW_GRADIENT = createGlowGradient(SHADOW_COLOR);

@@ -99,10 +99,10 @@ export function drawCatsEye({ random, material }: DrawingContext): Shape[] {
   ];
 }
 
-export function drawAsterism({ random, material }: DrawingContext): Shape[] {
+export function drawAsterism({ random, material }: DrawingContext, rayCount: number): Shape[] {
   const phase = random.nextFloat(0, 60);
   const createStar = (waist: number): Point[] =>
-    createRing(12, (angle, index) =>
+    createRing(rayCount * 2, (angle, index) =>
       movePoint([0, 0], phase + angle, index % 2 === 0 ? 50 : waist),
     );
   return [
