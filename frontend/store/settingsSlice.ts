@@ -9,6 +9,7 @@ const initialState: Settings = {
   liveReminders: false,
   liveReminderMinutes: 30,
   fullMoonReminder: false,
+  birthDate: null,
 };
 
 export const settingsSlice = createSlice({

@@ -4,4 +4,6 @@ export interface Settings {
   liveReminders: boolean;
   liveReminderMinutes: number;
   fullMoonReminder: boolean;
+  /** A `YYYY-MM-DD` local date, or null until the user enters one. */
+  birthDate: string | null;
 }
