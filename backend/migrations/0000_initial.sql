@@ -1,3 +1,83 @@
+CREATE TABLE `backup_items` (
+	`customer_id` text NOT NULL,
+	`id` text NOT NULL,
+	`crystal_id` text,
+	`custom_name` text NOT NULL,
+	`notes` text NOT NULL,
+	`acquired_on` text,
+	`price_paid_minor` integer,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`photo_ids` text NOT NULL,
+	`photo_history` text NOT NULL,
+	PRIMARY KEY(`customer_id`, `id`),
+	FOREIGN KEY (`customer_id`) REFERENCES `backups`(`customer_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `backup_items_deleted` ON `backup_items` (`customer_id`,`deleted_at`,`id`);--> statement-breakpoint
+CREATE TABLE `backup_wishlist_items` (
+	`customer_id` text NOT NULL,
+	`crystal_id` text NOT NULL,
+	`id` text NOT NULL,
+	`notify_on_stock` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	PRIMARY KEY(`customer_id`, `crystal_id`),
+	FOREIGN KEY (`customer_id`) REFERENCES `backups`(`customer_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `backups` (
+	`customer_id` text PRIMARY KEY NOT NULL,
+	`backed_up_at` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `backup_photos` (
+	`customer_id` text NOT NULL,
+	`id` text NOT NULL,
+	`storage_key` text NOT NULL,
+	`byte_count` integer NOT NULL,
+	`reference_count` integer DEFAULT 0 NOT NULL,
+	`retained_at` text NOT NULL,
+	PRIMARY KEY(`customer_id`, `id`),
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `backup_photos_size` ON `backup_photos` (`customer_id`,`byte_count`);--> statement-breakpoint
+CREATE INDEX `backup_photos_retention` ON `backup_photos` (`reference_count`,`retained_at`);--> statement-breakpoint
+CREATE TABLE `basket_lines` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`customer_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`unit_price_minor` integer NOT NULL,
+	`live_session_id` text,
+	`live_reservation_id` text,
+	`prize_id` text,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`live_session_id`) REFERENCES `live_sessions`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`live_reservation_id`) REFERENCES `live_reservations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`prize_id`) REFERENCES `prizes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `basket_lines_customer` ON `basket_lines` (`customer_id`);--> statement-breakpoint
+CREATE TABLE `baskets` (
+	`customer_id` text PRIMARY KEY NOT NULL,
+	`points_to_redeem` integer NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `chat_handles` (
+	`chat_handle` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `chat_handles_customer` ON `chat_handles` (`customer_id`);--> statement-breakpoint
 CREATE TABLE `crystals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL,
@@ -41,6 +121,35 @@ CREATE TABLE `devices` (
 --> statement-breakpoint
 CREATE INDEX `devices_customer` ON `devices` (`customer_id`);--> statement-breakpoint
 CREATE INDEX `devices_last_seen` ON `devices` (`last_seen_on`);--> statement-breakpoint
+CREATE TABLE `file_deletions` (
+	`storage_key` text PRIMARY KEY NOT NULL,
+	`due_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `file_deletions_due` ON `file_deletions` (`due_at`);--> statement-breakpoint
+CREATE TABLE `live_reservations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`live_session_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`unit_price_minor` integer NOT NULL,
+	`customer_id` text,
+	`chat_handle` text,
+	`code` text,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	`expires_at` text NOT NULL,
+	`extended_until` text,
+	FOREIGN KEY (`live_session_id`) REFERENCES `live_sessions`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `live_reservations_code_unique` ON `live_reservations` (`code`);--> statement-breakpoint
+CREATE INDEX `live_reservations_session` ON `live_reservations` (`live_session_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `live_reservations_customer` ON `live_reservations` (`customer_id`,`status`);--> statement-breakpoint
+CREATE INDEX `live_reservations_chat_handle` ON `live_reservations` (`chat_handle`,`customer_id`);--> statement-breakpoint
+CREATE INDEX `live_reservations_expiry` ON `live_reservations` (`status`,`expires_at`);--> statement-breakpoint
 CREATE TABLE `live_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -66,6 +175,116 @@ CREATE TABLE `customer_notifications` (
 --> statement-breakpoint
 CREATE INDEX `customer_notifications_customer` ON `customer_notifications` (`customer_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `customer_notifications_created` ON `customer_notifications` (`created_at`);--> statement-breakpoint
+CREATE TABLE `order_lines` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`title` text NOT NULL,
+	`qty` integer NOT NULL,
+	`unit_price_minor` integer NOT NULL,
+	`source` text NOT NULL,
+	`prize_id` text,
+	`live_reservation_id` text,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `order_lines_order` ON `order_lines` (`order_id`);--> statement-breakpoint
+CREATE TABLE `orders` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`number` text NOT NULL,
+	`customer_id` text,
+	`origin` text NOT NULL,
+	`state` text NOT NULL,
+	`total_minor` integer NOT NULL,
+	`points_redeemed` integer DEFAULT 0 NOT NULL,
+	`basket_checksum` text,
+	`checkout_token` text,
+	`placed_at` text NOT NULL,
+	`expires_at` text,
+	`paid_at` text,
+	`shipped_at` text,
+	`cancelled_at` text,
+	`flags` text DEFAULT '[]' NOT NULL,
+	`flagged_at` text,
+	`resolution_note` text,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_checkoutToken_unique` ON `orders` (`checkout_token`);--> statement-breakpoint
+CREATE INDEX `orders_customer` ON `orders` (`customer_id`,`placed_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `orders_pending_customer` ON `orders` (`customer_id`) WHERE expires_at is not null;--> statement-breakpoint
+CREATE INDEX `orders_expiry` ON `orders` (`expires_at`) WHERE expires_at is not null;--> statement-breakpoint
+CREATE INDEX `orders_flagged` ON `orders` (`flagged_at`) WHERE flagged_at is not null;--> statement-breakpoint
+CREATE TABLE `points_entries` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`customer_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`points_delta` integer NOT NULL,
+	`reason` text NOT NULL,
+	`order_id` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `points_entries_customer` ON `points_entries` (`customer_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `points_entries_order` ON `points_entries` (`order_id`);--> statement-breakpoint
+CREATE TABLE `prizes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`idempotency_key` text NOT NULL,
+	`status` text NOT NULL,
+	`product_id` text,
+	`awarded_at` text NOT NULL,
+	`expires_at` text,
+	`order_id` text,
+	`shipped_at` text,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `prizes_idempotencyKey_unique` ON `prizes` (`idempotency_key`);--> statement-breakpoint
+CREATE INDEX `prizes_customer` ON `prizes` (`customer_id`,`awarded_at`,`id`);--> statement-breakpoint
+CREATE INDEX `prizes_expiry` ON `prizes` (`status`,`expires_at`);--> statement-breakpoint
+CREATE INDEX `prizes_order` ON `prizes` (`order_id`);--> statement-breakpoint
+CREATE TABLE `product_search_prefixes` (
+	`prefix` text NOT NULL,
+	`early_access_from` text NOT NULL,
+	`product_id` text NOT NULL,
+	PRIMARY KEY(`prefix`, `early_access_from`, `product_id`),
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `product_search_prefixes_product` ON `product_search_prefixes` (`product_id`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`crystal_id` text,
+	`title` text NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`delivery_name` text,
+	`price_minor` integer NOT NULL,
+	`image_ids` text DEFAULT '[]' NOT NULL,
+	`image_urls` text DEFAULT '[]' NOT NULL,
+	`is_one_of_a_kind` integer NOT NULL,
+	`is_published` integer DEFAULT true NOT NULL,
+	`early_access_from` text NOT NULL,
+	`public_from` text NOT NULL,
+	`stock_on_hand` integer DEFAULT 0 NOT NULL,
+	`reserved_stock` integer DEFAULT 0 NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `products_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
+CREATE INDEX `products_crystal_list` ON `products` (`crystal_id`,`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
+CREATE INDEX `products_delivery_list` ON `products` (`delivery_name`,`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
+CREATE INDEX `products_in_stock_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`) WHERE stock_on_hand > reserved_stock;--> statement-breakpoint
+CREATE INDEX `products_with_delivery_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`) WHERE delivery_name is not null;--> statement-breakpoint
 CREATE TABLE `refresh_tokens` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -82,6 +301,35 @@ CREATE TABLE `shop_settings` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `stock_movements` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`type` text NOT NULL,
+	`stock_delta` integer NOT NULL,
+	`order_id` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stock_movements_product` ON `stock_movements` (`product_id`);--> statement-breakpoint
+CREATE INDEX `stock_movements_order` ON `stock_movements` (`order_id`);--> statement-breakpoint
+CREATE TABLE `stock_reservations` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`qty` integer NOT NULL,
+	`owner_type` text NOT NULL,
+	`owner_id` text NOT NULL,
+	`pending_order_id` text,
+	`expires_at` text,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`pending_order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stock_reservations_owner` ON `stock_reservations` (`owner_type`,`owner_id`);--> statement-breakpoint
+CREATE INDEX `stock_reservations_product` ON `stock_reservations` (`product_id`);--> statement-breakpoint
+CREATE INDEX `stock_reservations_pending_order` ON `stock_reservations` (`pending_order_id`);--> statement-breakpoint
+CREATE INDEX `stock_reservations_expiry` ON `stock_reservations` (`expires_at`) WHERE expires_at is not null;--> statement-breakpoint
 CREATE TABLE `restocks` (
 	`product_id` text PRIMARY KEY NOT NULL,
 	`restocked_at` text NOT NULL

@@ -10,6 +10,43 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: (queryArg) => ({ url: `/auth/logout`, method: 'POST', body: queryArg.body }),
     }),
+    getBackup: build.query<GetBackupApiResponse, GetBackupApiArg>({
+      query: (queryArg) => ({
+        url: `/backup`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getBackupSummary: build.query<GetBackupSummaryApiResponse, GetBackupSummaryApiArg>({
+      query: () => ({ url: `/backup/summary` }),
+    }),
+    mergeBackup: build.mutation<MergeBackupApiResponse, MergeBackupApiArg>({
+      query: (queryArg) => ({
+        url: `/backup/collection`,
+        method: 'PUT',
+        body: queryArg.backupChanges,
+      }),
+    }),
+    findMissingBackupPhotos: build.mutation<
+      FindMissingBackupPhotosApiResponse,
+      FindMissingBackupPhotosApiArg
+    >({
+      query: (queryArg) => ({ url: `/backup/photos/missing`, method: 'POST', body: queryArg.body }),
+    }),
+    uploadBackupPhoto: build.mutation<UploadBackupPhotoApiResponse, UploadBackupPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/backup/photos`,
+        method: 'POST',
+        body: queryArg.body,
+        params: {
+          originalId: queryArg.originalId,
+        },
+      }),
+    }),
+    getBackupPhoto: build.query<GetBackupPhotoApiResponse, GetBackupPhotoApiArg>({
+      query: (queryArg) => ({ url: `/backup/photos/${encodeURIComponent(String(queryArg.id))}` }),
+    }),
     listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
       query: () => ({ url: `/crystals` }),
     }),
@@ -52,6 +89,38 @@ export type SignOutApiArg = {
     refreshToken: string;
   };
 };
+export type GetBackupApiResponse = /** status 200 Success */ BackupPage;
+export type GetBackupApiArg = {
+  cursor?: string;
+};
+export type GetBackupSummaryApiResponse = /** status 200 Success */ BackupSummary;
+export type GetBackupSummaryApiArg = void;
+export type MergeBackupApiResponse = /** status 200 Success */ BackupMergeResult;
+export type MergeBackupApiArg = {
+  backupChanges: BackupChanges;
+};
+export type FindMissingBackupPhotosApiResponse = /** status 200 Success */ {
+  photoIds: string[];
+};
+export type FindMissingBackupPhotosApiArg = {
+  body: {
+    photoIds: string[];
+  };
+};
+export type UploadBackupPhotoApiResponse = /** status 200 Success */ {
+  id: string;
+};
+export type UploadBackupPhotoApiArg = {
+  /** The id of a restored photo, whose re-encoded bytes have a different digest. */
+  originalId?: string;
+  body: {
+    photo: Blob;
+  };
+};
+export type GetBackupPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetBackupPhotoApiArg = {
+  id: string;
+};
 export type ListCrystalsApiResponse = /** status 200 Success */ {
   items: Crystal[];
 };
@@ -79,6 +148,102 @@ export type Customer = {
 export type ErrorBody = {
   code: string;
   message: string;
+};
+export type PhotoRecord = {
+  id: string;
+  /** When a user last added the photo to the item. */
+  addedAt: string;
+  /** When a user last removed it. */
+  removedAt: string | null;
+  /** The updatedAt of the newest version that had the photo. */
+  listedAt: string;
+  /** Its index in the photoIds of that version. */
+  sortIndex: number;
+};
+export type PhotoHistory = {
+  /** The updatedAt of the newest version recorded. */
+  updatedAt: string;
+  /** The updatedAt of the newest tombstone. */
+  clearedAt: string | null;
+  records: PhotoRecord[];
+};
+export type BackupItem = {
+  id: string;
+  crystalId: string | null;
+  customName: string;
+  photoIds: string[];
+  notes: string;
+  acquiredOn: string | null;
+  pricePaidMinor: number | null;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: string | null;
+  photoHistory: PhotoHistory;
+};
+export type BackupWishlistItem = {
+  id: string;
+  crystalId: string;
+  notifyOnStock: boolean;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: string | null;
+};
+export type BackupPage = {
+  items: BackupItem[];
+  wishlist: BackupWishlistItem[];
+  nextCursor: string | null;
+};
+export type BackupSummary = {
+  backedUpAt: string | null;
+  itemIds: string[];
+  wishlistCrystalIds: string[];
+};
+export type BackupMergeResult = {
+  items: BackupItem[];
+  wishlist: BackupWishlistItem[];
+  backedUpAt: string;
+};
+export type PhotoRecordInput = {
+  id: string;
+  /** When a user last added the photo to the item. */
+  addedAt: string;
+  /** When a user last removed it. */
+  removedAt: string | null;
+  /** The updatedAt of the newest version that had the photo. */
+  listedAt: string;
+  /** Its index in the photoIds of that version. */
+  sortIndex: number;
+};
+export type PhotoHistoryInput = {
+  /** The updatedAt of the newest version recorded. */
+  updatedAt: string;
+  /** The updatedAt of the newest tombstone. */
+  clearedAt: string | null;
+  records: PhotoRecordInput[];
+};
+export type BackupItemInput = {
+  id: string;
+  crystalId?: string | null;
+  customName: string;
+  photoIds: string[];
+  notes: string;
+  acquiredOn?: string | null;
+  pricePaidMinor?: number | null;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt?: string | null;
+  photoHistory?: PhotoHistoryInput | null;
+};
+export type BackupChanges = {
+  items: BackupItemInput[];
+  wishlist: {
+    id: string;
+    crystalId: string;
+    notifyOnStock: boolean;
+    createdAt: string;
+    updatedAt?: string;
+    deletedAt?: string | null;
+  }[];
 };
 export type MaterialType =
   'mineral' | 'variety' | 'rock' | 'mineraloid' | 'organic' | 'treated' | 'man-made';
