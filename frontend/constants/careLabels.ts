@@ -1,21 +1,21 @@
 import type { CareRating, HazardKind, ImitationRisk } from '@/api/generated/endpoints';
 
 export const WATER_LABELS: Record<CareRating, string> = {
-  safe: 'Safe to rinse',
+  safe: 'Safe',
   brief: 'Don’t soak',
   avoid: 'Keep dry',
 };
 
 export const SUNLIGHT_LABELS: Record<CareRating, string> = {
-  safe: 'Safe in sunlight',
-  brief: 'Limit sunlight',
-  avoid: 'Keep out of the sun',
+  safe: 'Safe',
+  brief: 'Limit',
+  avoid: 'Avoid',
 };
 
 export const IMITATION_LABELS: Record<ImitationRisk, string> = {
-  low: 'Rarely imitated',
-  medium: 'Sometimes imitated',
-  high: 'Often imitated',
+  low: 'Rarely',
+  medium: 'Sometimes',
+  high: 'Often',
 };
 
 export const HAZARD_LABELS: Record<HazardKind, string> = {

@@ -74,7 +74,7 @@ const COMPARED_PROPERTIES: Record<string, (crystal: Crystal) => string> = {
   Sunlight: ({ sunlightRating }) => SUNLIGHT_LABELS[sunlightRating],
   Handling: ({ hazards }) =>
     hazards.map(({ kind }) => HAZARD_LABELS[kind]).join(', ') || 'No warning',
-  Fakes: ({ imitationRisk }) => IMITATION_LABELS[imitationRisk],
+  Imitated: ({ imitationRisk }) => IMITATION_LABELS[imitationRisk],
 };
 
 /** Splits the physical and care properties of two crystals by whether their values are equal. */

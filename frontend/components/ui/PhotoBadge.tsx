@@ -10,7 +10,13 @@ interface PhotoBadgeProps {
 export function PhotoBadge({ label }: PhotoBadgeProps): ReactNode {
   return (
     <View className="max-w-full rounded-full bg-black/60 px-2.5 py-1">
-      <Text variant="label" color="onHero" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        color="onHero"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </View>

@@ -38,11 +38,12 @@ export function PhotoCarousel<Item extends Photo>({
   renderOverlay,
 }: PhotoCarouselProps<Item>): ReactNode {
   const carouselRef = useRef<CarouselRef>(null);
-  // The photo moves with the pointer, so a swipe also ends inside its press area.
+  // A press that ends during a scroll is part of the swipe, and must not open the viewer.
   const isScrollingRef = useRef(false);
   const [snappedIndex, setSnappedIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const currentIndex = Math.min(snappedIndex, photos.length - 1);
+  const currentPhoto = photos[currentIndex];
 
   function closeViewer(index: number): void {
     setIsViewerOpen(false);
@@ -56,7 +57,6 @@ export function PhotoCarousel<Item extends Photo>({
         data={photos}
         style={{ width, height }}
         scrollEnabled={photos.length > 1}
-        overscrollEnabled={false}
         onConfigurePanGesture={configurePanGesture}
         onScrollStart={() => (isScrollingRef.current = true)}
         onSnapToItem={(index) => {
@@ -80,7 +80,7 @@ export function PhotoCarousel<Item extends Photo>({
         className="absolute inset-x-[5%] h-11 flex-row items-center gap-3"
         style={{ bottom: bottomInset }}
       >
-        {renderOverlay?.(photos[currentIndex])}
+        {currentPhoto && renderOverlay?.(currentPhoto)}
         {photos.length > 1 && (
           <View aria-hidden className="pointer-events-none ml-auto">
             <PhotoBadge label={`${currentIndex + 1} / ${photos.length}`} />

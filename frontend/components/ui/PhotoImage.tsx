@@ -51,16 +51,17 @@ export function PhotoImage({ photo, isZoomable, isCompact, onLoad }: PhotoImageP
     <Image
       testID="photo-image"
       source={sourceUrl}
-      placeholder={photo.thumbnailUrl}
+      placeholder={sourceUrl === photo.thumbnailUrl ? undefined : photo.thumbnailUrl}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
-      recyclingKey={photo.url}
+      recyclingKey={sourceUrl}
       cachePolicy="memory-disk"
       allowDownscaling={!isZoomable}
       transition={FADE_IN_DURATION_MS}
       onLoad={onLoad}
       onError={() => setFailedUrls([...failedUrls, sourceUrl])}
-      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      draggable={false}
+      style={StyleSheet.absoluteFill}
     />
   );
 }

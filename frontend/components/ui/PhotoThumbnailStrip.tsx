@@ -16,7 +16,7 @@ export function PhotoThumbnailStrip({
   onSelect,
 }: PhotoThumbnailStripProps): ReactNode {
   return (
-    <View role="tablist" className="flex-row flex-wrap justify-center gap-1 px-gutter pb-3 pt-1">
+    <View role="tablist" className="flex-row flex-wrap justify-center gap-1">
       {photos.map(({ url, thumbnailUrl }, index) => (
         <Pressable
           key={index}

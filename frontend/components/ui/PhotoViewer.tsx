@@ -28,6 +28,7 @@ export function PhotoViewer({ title, photos, initialIndex, onClose }: PhotoViewe
   const { top, bottom } = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [gallerySize, setGallerySize] = useState({ width: 0, height: 0 });
   const caption = photos.at(index)?.caption;
 
   function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
@@ -46,19 +47,7 @@ export function PhotoViewer({ title, photos, initialIndex, onClose }: PhotoViewe
       <StatusBar style="light" />
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View className="flex-1 bg-black">
-          <Gallery
-            ref={galleryRef}
-            data={photos}
-            initialIndex={initialIndex}
-            maxScale={MAX_SCALE}
-            tapOnEdgeToItem={false}
-            renderItem={(photo) => <PhotoViewerPage photo={photo} />}
-            onIndexChange={setIndex}
-            onVerticalPull={handleVerticalPull}
-          />
-        </View>
-        <View className="absolute inset-x-0 top-0 bg-black/70" style={{ paddingTop: top }}>
+        <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
           <View className="flex-row items-center gap-3 px-gutter py-2.5">
             <IconButton icon={X} label="Close" onPress={() => onClose(index)} />
             <View className="flex-1">
@@ -70,20 +59,35 @@ export function PhotoViewer({ title, photos, initialIndex, onClose }: PhotoViewe
               </Text>
             </View>
           </View>
-        </View>
-        <View className="absolute inset-x-0 bottom-0 bg-black/70" style={{ paddingBottom: bottom }}>
-          {caption !== undefined && (
-            <Text variant="caption" color="onHeroMuted" className="px-gutter py-3 text-center">
-              {caption}
-            </Text>
-          )}
-          {photos.length > 1 && (
-            <PhotoThumbnailStrip
-              photos={photos}
-              selectedIndex={index}
-              onSelect={(selectedIndex) => galleryRef.current?.setIndex(selectedIndex)}
+          <View
+            className="flex-1"
+            onLayout={({ nativeEvent }) => setGallerySize(nativeEvent.layout)}
+          >
+            <Gallery
+              ref={galleryRef}
+              data={photos}
+              initialIndex={initialIndex}
+              maxScale={MAX_SCALE}
+              tapOnEdgeToItem={false}
+              renderItem={(photo) => <PhotoViewerPage photo={photo} containerSize={gallerySize} />}
+              onIndexChange={setIndex}
+              onVerticalPull={handleVerticalPull}
             />
-          )}
+          </View>
+          <View className="gap-3 px-gutter py-3">
+            {caption !== undefined && (
+              <Text variant="caption" color="onHeroMuted" className="text-center">
+                {caption}
+              </Text>
+            )}
+            {photos.length > 1 && (
+              <PhotoThumbnailStrip
+                photos={photos}
+                selectedIndex={index}
+                onSelect={(selectedIndex) => galleryRef.current?.setIndex(selectedIndex)}
+              />
+            )}
+          </View>
         </View>
       </GestureHandlerRootView>
     </Modal>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { FirstLaunchOfflineState } from '@/components/guide/list/FirstLaunchOfflineState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { selectCatalogueRefreshError, selectIsCatalogueLoaded } from '@/store/guide/catalogueSlice';
 import { refreshCatalogue } from '@/store/guide/catalogueThunks';
+import { selectIsOffline } from '@/store/lifecycleSlice';
 
 interface CatalogueGateProps {
   skeleton: ReactNode;
@@ -14,9 +16,11 @@ interface CatalogueGateProps {
 export function CatalogueGate({ skeleton, children }: CatalogueGateProps): ReactNode {
   const dispatch = useAppDispatch();
   const isLoaded = useAppSelector(selectIsCatalogueLoaded);
+  const isOffline = useAppSelector(selectIsOffline);
   const error = useAppSelector(selectCatalogueRefreshError);
 
   if (isLoaded) return children;
+  if (isOffline) return <FirstLaunchOfflineState />;
   return (
     <ScrollContent>
       {error ? (

@@ -1,19 +1,27 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton } from '@/components/ui/BackButton';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useGoBack } from '@/hooks/useGoBack';
 
 export const HEADER_HEIGHT = 64;
 
 const FADE_DISTANCE = 24;
 /** The scroll distance from `collapseOffset` until the header covers the screen's own title. */
 const TITLE_DISTANCE = 72;
-const SCRIM_COLORS = ['rgba(0, 0, 0, 0.65)', 'rgba(0, 0, 0, 0.3)', 'rgba(0, 0, 0, 0)'] as const;
+const SCRIM_COLORS = ['rgba(0, 0, 0, 0.7)', 'rgba(0, 0, 0, 0.35)', 'rgba(0, 0, 0, 0)'] as const;
 
 function getFadeOpacity(offset: number, opaqueOffset: number): number {
   'worklet';
@@ -26,7 +34,6 @@ interface CollapsingHeaderProps {
   scrollOffset: SharedValue<number>;
   /** The scroll offset at which the content reaches the header. */
   collapseOffset: number;
-  isCollapsed: boolean;
   hasPhoto: boolean;
 }
 
@@ -36,17 +43,25 @@ export function CollapsingHeader({
   actions,
   scrollOffset,
   collapseOffset,
-  isCollapsed,
   hasPhoto,
 }: CollapsingHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
   const isFocused = useIsFocused();
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: getFadeOpacity(scrollOffset.get(), collapseOffset),
   }));
   const titleStyle = useAnimatedStyle(() => ({
     opacity: getFadeOpacity(scrollOffset.get(), collapseOffset + TITLE_DISTANCE),
   }));
+
+  useAnimatedReaction(
+    () => getFadeOpacity(scrollOffset.get(), collapseOffset) > 0.5,
+    (isOpaque, wasOpaque) => {
+      if (isOpaque !== wasOpaque) scheduleOnRN(setIsCollapsed, isOpaque);
+    },
+  );
 
   return (
     <View
@@ -62,7 +77,7 @@ export function CollapsingHeader({
           <View className="flex-1 border-b border-border bg-background" />
         </Animated.View>
       </View>
-      <BackButton />
+      <IconButton icon={ChevronLeft} label="Back" variant="surface" onPress={goBack} />
       <View aria-hidden className="pointer-events-none flex-1">
         <Animated.View style={titleStyle}>
           <Text variant="section" numberOfLines={1}>

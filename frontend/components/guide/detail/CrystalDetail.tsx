@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Crystal } from '@/api/generated/endpoints';
@@ -26,9 +26,11 @@ export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): R
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
   const heroHeight = Math.round(height * HERO_HEIGHT_RATIO);
   const collapseOffset = heroHeight - top - HEADER_HEIGHT;
 
@@ -50,15 +52,9 @@ export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): R
         actions={headerActions}
         scrollOffset={scrollOffset}
         collapseOffset={collapseOffset}
-        isCollapsed={isCollapsed}
         hasPhoto={crystal.photos.length > 0}
       />
-      <Animated.ScrollView
-        ref={scrollViewRef}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y >= collapseOffset)
-        }
-      >
+      <Animated.ScrollView ref={scrollViewRef} onScroll={handleScroll}>
         <CrystalHero
           crystal={crystal}
           height={heroHeight}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { formatHardnessRange, type HardnessRange } from '@/utils/crystalFormatting';
+import { MohsBar } from './MohsBar';
 
 const STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 const MAX_FONT_SCALE = 1.4;
@@ -13,43 +14,25 @@ const REFERENCE_MATERIALS = [
   { label: 'Diamond', className: 'w-2/5 text-right' },
 ];
 
-/** Returns the position of `hardness` on a track where each step is centred in a tenth of it. */
-function getPositionPercent(hardness: number): number {
-  return (hardness - 0.5) * 10;
-}
-
 interface MohsScaleProps {
   range: HardnessRange;
 }
 
 export function MohsScale({ range }: MohsScaleProps): ReactNode {
-  const startPercent = getPositionPercent(range.hardnessMin);
-  const endPercent = getPositionPercent(range.hardnessMax);
   return (
     <View
       accessible
       role="img"
       aria-label={`${formatHardnessRange(range)} out of 10 on the Mohs scale`}
     >
-      <View className="h-4 justify-center">
-        <View className="h-1.5 overflow-hidden rounded-full bg-border">
-          <View className="h-full bg-accent opacity-70" style={{ width: `${startPercent}%` }} />
-        </View>
-        <View
-          className="absolute -mx-2 h-4 rounded-full border-2 border-surface bg-primary"
-          style={{ left: `${startPercent}%`, right: `${100 - endPercent}%` }}
-        />
-      </View>
-      <View className="mt-1 flex-row">
+      <View className="flex-row items-end gap-[3px]">
         {STEPS.map((step) => (
-          <Text
-            key={step}
-            variant="label"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="flex-1 text-center"
-          >
-            {step}
-          </Text>
+          <View key={step} className="flex-1 gap-1">
+            <MohsBar step={step} range={range} />
+            <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">
+              {step}
+            </Text>
+          </View>
         ))}
       </View>
       <View className="flex-row">

@@ -6,33 +6,35 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES, type Tone } from '@/components/ui/tones';
 
-/** Fits the longest word of any label at the default font scale. */
+/** Fits the longest value at the default font scale. */
 const MIN_WIDTH = 86;
 
 interface RatingTileProps {
   icon: LucideIcon;
   label: string;
+  value: string;
   tone: Tone;
   onPress: () => void;
 }
 
-export function RatingTile({ icon, label, tone, onPress }: RatingTileProps): ReactNode {
+export function RatingTile({ icon, label, value, tone, onPress }: RatingTileProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { className, color } = TONES[tone];
   return (
     <Pressable
       role="button"
+      aria-label={`${label}: ${value}`}
       accessibilityHint="Scrolls to the full advice"
       onPress={onPress}
-      className={clsx(
-        'grow items-center gap-1.5 rounded-card px-1.5 py-3 active:opacity-70',
-        className,
-      )}
+      className={clsx('grow items-center rounded-card px-1 py-2.5 active:opacity-70', className)}
       style={{ flexBasis: MIN_WIDTH * fontScale }}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="captionStrong" color={color} className="my-auto text-center">
+      <Text variant="overline" color={color} className="mt-1.5">
         {label}
+      </Text>
+      <Text variant="captionStrong" className="text-center">
+        {value}
       </Text>
     </Pressable>
   );

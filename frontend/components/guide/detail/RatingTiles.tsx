@@ -34,19 +34,22 @@ export function RatingTiles({
     <View className="flex-row flex-wrap gap-2">
       <RatingTile
         icon={WATER_ICONS[waterRating]}
-        label={WATER_LABELS[waterRating]}
+        label="Water"
+        value={WATER_LABELS[waterRating]}
         tone={CARE_TONES[waterRating]}
         onPress={onCarePress}
       />
       <RatingTile
         icon={SUNLIGHT_ICONS[sunlightRating]}
-        label={SUNLIGHT_LABELS[sunlightRating]}
+        label="Sunlight"
+        value={SUNLIGHT_LABELS[sunlightRating]}
         tone={CARE_TONES[sunlightRating]}
         onPress={onCarePress}
       />
       <RatingTile
         icon={IMITATION_ICONS[imitationRisk]}
-        label={IMITATION_LABELS[imitationRisk]}
+        label="Imitated"
+        value={IMITATION_LABELS[imitationRisk]}
         tone={IMITATION_TONES[imitationRisk]}
         onPress={onImitationPress}
       />

@@ -15,7 +15,7 @@ export default function CrystalComparisonScreen(): ReactNode {
 
   return (
     <Screen>
-      <NavigationBar title="Side by side" />
+      <NavigationBar title={`${crystal.name} or ${similarCrystal.name}?`} />
       <CrystalComparison crystal={crystal} similarCrystal={similarCrystal} />
     </Screen>
   );
