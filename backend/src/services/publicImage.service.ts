@@ -11,7 +11,7 @@ const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const WEBP_EFFORT = 2;
 const STORAGE_KEY_PREFIX = 'public/';
 const IMAGE_ID_LENGTH = 20;
-const FILE_NAME_PATTERN = new RegExp(`^[0-9a-f]{${IMAGE_ID_LENGTH}}(-thumbnail)?\\.webp$`);
+const FILE_NAME_PATTERN = new RegExp(`^[0-9a-f]{${IMAGE_ID_LENGTH}}(-thumbnail|-card)?\\.webp$`);
 
 type MediaContext = Pick<AppContext, 'mediaStorage'>;
 
@@ -31,6 +31,12 @@ const THUMBNAIL: ImageVariant = {
   fileNameSuffix: '-thumbnail.webp',
   resizeOptions: { width: 256, height: 256, fit: 'cover' },
   quality: 72,
+};
+
+const PRODUCT_CARD: ImageVariant = {
+  fileNameSuffix: '-card.webp',
+  resizeOptions: { width: 560, height: 560, fit: 'cover', withoutEnlargement: true },
+  quality: 76,
 };
 
 function rejectInvalidImage(): never {
@@ -81,6 +87,14 @@ export async function storePublicImage(
   return imageId;
 }
 
+/** Like `storePublicImage`, and also stores the size that `getCardImageUrl` refers to. */
+export async function storeProductImage(context: MediaContext, source: Buffer): Promise<string> {
+  const imageId = await storePublicImage(context, source);
+  const storageKey = STORAGE_KEY_PREFIX + imageId + PRODUCT_CARD.fileNameSuffix;
+  await context.mediaStorage.writeFile(storageKey, await encodeVariant(source, PRODUCT_CARD));
+  return imageId;
+}
+
 /** Resolves to null unless `fileName` is a stored public image, so private keys are unreachable. */
 export async function readPublicImage(
   { mediaStorage }: MediaContext,
@@ -100,4 +114,8 @@ export function getImageUrl(context: AppContext, imageId: string): string {
 
 export function getThumbnailUrl(context: AppContext, imageId: string): string {
   return getVariantUrl(context, imageId, THUMBNAIL);
+}
+
+export function getCardImageUrl(context: AppContext, imageId: string): string {
+  return getVariantUrl(context, imageId, PRODUCT_CARD);
 }

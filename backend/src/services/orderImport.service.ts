@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../config/context.ts';
+import { runTransaction } from '../config/database.ts';
+import { customers } from '../models/customer.model.ts';
+import { orders } from '../models/order.model.ts';
+import { ApiError } from '../utils/ApiError.ts';
+import type { ImportedOrder } from '../validators/order.validator.ts';
+import { findOrder } from './order.service.ts';
+import { applyOrderEvent } from './orderEvent.service.ts';
+import { rejectUnknownCustomer } from './points.service.ts';
+
+function insertOrder({ database }: AppContext, { status, ...fields }: ImportedOrder): void {
+  const isCustomer = eq(customers.id, fields.customerId);
+  if (!database.select().from(customers).where(isCustomer).get()) rejectUnknownCustomer();
+  database
+    .insert(orders)
+    .values({ ...fields, origin: 'website', state: status })
+    .run();
+}
+
+/** Records an order placed on the website. Importing it again can only advance its status. */
+export function importOrder(context: AppContext, importedOrder: ImportedOrder): void {
+  const { id, customerId, status } = importedOrder;
+  runTransaction(context.database, () => {
+    const storedOrder = findOrder(context, id);
+    if (!storedOrder) return insertOrder(context, importedOrder);
+    if (storedOrder.customerId !== customerId) {
+      const message = `Order id "${id}" does not belong to customerId "${customerId}"`;
+      throw new ApiError(409, 'ORDER_ID_CONFLICT', message);
+    }
+    if (status !== 'pending') applyOrderEvent(context, id, status);
+  });
+}

@@ -1,0 +1,31 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Page } from '../validators/common.validator.ts';
+import { formatCursor, type Cursor } from '../validators/cursor.validator.ts';
+
+/** Sorts after every stored timestamp. */
+export const FIRST_PAGE_CURSOR: Cursor = { cursorTimestamp: '~', cursorId: '' };
+
+/** Matches the rows that follow a `Cursor`, bound by name, in a list sorted newest first. */
+export function createCursorCondition(timestampColumn: SQLiteColumn, idColumn: SQLiteColumn): SQL {
+  const cursor = sql`(${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorId')})`;
+  return sql`(${timestampColumn}, ${idColumn}) < ${cursor}`;
+}
+
+interface PageOptions<Row, Item> {
+  pageSize: number;
+  getSortKey: (row: Row) => [timestamp: string, id: string | number];
+  serializeRow: (row: Row) => Item;
+}
+
+/** `rows` must be limited to `pageSize + 1`; the extra row shows that another page follows. */
+export function createPage<Row, Item>(
+  rows: Row[],
+  { pageSize, getSortKey, serializeRow }: PageOptions<Row, Item>,
+): Page<Item> {
+  const cursorRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return {
+    items: rows.slice(0, pageSize).map(serializeRow),
+    nextCursor: cursorRow ? formatCursor(...getSortKey(cursorRow)) : null,
+  };
+}
