@@ -71,6 +71,10 @@ export function CrystalList({
 
   return (
     <View className="flex-1">
+      {/* First, so that a screen reader reaches it before hundreds of rows. */}
+      {isIndexed && (
+        <LetterIndex letters={letters} currentLetter={currentLetter} onSelect={scrollToLetter} />
+      )}
       <FlashList
         ref={listRef}
         data={items}
@@ -92,9 +96,6 @@ export function CrystalList({
         contentContainerStyle={{ paddingBottom }}
         {...refreshProps}
       />
-      {isIndexed && (
-        <LetterIndex letters={letters} currentLetter={currentLetter} onSelect={scrollToLetter} />
-      )}
     </View>
   );
 }

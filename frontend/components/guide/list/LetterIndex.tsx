@@ -34,7 +34,7 @@ export function LetterIndex({ letters, currentLetter, onSelect }: LetterIndexPro
     <View
       pointerEvents="box-none"
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
-      className="absolute right-0 top-1 justify-center"
+      className="absolute right-0 top-1 z-10 justify-center"
       style={{ bottom }}
     >
       {letterHeight >= MIN_LETTER_HEIGHT && (
