@@ -332,9 +332,30 @@ CREATE INDEX `stock_reservations_pending_order` ON `stock_reservations` (`pendin
 CREATE INDEX `stock_reservations_expiry` ON `stock_reservations` (`expires_at`) WHERE expires_at is not null;--> statement-breakpoint
 CREATE TABLE `restocks` (
 	`product_id` text PRIMARY KEY NOT NULL,
-	`restocked_at` text NOT NULL
+	`restocked_at` text NOT NULL,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `stock_alert_subscriptions` (
+	`device_id` text NOT NULL,
+	`crystal_id` text NOT NULL,
+	`subscribed_at` text NOT NULL,
+	PRIMARY KEY(`device_id`, `crystal_id`),
+	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `stock_alerts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`device_id` text NOT NULL,
+	`crystal_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`delivered_at` text NOT NULL,
+	`delivered_on` text NOT NULL,
+	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stock_alerts_daily_limit` ON `stock_alerts` (`device_id`,`crystal_id`,`delivered_on`);--> statement-breakpoint
+CREATE INDEX `stock_alerts_delivered` ON `stock_alerts` (`delivered_at`);--> statement-breakpoint
 CREATE TABLE `usage_counts` (
 	`date` text NOT NULL,
 	`event_name` text NOT NULL,

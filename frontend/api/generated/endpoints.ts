@@ -53,6 +53,27 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    listCustomerNotifications: build.query<
+      ListCustomerNotificationsApiResponse,
+      ListCustomerNotificationsApiArg
+    >({
+      query: () => ({ url: `/me/notifications` }),
+    }),
+    registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    listDeviceNotifications: build.query<
+      ListDeviceNotificationsApiResponse,
+      ListDeviceNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}/notifications`,
+      }),
+    }),
     getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
       query: () => ({ url: `/shop-settings` }),
     }),
@@ -129,6 +150,23 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
 export type GetHealthApiArg = void;
+export type ListCustomerNotificationsApiResponse = /** status 200 Success */ {
+  items: QueuedNotification[];
+};
+export type ListCustomerNotificationsApiArg = void;
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  id: string;
+  body: {
+    crystalIds: string[];
+  };
+};
+export type ListDeviceNotificationsApiResponse = /** status 200 Success */ {
+  items: QueuedNotification[];
+};
+export type ListDeviceNotificationsApiArg = {
+  id: string;
+};
 export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
 export type GetShopSettingsApiArg = void;
 export type RecordUsageEventApiResponse = unknown;
@@ -400,6 +438,17 @@ export type Crystal = {
   /** 1 is the most widely sold. */
   popularityTier: number;
   photos: CrystalPhoto[];
+};
+export type NotificationKind = 'stockAlert' | 'liveReservation' | 'prize' | 'order' | 'friend';
+export type QueuedNotification = {
+  /** Stable, and unique across every queue. A device shows each id once. */
+  id: string;
+  kind: NotificationKind;
+  /** By kind, the id of a product, live reservation, prize, order or customer. */
+  targetId: string;
+  title: string;
+  body: string;
+  createdAt: string;
 };
 export type ShopSettings = {
   messagingUrl: string | null;
