@@ -53,6 +53,26 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getNextLiveSession: build.query<GetNextLiveSessionApiResponse, GetNextLiveSessionApiArg>({
+      query: () => ({ url: `/live/next` }),
+    }),
+    listUpcomingLiveSessions: build.query<
+      ListUpcomingLiveSessionsApiResponse,
+      ListUpcomingLiveSessionsApiArg
+    >({
+      query: () => ({ url: `/live/upcoming` }),
+    }),
+    getLastLiveSession: build.query<GetLastLiveSessionApiResponse, GetLastLiveSessionApiArg>({
+      query: () => ({ url: `/live/last` }),
+    }),
+    listReplays: build.query<ListReplaysApiResponse, ListReplaysApiArg>({
+      query: (queryArg) => ({
+        url: `/live/replays`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     listCustomerNotifications: build.query<
       ListCustomerNotificationsApiResponse,
       ListCustomerNotificationsApiArg
@@ -150,6 +170,21 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
 export type GetHealthApiArg = void;
+export type GetNextLiveSessionApiResponse = /** status 200 Success */ NextLiveSession | null;
+export type GetNextLiveSessionApiArg = void;
+export type ListUpcomingLiveSessionsApiResponse = /** status 200 Success */ {
+  items: LiveSession[];
+};
+export type ListUpcomingLiveSessionsApiArg = void;
+export type GetLastLiveSessionApiResponse = /** status 200 Success */ LastLiveSession | null;
+export type GetLastLiveSessionApiArg = void;
+export type ListReplaysApiResponse = /** status 200 Success */ {
+  items: Replay[];
+  nextCursor: string | null;
+};
+export type ListReplaysApiArg = {
+  cursor?: string;
+};
 export type ListCustomerNotificationsApiResponse = /** status 200 Success */ {
   items: QueuedNotification[];
 };
@@ -438,6 +473,85 @@ export type Crystal = {
   /** 1 is the most widely sold. */
   popularityTier: number;
   photos: CrystalPhoto[];
+};
+export type LiveSessionStatus = 'scheduled' | 'live' | 'ended' | 'cancelled';
+export type NextLiveSession = {
+  id: string;
+  title: string;
+  /** The session is on from this time until it ends. */
+  startsAt: string;
+  status: LiveSessionStatus;
+  endedAt: string | null;
+  watchUrl: string | null;
+  replayUrl: string | null;
+  /** Those that the caller may see. Empty until the session ends. */
+  featuredProductIds: string[];
+  /** Corrects a countdown for the device’s clock. */
+  serverTime: string;
+};
+export type LiveSession = {
+  id: string;
+  title: string;
+  /** The session is on from this time until it ends. */
+  startsAt: string;
+  status: LiveSessionStatus;
+  endedAt: string | null;
+  watchUrl: string | null;
+  replayUrl: string | null;
+  /** Those that the caller may see. Empty until the session ends. */
+  featuredProductIds: string[];
+};
+export type Product = {
+  id: string;
+  title: string;
+  crystalId: string | null;
+  /** The first image, at the size of a product card. */
+  thumbnailUrl: string | null;
+  description: string;
+  deliveryName: string | null;
+  priceMinor: number;
+  currency: 'GBP';
+  /** The units that are for sale, which excludes reserved units. */
+  stock: number;
+  imageUrls: string[];
+  publicFrom: string;
+  earlyAccessFrom: string;
+  isSoldOut: boolean;
+  isOneOfAKind: boolean;
+  /** True until `publicFrom`. */
+  isEarlyAccess: boolean;
+};
+export type LastLiveSession = {
+  id: string;
+  title: string;
+  /** The session is on from this time until it ends. */
+  startsAt: string;
+  status: LiveSessionStatus;
+  endedAt: string | null;
+  watchUrl: string | null;
+  replayUrl: string | null;
+  /** Those that the caller may see. Empty until the session ends. */
+  featuredProductIds: string[];
+  featuredProducts: Product[];
+};
+export type Replay = {
+  id: string;
+  title: string;
+  /** The session is on from this time until it ends. */
+  startsAt: string;
+  status: LiveSessionStatus;
+  endedAt: string | null;
+  watchUrl: string | null;
+  replayUrl: string;
+  /** Those that the caller may see. Empty until the session ends. */
+  featuredProductIds: string[];
+  /** The first featured product. */
+  coverProduct: {
+    title: string;
+    crystalId: string | null;
+    /** The first image, at the size of a product card. */
+    thumbnailUrl: string | null;
+  } | null;
 };
 export type NotificationKind = 'stockAlert' | 'liveReservation' | 'prize' | 'order' | 'friend';
 export type QueuedNotification = {
