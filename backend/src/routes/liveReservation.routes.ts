@@ -1,3 +1,38 @@
-import type { Route } from './defineRoute.ts';
+import {
+  handleListLiveBaskets,
+  handleRedeemLiveReservationCode,
+} from '../controllers/liveReservation.controller.ts';
+import { createFailureThrottle } from '../middleware/throttle.middleware.ts';
+import { createListSchema } from '../validators/common.validator.ts';
+import { codeRedemptionSchema, liveBasketSchema } from '../validators/liveReservation.validator.ts';
+import { defineRoute } from './defineRoute.ts';
 
-export const liveReservationRoutes: Route[] = [];
+const MAX_CODE_FAILURE_COUNT = 10;
+
+export const liveReservationRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/live/baskets',
+    operationId: 'listLiveBaskets',
+    summary: 'Lists active live reservations, grouped by session.',
+    access: 'customer',
+    response: createListSchema(liveBasketSchema),
+    controller: handleListLiveBaskets,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/live/codes',
+    operationId: 'redeemLiveReservationCode',
+    summary: 'Redeems the code of a live reservation, and returns the live baskets.',
+    access: 'customer',
+    createMiddleware: () => [
+      createFailureThrottle(
+        MAX_CODE_FAILURE_COUNT,
+        (_request, response) => response.locals.customerId,
+      ),
+    ],
+    body: codeRedemptionSchema,
+    response: createListSchema(liveBasketSchema),
+    controller: handleRedeemLiveReservationCode,
+  }),
+];

@@ -12,8 +12,8 @@ import {
 } from '../utils/basketRules.ts';
 import type { Basket } from '../validators/basket.validator.ts';
 import { listBasketLines } from './basketLine.service.ts';
+import { rejectUnknownCustomer } from './customerLookup.service.ts';
 import { findPendingOrder } from './order.service.ts';
-import { rejectUnknownCustomer } from './points.service.ts';
 
 const getPointsQuery = memoizeByDatabase((database) =>
   database

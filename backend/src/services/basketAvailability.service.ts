@@ -12,7 +12,7 @@ interface ProductStock extends StockLevel {
 export function getPurchasableQty(
   context: AppContext,
   { productId, stockOnHand, reservedStock }: ProductStock,
-  ownOrderId: string | undefined,
+  ownOrderId?: string,
 ): number {
   const ownQty = ownOrderId ? getOrderReservedQty(context, ownOrderId, productId) : 0;
   const availableQty = countAvailableUnits({ stockOnHand, reservedStock: reservedStock - ownQty });
@@ -27,7 +27,7 @@ export function areReservedUnitsOnHand(
   context: AppContext,
   { productId, stockOnHand, reservedStock }: ProductStock,
   reservedQty: number,
-  ownOrderId: string | undefined,
+  ownOrderId?: string,
 ): boolean {
   if (stockOnHand >= reservedStock) return true;
   const otherCheckouts = listProductReservations(context, productId).filter(

@@ -48,6 +48,18 @@ export function requireLiveSession(context: AppContext, liveSessionId: string): 
   return session;
 }
 
+export function requireLiveReservation(
+  context: AppContext,
+  reservationId: string,
+): LiveReservationRow {
+  const isReservation = eq(liveReservations.id, reservationId);
+  const reservation = context.database.select().from(liveReservations).where(isReservation).get();
+  if (!reservation) {
+    throw new ApiError(404, 'LIVE_RESERVATION_NOT_FOUND', 'We could not find that claim.');
+  }
+  return reservation;
+}
+
 export function updateLiveReservation(
   context: AppContext,
   reservationId: string,

@@ -1,18 +1,15 @@
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { runTransaction } from '../config/database.ts';
-import { customers } from '../models/customer.model.ts';
 import { orders } from '../models/order.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import type { ImportedOrder } from '../validators/order.validator.ts';
+import { requireCustomer } from './customerLookup.service.ts';
 import { findOrder } from './order.service.ts';
 import { applyOrderEvent } from './orderEvent.service.ts';
-import { rejectUnknownCustomer } from './points.service.ts';
 
-function insertOrder({ database }: AppContext, { status, ...fields }: ImportedOrder): void {
-  const isCustomer = eq(customers.id, fields.customerId);
-  if (!database.select().from(customers).where(isCustomer).get()) rejectUnknownCustomer();
-  database
+function insertOrder(context: AppContext, { status, ...fields }: ImportedOrder): void {
+  requireCustomer(context, fields.customerId);
+  context.database
     .insert(orders)
     .values({ ...fields, origin: 'website', state: status })
     .run();

@@ -3,9 +3,10 @@ import type { AppContext } from '../config/context.ts';
 import { orders, type OrderFlag, type OrderLineRow, type OrderRow } from '../models/order.model.ts';
 import { getSpendablePoints, isOrdinaryLine, sumProductQty } from '../utils/basketRules.ts';
 import { capPointsToRedeem, subtractFromBasket } from './basketStorage.service.ts';
+import { requireCustomer } from './customerLookup.service.ts';
 import { closeLiveReservation } from './liveReservation.service.ts';
 import { listOrderLines } from './order.service.ts';
-import { appendPointsEntry, getPointsBalance } from './points.service.ts';
+import { appendPointsEntry } from './points.service.ts';
 import { closePrize, findPrize, isPrizeRedeemable } from './prize.service.ts';
 import { countAvailableUnits, getStockLevel, recordStockMovement } from './stock.service.ts';
 import {
@@ -69,7 +70,7 @@ function sellStock(context: AppContext, orderId: string, lines: OrderLineRow[]):
 /** A pending order has reserved its points. An abandoned one gets only what is still spendable. */
 function spendPoints(context: AppContext, order: OrderRow): OrderFlag[] {
   const { customerId, state, pointsRedeemed } = order;
-  const pointsBalance = customerId ? getPointsBalance(context, customerId) : 0;
+  const pointsBalance = customerId ? requireCustomer(context, customerId).pointsBalance : 0;
   const usablePoints = state === 'pending' ? pointsRedeemed : getSpendablePoints(pointsBalance);
   debitOrderPoints(context, order, Math.min(pointsRedeemed, usablePoints));
   const pointCount = pointsRedeemed - usablePoints;

@@ -3,7 +3,6 @@ import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { pointsEntries } from '../models/pointsEntry.model.ts';
-import { ApiError } from '../utils/ApiError.ts';
 import { getSpendablePoints } from '../utils/basketRules.ts';
 import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
 import { createPlaceholders } from '../utils/placeholders.ts';
@@ -11,6 +10,7 @@ import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { PointsEntry, PointsEntryKind } from '../validators/points.validator.ts';
 import { capPointsToRedeem } from './basketStorage.service.ts';
+import { requireCustomer } from './customerLookup.service.ts';
 
 const PAGE_SIZE = 30;
 
@@ -23,49 +23,31 @@ export interface NewPointsEntry {
   orderId?: string;
 }
 
-const getStatements = memoizeByDatabase((database) => {
-  const isCustomer = eq(customers.id, sql.placeholder('customerId'));
-  return {
-    selectBalance: database
-      .select({ pointsBalance: customers.pointsBalance })
-      .from(customers)
-      .where(isCustomer)
-      .prepare(),
-    updateBalance: database
-      .update(customers)
-      .set(createPlaceholders('pointsBalance'))
-      .where(isCustomer)
-      .prepare(),
-    insertEntry: database
-      .insert(pointsEntries)
-      .values(
-        createPlaceholders('customerId', 'kind', 'pointsDelta', 'reason', 'orderId', 'createdAt'),
-      )
-      .prepare(),
-    selectPage: database
-      .select()
-      .from(pointsEntries)
-      .where(
-        and(
-          eq(pointsEntries.customerId, sql.placeholder('customerId')),
-          createCursorCondition(pointsEntries.createdAt, pointsEntries.id),
-        ),
-      )
-      .orderBy(desc(pointsEntries.createdAt), desc(pointsEntries.id))
-      .limit(PAGE_SIZE + 1)
-      .prepare(),
-  };
-});
-
-export function rejectUnknownCustomer(): never {
-  throw new ApiError(404, 'CUSTOMER_NOT_FOUND', 'We could not find that customer.');
-}
-
-/** Throws a 404 for an unknown `customerId`. */
-export function getPointsBalance(context: AppContext, customerId: string): number {
-  const customer = getStatements(context.database).selectBalance.get({ customerId });
-  return customer?.pointsBalance ?? rejectUnknownCustomer();
-}
+const getStatements = memoizeByDatabase((database) => ({
+  updateBalance: database
+    .update(customers)
+    .set(createPlaceholders('pointsBalance'))
+    .where(eq(customers.id, sql.placeholder('customerId')))
+    .prepare(),
+  insertEntry: database
+    .insert(pointsEntries)
+    .values(
+      createPlaceholders('customerId', 'kind', 'pointsDelta', 'reason', 'orderId', 'createdAt'),
+    )
+    .prepare(),
+  selectPage: database
+    .select()
+    .from(pointsEntries)
+    .where(
+      and(
+        eq(pointsEntries.customerId, sql.placeholder('customerId')),
+        createCursorCondition(pointsEntries.createdAt, pointsEntries.id),
+      ),
+    )
+    .orderBy(desc(pointsEntries.createdAt), desc(pointsEntries.id))
+    .limit(PAGE_SIZE + 1)
+    .prepare(),
+}));
 
 /** The only writer of `customers.pointsBalance`. A `pointsDelta` of 0 records nothing. */
 export function appendPointsEntry(context: AppContext, entry: NewPointsEntry): void {
@@ -74,7 +56,7 @@ export function appendPointsEntry(context: AppContext, entry: NewPointsEntry): v
   const statements = getStatements(context.database);
   const createdAt = context.getNow().toISOString();
   runTransaction(context.database, () => {
-    const pointsBalance = getPointsBalance(context, customerId) + pointsDelta;
+    const pointsBalance = requireCustomer(context, customerId).pointsBalance + pointsDelta;
     statements.insertEntry.run({ orderId: null, ...entry, createdAt });
     statements.updateBalance.run({ customerId, pointsBalance });
     capPointsToRedeem(context, customerId, getSpendablePoints(pointsBalance));

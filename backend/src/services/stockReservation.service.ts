@@ -3,6 +3,7 @@ import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
 import { products } from '../models/product.model.ts';
 import { stockReservations, type StockReservationRow } from '../models/stock.model.ts';
+import { ApiError } from '../utils/ApiError.ts';
 import { sumProductQty, type LineOwner } from '../utils/basketRules.ts';
 import { createPlaceholders } from '../utils/placeholders.ts';
 import { getAvailableStock, rejectInsufficientStock, runWithStockAlerts } from './stock.service.ts';
@@ -79,6 +80,13 @@ export function getOrderReservedQty(
 
 export function isInPendingOrder(context: AppContext, owner: ReservationOwner): boolean {
   return listReservations(context, owner).some(({ pendingOrderId }) => pendingOrderId !== null);
+}
+
+export function assertNotInPendingOrder(context: AppContext, owner: ReservationOwner): void {
+  if (isInPendingOrder(context, owner)) {
+    const message = 'The customer is checking out with this now. Try again in half an hour.';
+    throw new ApiError(409, 'CHECKOUT_IN_PROGRESS', message);
+  }
 }
 
 /** Throws a 409 unless `qty` units are available. Every reservation passes this one check. */
