@@ -71,6 +71,13 @@ CREATE TABLE `baskets` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `challenges` (
+	`week_key` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`description` text NOT NULL,
+	`goal` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `chat_handles` (
 	`chat_handle` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -112,6 +119,36 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_email_unique` ON `customers` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `customers_inviteCode_unique` ON `customers` (`invite_code`);--> statement-breakpoint
+CREATE TABLE `daily_draws` (
+	`customer_id` text NOT NULL,
+	`date` text NOT NULL,
+	`crystal_id` text NOT NULL,
+	`question_id` text,
+	`answer` text NOT NULL,
+	`answered_at` text,
+	`streak_after` integer DEFAULT 1 NOT NULL,
+	`is_on_time` integer NOT NULL,
+	PRIMARY KEY(`customer_id`, `date`),
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `streak_milestones` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`date` text NOT NULL,
+	`customer_id` text NOT NULL,
+	`awarded_at` text,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `streak_milestones_date` ON `streak_milestones` (`customer_id`,`date`);--> statement-breakpoint
+CREATE INDEX `streak_milestones_awarded` ON `streak_milestones` (`customer_id`,`awarded_at`);--> statement-breakpoint
+CREATE TABLE `daily_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`is_active` integer NOT NULL,
+	`staff_edited_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customer_id` text,
@@ -127,6 +164,26 @@ CREATE TABLE `file_deletions` (
 );
 --> statement-breakpoint
 CREATE INDEX `file_deletions_due` ON `file_deletions` (`due_at`);--> statement-breakpoint
+CREATE TABLE `customer_blocks` (
+	`customer_id` text NOT NULL,
+	`blocked_customer_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`blocked_customer_id`, `customer_id`),
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`blocked_customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `customer_blocks_list` ON `customer_blocks` (`customer_id`,`created_at`,`blocked_customer_id`);--> statement-breakpoint
+CREATE TABLE `friendships` (
+	`customer_id` text NOT NULL,
+	`friend_id` text NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`customer_id`, `friend_id`),
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`friend_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `friendships_friend` ON `friendships` (`friend_id`);--> statement-breakpoint
 CREATE TABLE `live_reservations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`live_session_id` text NOT NULL,
@@ -162,6 +219,20 @@ CREATE TABLE `live_sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `live_sessions_status_start` ON `live_sessions` (`status`,`starts_at`,`id`);--> statement-breakpoint
+CREATE TABLE `name_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reporter_id` text,
+	`reported_customer_id` text NOT NULL,
+	`display_name` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`reporter_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`reported_customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `name_reports_reporter` ON `name_reports` (`reporter_id`,`reported_customer_id`,`display_name`);--> statement-breakpoint
+CREATE INDEX `name_reports_name` ON `name_reports` (`reported_customer_id`,`display_name`,`status`);--> statement-breakpoint
+CREATE INDEX `name_reports_list` ON `name_reports` (`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `customer_notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -285,6 +356,65 @@ CREATE INDEX `products_crystal_list` ON `products` (`crystal_id`,`early_access_f
 CREATE INDEX `products_delivery_list` ON `products` (`delivery_name`,`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
 CREATE INDEX `products_in_stock_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`) WHERE stock_on_hand > reserved_stock;--> statement-breakpoint
 CREATE INDEX `products_with_delivery_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`) WHERE delivery_name is not null;--> statement-breakpoint
+CREATE TABLE `prize_draws` (
+	`week_key` text PRIMARY KEY NOT NULL,
+	`drawn_at` text NOT NULL,
+	`entrant_count` integer NOT NULL,
+	`top_score` integer,
+	`prize_id` text,
+	FOREIGN KEY (`prize_id`) REFERENCES `prizes`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `prize_draws_prize` ON `prize_draws` (`prize_id`);--> statement-breakpoint
+CREATE TABLE `quiz_entries` (
+	`quiz_id` text NOT NULL,
+	`customer_id` text NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`best_score` integer,
+	`best_attempt` text,
+	`latest_attempt` text,
+	PRIMARY KEY(`customer_id`, `quiz_id`),
+	FOREIGN KEY (`quiz_id`) REFERENCES `quizzes`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `quiz_entries_score` ON `quiz_entries` (`quiz_id`,`best_score`);--> statement-breakpoint
+CREATE TABLE `quizzes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`week_key` text NOT NULL,
+	`kind` text NOT NULL,
+	`questions` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `quizzes_week` ON `quizzes` (`week_key`,`kind`);--> statement-breakpoint
+CREATE TABLE `quiz_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`crystal_id` text NOT NULL,
+	`prompt` text NOT NULL,
+	`correct_option` text NOT NULL,
+	`incorrect_options` text NOT NULL,
+	`explanation` text NOT NULL,
+	`is_active` integer NOT NULL,
+	`search_text` text NOT NULL,
+	`last_used_week_key` text,
+	`staff_edited_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `quiz_questions_kind` ON `quiz_questions` (`kind`,`id`);--> statement-breakpoint
+CREATE TABLE `scheduled_quizzes` (
+	`week_key` text NOT NULL,
+	`kind` text NOT NULL,
+	`question_ids` text NOT NULL,
+	PRIMARY KEY(`week_key`, `kind`)
+);
+--> statement-breakpoint
+CREATE TABLE `weekly_prizes` (
+	`week_key` text PRIMARY KEY NOT NULL,
+	`product_id` text,
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `refresh_tokens` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,

@@ -47,11 +47,48 @@ const injectedRtkApi = api.injectEndpoints({
     getBackupPhoto: build.query<GetBackupPhotoApiResponse, GetBackupPhotoApiArg>({
       query: (queryArg) => ({ url: `/backup/photos/${encodeURIComponent(String(queryArg.id))}` }),
     }),
+    getBasket: build.query<GetBasketApiResponse, GetBasketApiArg>({
+      query: () => ({ url: `/basket` }),
+    }),
+    addBasketLine: build.mutation<AddBasketLineApiResponse, AddBasketLineApiArg>({
+      query: (queryArg) => ({ url: `/basket/lines`, method: 'POST', body: queryArg.body }),
+    }),
+    updateBasketLine: build.mutation<UpdateBasketLineApiResponse, UpdateBasketLineApiArg>({
+      query: (queryArg) => ({
+        url: `/basket/lines/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    removeBasketLine: build.mutation<RemoveBasketLineApiResponse, RemoveBasketLineApiArg>({
+      query: (queryArg) => ({
+        url: `/basket/lines/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    setBasketPoints: build.mutation<SetBasketPointsApiResponse, SetBasketPointsApiArg>({
+      query: (queryArg) => ({ url: `/basket/points`, method: 'POST', body: queryArg.body }),
+    }),
+    addPrizeToBasket: build.mutation<AddPrizeToBasketApiResponse, AddPrizeToBasketApiArg>({
+      query: (queryArg) => ({
+        url: `/basket/prizes/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'POST',
+      }),
+    }),
     listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
       query: () => ({ url: `/crystals` }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    listLiveBaskets: build.query<ListLiveBasketsApiResponse, ListLiveBasketsApiArg>({
+      query: () => ({ url: `/live/baskets` }),
+    }),
+    redeemLiveReservationCode: build.mutation<
+      RedeemLiveReservationCodeApiResponse,
+      RedeemLiveReservationCodeApiArg
+    >({
+      query: (queryArg) => ({ url: `/live/codes`, method: 'POST', body: queryArg.body }),
     }),
     getNextLiveSession: build.query<GetNextLiveSessionApiResponse, GetNextLiveSessionApiArg>({
       query: () => ({ url: `/live/next` }),
@@ -93,6 +130,56 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/devices/${encodeURIComponent(String(queryArg.id))}/notifications`,
       }),
+    }),
+    startCheckout: build.mutation<StartCheckoutApiResponse, StartCheckoutApiArg>({
+      query: (queryArg) => ({ url: `/checkout`, method: 'POST', body: queryArg.body }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.id))}` }),
+    }),
+    listPointsEntries: build.query<ListPointsEntriesApiResponse, ListPointsEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/me/points`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listPrizes: build.query<ListPrizesApiResponse, ListPrizesApiArg>({
+      query: (queryArg) => ({
+        url: `/prizes`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: (queryArg) => ({
+        url: `/products`,
+        params: {
+          cursor: queryArg.cursor,
+          search: queryArg.search,
+          crystalId: queryArg.crystalId,
+          deliveryName: queryArg.deliveryName,
+          priceBelowMinor: queryArg.priceBelowMinor,
+          newOnly: queryArg.newOnly,
+          inStockOnly: queryArg.inStockOnly,
+        },
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: (queryArg) => ({ url: `/products/${encodeURIComponent(String(queryArg.id))}` }),
+    }),
+    getLatestDelivery: build.query<GetLatestDeliveryApiResponse, GetLatestDeliveryApiArg>({
+      query: () => ({ url: `/deliveries/latest` }),
     }),
     getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
       query: () => ({ url: `/shop-settings` }),
@@ -162,6 +249,38 @@ export type GetBackupPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetBackupPhotoApiArg = {
   id: string;
 };
+export type GetBasketApiResponse = /** status 200 Success */ Basket;
+export type GetBasketApiArg = void;
+export type AddBasketLineApiResponse = /** status 200 Success */ Basket;
+export type AddBasketLineApiArg = {
+  body: {
+    productId: string;
+    qty: number;
+    /** Gives a featured product the source `live`. */
+    liveSessionId?: string | null;
+  };
+};
+export type UpdateBasketLineApiResponse = /** status 200 Success */ Basket;
+export type UpdateBasketLineApiArg = {
+  id: string;
+  body: {
+    qty: number;
+  };
+};
+export type RemoveBasketLineApiResponse = /** status 200 Success */ Basket;
+export type RemoveBasketLineApiArg = {
+  id: string;
+};
+export type SetBasketPointsApiResponse = /** status 200 Success */ Basket;
+export type SetBasketPointsApiArg = {
+  body: {
+    pointsToRedeem: number;
+  };
+};
+export type AddPrizeToBasketApiResponse = /** status 200 Success */ Basket;
+export type AddPrizeToBasketApiArg = {
+  id: string;
+};
 export type ListCrystalsApiResponse = /** status 200 Success */ {
   items: Crystal[];
 };
@@ -170,6 +289,19 @@ export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
 export type GetHealthApiArg = void;
+export type ListLiveBasketsApiResponse = /** status 200 Success */ {
+  items: LiveBasket[];
+};
+export type ListLiveBasketsApiArg = void;
+export type RedeemLiveReservationCodeApiResponse = /** status 200 Success */ {
+  items: LiveBasket[];
+};
+export type RedeemLiveReservationCodeApiArg = {
+  body: {
+    /** Case, spaces and punctuation are ignored. */
+    code: string;
+  };
+};
 export type GetNextLiveSessionApiResponse = /** status 200 Success */ NextLiveSession | null;
 export type GetNextLiveSessionApiArg = void;
 export type ListUpcomingLiveSessionsApiResponse = /** status 200 Success */ {
@@ -202,6 +334,61 @@ export type ListDeviceNotificationsApiResponse = /** status 200 Success */ {
 export type ListDeviceNotificationsApiArg = {
   id: string;
 };
+export type StartCheckoutApiResponse = /** status 200 Success */ Checkout;
+export type StartCheckoutApiArg = {
+  body: {
+    /** From the basket that the customer saw. Checkout is refused if it has changed. */
+    priceChecksum?: string;
+  };
+};
+export type ListOrdersApiResponse = /** status 200 Success */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListOrdersApiArg = {
+  cursor?: string;
+};
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type ListPointsEntriesApiResponse = /** status 200 Success */ {
+  items: PointsEntry[];
+  nextCursor: string | null;
+};
+export type ListPointsEntriesApiArg = {
+  cursor?: string;
+};
+export type ListPrizesApiResponse = /** status 200 Success */ {
+  items: Prize[];
+  nextCursor: string | null;
+};
+export type ListPrizesApiArg = {
+  cursor?: string;
+};
+export type ListProductsApiResponse = /** status 200 Success */ {
+  items: Product[];
+  nextCursor: string | null;
+};
+export type ListProductsApiArg = {
+  cursor?: string;
+  search?: string;
+  /** One crystal id, or several separated by commas. */
+  crystalId?: string;
+  deliveryName?: string;
+  priceBelowMinor?: number;
+  /** Only products from the last 14 days. */
+  newOnly?: boolean;
+  inStockOnly?: boolean;
+};
+export type GetProductApiResponse = /** status 200 Success */ Product;
+export type GetProductApiArg = {
+  id: string;
+};
+export type GetLatestDeliveryApiResponse = /** status 200 Success */ {
+  delivery: Delivery | null;
+};
+export type GetLatestDeliveryApiArg = void;
 export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
 export type GetShopSettingsApiArg = void;
 export type RecordUsageEventApiResponse = unknown;
@@ -317,6 +504,57 @@ export type BackupChanges = {
     updatedAt?: string;
     deletedAt?: string | null;
   }[];
+};
+export type LineSource = 'app' | 'live' | 'prize';
+export type PrizeKind = 'quiz' | 'streak7';
+export type BasketLine = {
+  id: string;
+  productId: string;
+  title: string;
+  crystalId: string | null;
+  /** The first image, at the size of a product card. */
+  thumbnailUrl: string | null;
+  qty: number;
+  unitPriceMinor: number;
+  source: LineSource;
+  /** The most that can be bought. A higher `qty` must be reduced. */
+  maxQty: number;
+  isSoldOut: boolean;
+  /** Set when the price has changed. */
+  previousUnitPriceMinor: number | null;
+  liveSessionId: string | null;
+  /** Set for a claim, whose `qty` is fixed. */
+  liveReservationId: string | null;
+  prizeId: string | null;
+  prizeKind: PrizeKind | null;
+  /** The deadline of a claim or a prize. */
+  expiresAt: string | null;
+};
+export type CheckoutBlocker = {
+  code: 'BASKET_EMPTY' | 'PAID_LINE_REQUIRED' | 'INSUFFICIENT_STOCK';
+  message: string;
+};
+export type PendingOrder = {
+  id: string;
+  number: string;
+  totalMinor: number;
+  expiresAt: string;
+  /** True if checkout resumes it; false if it replaces it. */
+  matchesBasket: boolean;
+};
+export type Basket = {
+  id: string;
+  lines: BasketLine[];
+  subtotalMinor: number;
+  pointsToRedeem: number;
+  totalMinor: number;
+  maxRedeemablePoints: number;
+  pointsBalance: number;
+  pointsBalanceAfterOrder: number;
+  /** Identifies the prices shown. Send it to POST /checkout. */
+  priceChecksum: string;
+  checkoutBlocker: CheckoutBlocker | null;
+  pendingOrder: PendingOrder | null;
 };
 export type MaterialType =
   'mineral' | 'variety' | 'rock' | 'mineraloid' | 'organic' | 'treated' | 'man-made';
@@ -474,6 +712,15 @@ export type Crystal = {
   popularityTier: number;
   photos: CrystalPhoto[];
 };
+export type LiveBasket = {
+  liveSessionId: string;
+  title: string;
+  startsAt: string;
+  /** The earliest deadline of its lines. */
+  expiresAt: string;
+  subtotalMinor: number;
+  lines: BasketLine[];
+};
 export type LiveSessionStatus = 'scheduled' | 'live' | 'ended' | 'cancelled';
 export type NextLiveSession = {
   id: string;
@@ -563,6 +810,77 @@ export type QueuedNotification = {
   title: string;
   body: string;
   createdAt: string;
+};
+export type Checkout = {
+  orderId: string;
+  checkoutUrl: string;
+};
+export type OrderStatus = 'pending' | 'paid' | 'shipped' | 'cancelled';
+export type OrderLine = {
+  id: string;
+  productId: string;
+  title: string;
+  crystalId: string | null;
+  /** The first image, at the size of a product card. */
+  thumbnailUrl: string | null;
+  qty: number;
+  unitPriceMinor: number;
+  source: LineSource;
+};
+export type Order = {
+  id: string;
+  number: string;
+  /** An order placed on the website has no lines. */
+  origin: 'app' | 'website';
+  status: OrderStatus;
+  cancellationReason: ('expired' | 'replaced' | 'website') | null;
+  /** True while staff have a problem with it to resolve. */
+  isUnderReview: boolean;
+  lines: OrderLine[];
+  subtotalMinor: number;
+  pointsRedeemed: number;
+  totalMinor: number;
+  placedAt: string;
+  /** The payment deadline of a pending order. */
+  expiresAt: string | null;
+  paidAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+};
+export type PointsEntryKind = 'websiteAdjustment' | 'staffAdjustment' | 'redemption' | 'refund';
+export type PointsEntry = {
+  id: string;
+  kind: PointsEntryKind;
+  pointsDelta: number;
+  reason: string;
+  orderId: string | null;
+  createdAt: string;
+};
+export type PrizeStatus = 'awarded' | 'inBasket' | 'redeemed' | 'expired';
+export type Prize = {
+  id: string;
+  kind: PrizeKind;
+  status: PrizeStatus;
+  /** Null until staff assign a product. */
+  productId: string | null;
+  product: {
+    title: string;
+    crystalId: string | null;
+    /** The first image, at the size of a product card. */
+    thumbnailUrl: string | null;
+  } | null;
+  awardedAt: string;
+  /** Null while the prize has no product. */
+  expiresAt: string | null;
+  /** The order that redeemed the prize. */
+  orderId: string | null;
+  /** When staff shipped it without an order. */
+  shippedAt: string | null;
+};
+export type Delivery = {
+  name: string;
+  /** The newest product, whose image and dates stand for them all. */
+  product: Product;
 };
 export type ShopSettings = {
   messagingUrl: string | null;
