@@ -1,9 +1,18 @@
 import type { SqlConnection } from './Database';
 import { CREATE_CORE_TABLES } from './migrations/001-core';
 import { CREATE_CATALOGUE_TABLE } from './migrations/002-catalogue';
+import { CREATE_COLLECTION_TABLES } from './migrations/003-collection';
+import { CREATE_GAMES_TABLES } from './migrations/004-games';
+import { CREATE_NOTIFICATIONS_TABLES } from './migrations/005-notifications';
 
 /** Append only. A migration's schema version is its index plus 1. */
-export const MIGRATIONS = [CREATE_CORE_TABLES, CREATE_CATALOGUE_TABLE];
+export const MIGRATIONS = [
+  CREATE_CORE_TABLES,
+  CREATE_CATALOGUE_TABLE,
+  CREATE_COLLECTION_TABLES,
+  CREATE_GAMES_TABLES,
+  CREATE_NOTIFICATIONS_TABLES,
+];
 
 export async function migrateDatabase(
   connection: SqlConnection,

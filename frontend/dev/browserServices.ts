@@ -1,3 +1,6 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as live from './registration/live';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/Services';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -10,6 +13,9 @@ export function createBrowserServices(): Services {
   const deviceServices = createDeviceServices(localStorage.getItem('serverUrl') ?? undefined);
   return {
     ...deviceServices,
+    ...collection.createServices(),
+    ...shop.createServices(),
+    ...live.createServices(),
     tokenStore: browserTokenStore,
     fileSharer: browserFileSharer,
     DatePicker: BrowserDatePicker,

@@ -1,3 +1,6 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as live from './registration/live';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createApiBaseUrl } from '@/utils/apiBaseUrl';
 import { expoFileSharer } from './fileSharer';
@@ -13,6 +16,9 @@ export function createDeviceServices(serverUrl = process.env.EXPO_PUBLIC_API_URL
   return {
     apiBaseUrl,
     openSqlConnection: () => openDatabaseAsync('fernstone.db'),
+    ...collection.createServices(),
+    ...shop.createServices(),
+    ...live.createServices(),
     tokenStore: secureTokenStore,
     networkMonitor: createNetInfoMonitor(`${apiBaseUrl}/health`),
     imageCache: expoImageCache,

@@ -1,3 +1,9 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as account from './registration/account';
+import * as live from './registration/live';
+import * as games from './registration/games';
+import * as social from './registration/social';
 import { registerErrorToastListener } from './errorToasts';
 import { registerGuideListeners } from './guide/guideListeners';
 import { registerQueryPersistenceListeners } from './queryPersistence';
@@ -10,4 +16,8 @@ export function registerListeners(startListening: StartListening): void {
   registerErrorToastListener(startListening);
   registerUsageListener(startListening);
   registerGuideListeners(startListening);
+  for (const register of [collection, shop, account, live, games, social].flatMap(
+    (feature) => feature.listeners,
+  ))
+    register(startListening);
 }

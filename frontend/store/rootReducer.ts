@@ -1,3 +1,9 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as account from './registration/account';
+import * as live from './registration/live';
+import * as games from './registration/games';
+import * as social from './registration/social';
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 import { sessionSlice } from './account/sessionSlice';
@@ -11,4 +17,10 @@ export const rootReducer = combineSlices(
   settingsSlice,
   sessionSlice,
   catalogueSlice,
+  ...collection.slices,
+  ...shop.slices,
+  ...account.slices,
+  ...live.slices,
+  ...games.slices,
+  ...social.slices,
 );

@@ -1,3 +1,9 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as account from './registration/account';
+import * as live from './registration/live';
+import * as games from './registration/games';
+import * as social from './registration/social';
 import { loadSession } from './account/sessionThunks';
 import { loadCatalogue } from './guide/catalogueThunks';
 import { appStarted, startupFailed } from './lifecycleSlice';
@@ -12,6 +18,10 @@ export function loadStoredState(): AppThunk {
     await dispatch(loadSettings());
     await dispatch(loadCachedQueries());
     await dispatch(loadCatalogue());
+    for (const load of [collection, shop, account, live, games, social].flatMap(
+      (feature) => feature.loaders,
+    ))
+      await dispatch(load());
   };
 }
 

@@ -1,3 +1,6 @@
+import * as collection from './registration/collection';
+import * as shop from './registration/shop';
+import * as live from './registration/live';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { InMemoryTokenStore } from './InMemoryTokenStore';
@@ -9,6 +12,9 @@ export async function createTestServices({ apiBaseUrl }, overrides = {}) {
   return {
     apiBaseUrl,
     openSqlConnection: async () => sqlConnection,
+    ...collection.createServices(),
+    ...shop.createServices(),
+    ...live.createServices(),
     tokenStore: new InMemoryTokenStore(),
     networkMonitor: new FakeNetworkMonitor(),
     imageCache: { prefetchImages: jest.fn(async () => true) },

@@ -1,0 +1,1 @@
+export const persistedEndpoints = {} as const;

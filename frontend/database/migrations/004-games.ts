@@ -1,0 +1,1 @@
+export const CREATE_GAMES_TABLES = `SELECT 1;`;

@@ -1,0 +1,1 @@
+export const CREATE_NOTIFICATIONS_TABLES = `SELECT 1;`;

@@ -1,0 +1,5 @@
+import type { FeatureServices } from '@/services/registration/live';
+
+export function createServices(): Partial<FeatureServices> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FeatureServices } from '@/services/registration/shop';
+
+export function createServices(): Partial<FeatureServices> {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FeatureServices = object;
+
+export function createServices(): FeatureServices {
+  return {};
+}

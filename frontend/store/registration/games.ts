@@ -1,0 +1,5 @@
+import type { AppThunk, StartListening } from '@/store/types';
+
+export const slices = [] as const;
+export const loaders: (() => AppThunk)[] = [];
+export const listeners: ((startListening: StartListening) => void)[] = [];
