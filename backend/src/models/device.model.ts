@@ -6,7 +6,7 @@ export const devices = sqliteTable(
   {
     /** A random UUID that the app generates for each installation. */
     id: text().primaryKey(),
-    /** The caller of the latest request, or null for a guest. Used only to erase their data. */
+    /** The last customer who was signed in on it, if any. Used only to erase their data. */
     customerId: text().references(() => customers.id, { onDelete: 'cascade' }),
     /** YYYY-MM-DD in the shop's time zone. */
     lastSeenOn: text().notNull(),

@@ -1,7 +1,5 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
-export const LIVE_SESSION_STATUSES = ['scheduled', 'live', 'ended', 'cancelled'] as const;
-export type LiveSessionStatus = (typeof LIVE_SESSION_STATUSES)[number];
+import type { LiveSessionStatus } from '../validators/liveSession.validator.ts';
 
 export const liveSessions = sqliteTable(
   'live_sessions',
@@ -9,7 +7,7 @@ export const liveSessions = sqliteTable(
     id: text().primaryKey(),
     title: text().notNull(),
     startsAt: text().notNull(),
-    status: text({ enum: LIVE_SESSION_STATUSES }).notNull(),
+    status: text().$type<LiveSessionStatus>().notNull(),
     /** When the status became `ended` or `cancelled`. Null before that. */
     endedAt: text(),
     watchUrl: text(),

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
 import { desc, eq, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { memoizeByDatabase } from '../config/database.ts';
+import { memoizeByDatabase, runTransaction } from '../config/database.ts';
+import { devices } from '../models/device.model.ts';
 import { customerNotifications } from '../models/notification.model.ts';
 import type {
   NotificationContent,
@@ -43,11 +44,15 @@ export function listCustomerNotifications(
   return getNotificationsQuery(context.database).all({ customerId });
 }
 
-export function deleteCustomerNotifications(context: AppContext, customerId: string): void {
-  context.database
-    .delete(customerNotifications)
-    .where(eq(customerNotifications.customerId, customerId))
-    .run();
+/** Erases the customer's notifications, and their devices with every subscription and alert. */
+export function deleteCustomerNotificationData(context: AppContext, customerId: string): void {
+  runTransaction(context.database, () => {
+    context.database.delete(devices).where(eq(devices.customerId, customerId)).run();
+    context.database
+      .delete(customerNotifications)
+      .where(eq(customerNotifications.customerId, customerId))
+      .run();
+  });
 }
 
 export function deleteExpiredNotifications(context: AppContext): void {

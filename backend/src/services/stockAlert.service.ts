@@ -2,8 +2,9 @@ import type { AppContext } from '../config/context.ts';
 import { restocks } from '../models/stockAlert.model.ts';
 
 /**
- * Call it when a product is created in stock or its available stock goes from 0 to above 0,
- * except when an abandoned checkout releases its reservation.
+ * Call it when a product arrives in stock or its available stock goes from 0 to above 0, except
+ * when an abandoned checkout releases its reservation. It writes one row however many devices
+ * subscribe, because `deliverStockAlerts` decides each device's alerts when that device fetches.
  */
 export function queueStockAlerts(context: AppContext, productId: string): void {
   const restockedAt = context.getNow().toISOString();
