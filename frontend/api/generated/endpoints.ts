@@ -75,8 +75,72 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    getCurrentChallenge: build.query<GetCurrentChallengeApiResponse, GetCurrentChallengeApiArg>({
+      query: () => ({ url: `/challenges/current` }),
+    }),
     listCrystals: build.query<ListCrystalsApiResponse, ListCrystalsApiArg>({
       query: () => ({ url: `/crystals` }),
+    }),
+    listDailyQuestions: build.query<ListDailyQuestionsApiResponse, ListDailyQuestionsApiArg>({
+      query: () => ({ url: `/daily-questions` }),
+    }),
+    listDailyDraws: build.query<ListDailyDrawsApiResponse, ListDailyDrawsApiArg>({
+      query: (queryArg) => ({
+        url: `/daily-draws`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    syncDailyDraws: build.mutation<SyncDailyDrawsApiResponse, SyncDailyDrawsApiArg>({
+      query: (queryArg) => ({ url: `/daily-draws`, method: 'POST', body: queryArg.body }),
+    }),
+    listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+      query: () => ({ url: `/friends` }),
+    }),
+    sendFriendRequest: build.mutation<SendFriendRequestApiResponse, SendFriendRequestApiArg>({
+      query: (queryArg) => ({ url: `/friends/requests`, method: 'POST', body: queryArg.body }),
+    }),
+    acceptFriendRequest: build.mutation<AcceptFriendRequestApiResponse, AcceptFriendRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/${encodeURIComponent(String(queryArg.id))}/accept`,
+        method: 'POST',
+      }),
+    }),
+    removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listBlockedCustomers: build.query<ListBlockedCustomersApiResponse, ListBlockedCustomersApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/blocked`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    blockCustomer: build.mutation<BlockCustomerApiResponse, BlockCustomerApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/${encodeURIComponent(String(queryArg.id))}/block`,
+        method: 'POST',
+      }),
+    }),
+    unblockCustomer: build.mutation<UnblockCustomerApiResponse, UnblockCustomerApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/${encodeURIComponent(String(queryArg.id))}/block`,
+        method: 'DELETE',
+      }),
+    }),
+    reportCustomerName: build.mutation<ReportCustomerNameApiResponse, ReportCustomerNameApiArg>({
+      query: (queryArg) => ({
+        url: `/friends/${encodeURIComponent(String(queryArg.id))}/report`,
+        method: 'POST',
+      }),
+    }),
+    getLeaderboard: build.query<GetLeaderboardApiResponse, GetLeaderboardApiArg>({
+      query: () => ({ url: `/leaderboard` }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -181,6 +245,22 @@ const injectedRtkApi = api.injectEndpoints({
     getLatestDelivery: build.query<GetLatestDeliveryApiResponse, GetLatestDeliveryApiArg>({
       query: () => ({ url: `/deliveries/latest` }),
     }),
+    listQuizzes: build.query<ListQuizzesApiResponse, ListQuizzesApiArg>({
+      query: () => ({ url: `/quizzes` }),
+    }),
+    submitQuizAttempt: build.mutation<SubmitQuizAttemptApiResponse, SubmitQuizAttemptApiArg>({
+      query: (queryArg) => ({
+        url: `/quizzes/${encodeURIComponent(String(queryArg.id))}/attempts`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    listQuizEntries: build.query<ListQuizEntriesApiResponse, ListQuizEntriesApiArg>({
+      query: () => ({ url: `/quiz-entries` }),
+    }),
+    getLatestPrizeDraw: build.query<GetLatestPrizeDrawApiResponse, GetLatestPrizeDrawApiArg>({
+      query: () => ({ url: `/prize-draws/latest` }),
+    }),
     getShopSettings: build.query<GetShopSettingsApiResponse, GetShopSettingsApiArg>({
       query: () => ({ url: `/shop-settings` }),
     }),
@@ -281,10 +361,69 @@ export type AddPrizeToBasketApiResponse = /** status 200 Success */ Basket;
 export type AddPrizeToBasketApiArg = {
   id: string;
 };
+export type GetCurrentChallengeApiResponse = /** status 200 Success */ Challenge;
+export type GetCurrentChallengeApiArg = void;
 export type ListCrystalsApiResponse = /** status 200 Success */ {
   items: Crystal[];
 };
 export type ListCrystalsApiArg = void;
+export type ListDailyQuestionsApiResponse = /** status 200 Success */ {
+  items: DailyQuestion[];
+};
+export type ListDailyQuestionsApiArg = void;
+export type ListDailyDrawsApiResponse = /** status 200 Success */ {
+  items: DailyDraw[];
+  nextCursor: string | null;
+};
+export type ListDailyDrawsApiArg = {
+  cursor?: string;
+};
+export type SyncDailyDrawsApiResponse = /** status 200 Success */ DailyDrawSyncResult;
+export type SyncDailyDrawsApiArg = {
+  body: {
+    draws: DailyDrawUpload[];
+  };
+};
+export type ListFriendsApiResponse = /** status 200 Success */ {
+  items: Friend[];
+};
+export type ListFriendsApiArg = void;
+export type SendFriendRequestApiResponse = /** status 200 Success */ Friend;
+export type SendFriendRequestApiArg = {
+  body: {
+    /** Case, spaces and punctuation are ignored. */
+    inviteCode: string;
+  };
+};
+export type AcceptFriendRequestApiResponse = /** status 200 Success */ Friend;
+export type AcceptFriendRequestApiArg = {
+  id: string;
+};
+export type RemoveFriendApiResponse = unknown;
+export type RemoveFriendApiArg = {
+  id: string;
+};
+export type ListBlockedCustomersApiResponse = /** status 200 Success */ {
+  items: PublicCustomer[];
+  nextCursor: string | null;
+};
+export type ListBlockedCustomersApiArg = {
+  cursor?: string;
+};
+export type BlockCustomerApiResponse = unknown;
+export type BlockCustomerApiArg = {
+  id: string;
+};
+export type UnblockCustomerApiResponse = unknown;
+export type UnblockCustomerApiArg = {
+  id: string;
+};
+export type ReportCustomerNameApiResponse = unknown;
+export type ReportCustomerNameApiArg = {
+  id: string;
+};
+export type GetLeaderboardApiResponse = /** status 200 Success */ Leaderboard;
+export type GetLeaderboardApiArg = void;
 export type GetHealthApiResponse = /** status 200 Success */ {
   status: 'ok';
 };
@@ -389,6 +528,25 @@ export type GetLatestDeliveryApiResponse = /** status 200 Success */ {
   delivery: Delivery | null;
 };
 export type GetLatestDeliveryApiArg = void;
+export type ListQuizzesApiResponse = /** status 200 Success */ QuizList;
+export type ListQuizzesApiArg = void;
+export type SubmitQuizAttemptApiResponse = /** status 200 Success */ QuizAttemptResult;
+export type SubmitQuizAttemptApiArg = {
+  id: string;
+  body: {
+    /** The chosen option of each question, in order. */
+    optionIndexes: number[];
+  };
+};
+export type ListQuizEntriesApiResponse = /** status 200 Success */ {
+  items: QuizEntry[];
+};
+export type ListQuizEntriesApiArg = void;
+export type GetLatestPrizeDrawApiResponse = /** status 200 Success */ {
+  /** Null before the first draw. */
+  prizeDraw: PrizeDraw | null;
+};
+export type GetLatestPrizeDrawApiArg = void;
 export type GetShopSettingsApiResponse = /** status 200 Success */ ShopSettings;
 export type GetShopSettingsApiArg = void;
 export type RecordUsageEventApiResponse = unknown;
@@ -556,6 +714,107 @@ export type Basket = {
   checkoutBlocker: CheckoutBlocker | null;
   pendingOrder: PendingOrder | null;
 };
+export type ShopWeek = {
+  /** The ISO week, such as 2026-W53. */
+  weekKey: string;
+  /** Monday. */
+  firstDate: string;
+  /** Sunday. */
+  lastDate: string;
+  startsAt: string;
+  /** Exclusive: the start of the next week. */
+  closesAt: string;
+};
+export type Colour =
+  | 'purple'
+  | 'blue'
+  | 'green'
+  | 'pink'
+  | 'red'
+  | 'orange'
+  | 'yellow'
+  | 'brown'
+  | 'black'
+  | 'grey'
+  | 'white'
+  | 'clear'
+  | 'gold'
+  | 'silver'
+  | 'multicoloured';
+export type Chakra =
+  'root' | 'sacral' | 'solar-plexus' | 'heart' | 'throat' | 'third-eye' | 'crown';
+export type ZodiacSign =
+  | 'aries'
+  | 'taurus'
+  | 'gemini'
+  | 'cancer'
+  | 'leo'
+  | 'virgo'
+  | 'libra'
+  | 'scorpio'
+  | 'sagittarius'
+  | 'capricorn'
+  | 'aquarius'
+  | 'pisces';
+export type FolkloreTheme =
+  | 'calm'
+  | 'love'
+  | 'protection'
+  | 'luck'
+  | 'courage'
+  | 'clarity'
+  | 'creativity'
+  | 'grounding'
+  | 'intuition'
+  | 'change'
+  | 'joy'
+  | 'communication';
+export type ChallengeCrystalFilter =
+  | {
+      attribute: 'colours';
+      value: Colour;
+    }
+  | {
+      attribute: 'chakras';
+      value: Chakra;
+    }
+  | {
+      attribute: 'zodiac';
+      value: ZodiacSign;
+    }
+  | {
+      attribute: 'folkloreThemes';
+      value: FolkloreTheme;
+    };
+export type ChallengeGoal =
+  | {
+      type: 'viewCrystals';
+      targetCount: number;
+      filter: ChallengeCrystalFilter;
+    }
+  | {
+      type: 'drawCards' | 'answerDailyQuestions';
+      targetCount: number;
+    }
+  | {
+      type: 'addCollectionItems' | 'addWishlistItems';
+      targetCount: number;
+    }
+  | {
+      type: 'finishQuizzes';
+      targetCount: number;
+    }
+  | {
+      type: 'scoreQuiz';
+      targetCount: number;
+      quizKind: 'meanings' | 'photo' | 'realOrFake';
+    };
+export type Challenge = {
+  week: ShopWeek;
+  title: string;
+  description: string;
+  goal: ChallengeGoal;
+};
 export type MaterialType =
   'mineral' | 'variety' | 'rock' | 'mineraloid' | 'organic' | 'treated' | 'man-made';
 export type CrystalSystem =
@@ -600,22 +859,6 @@ export type Lustre =
   | 'metallic'
   | 'submetallic'
   | 'dull';
-export type Colour =
-  | 'purple'
-  | 'blue'
-  | 'green'
-  | 'pink'
-  | 'red'
-  | 'orange'
-  | 'yellow'
-  | 'brown'
-  | 'black'
-  | 'grey'
-  | 'white'
-  | 'clear'
-  | 'gold'
-  | 'silver'
-  | 'multicoloured';
 export type CareRating = 'safe' | 'brief' | 'avoid';
 export type HazardKind =
   | 'antimony'
@@ -639,34 +882,6 @@ export type SimilarCrystal = {
   crystalId: string;
   difference: string;
 };
-export type FolkloreTheme =
-  | 'calm'
-  | 'love'
-  | 'protection'
-  | 'luck'
-  | 'courage'
-  | 'clarity'
-  | 'creativity'
-  | 'grounding'
-  | 'intuition'
-  | 'change'
-  | 'joy'
-  | 'communication';
-export type Chakra =
-  'root' | 'sacral' | 'solar-plexus' | 'heart' | 'throat' | 'third-eye' | 'crown';
-export type ZodiacSign =
-  | 'aries'
-  | 'taurus'
-  | 'gemini'
-  | 'cancer'
-  | 'leo'
-  | 'virgo'
-  | 'libra'
-  | 'scorpio'
-  | 'sagittarius'
-  | 'capricorn'
-  | 'aquarius'
-  | 'pisces';
 export type CrystalPhoto = {
   url: string;
   thumbnailUrl: string;
@@ -711,6 +926,95 @@ export type Crystal = {
   /** 1 is the most widely sold. */
   popularityTier: number;
   photos: CrystalPhoto[];
+};
+export type DailyQuestion = {
+  id: string;
+  text: string;
+  /** An inactive question is listed only for past draws. */
+  isActive: boolean;
+};
+export type DailyDraw = {
+  date: string;
+  crystalId: string;
+  questionId: string | null;
+  answer: string;
+  answeredAt: string | null;
+  /** The number of consecutive dates that end with this one. */
+  streakAfter: number;
+};
+export type PrizeStatus = 'awarded' | 'inBasket' | 'redeemed' | 'expired';
+export type Prize = {
+  id: string;
+  kind: PrizeKind;
+  status: PrizeStatus;
+  /** Null until staff assign a product. */
+  productId: string | null;
+  product: {
+    title: string;
+    crystalId: string | null;
+    /** The first image, at the size of a product card. */
+    thumbnailUrl: string | null;
+  } | null;
+  awardedAt: string;
+  /** Null while the prize has no product. */
+  expiresAt: string | null;
+  /** The order that redeemed the prize. */
+  orderId: string | null;
+  /** When staff shipped it without an order. */
+  shippedAt: string | null;
+};
+export type DailyDrawSyncResult = {
+  streakDayCount: number;
+  /** The stored draw for each uploaded date. */
+  draws: DailyDraw[];
+  /** The prize that this request awarded. */
+  awardedPrize: Prize | null;
+  /** Prizes that are earned but not yet awarded. */
+  deferredPrizeCount: number;
+  /** The first sync from this time awards a deferred prize. Null if there is none. */
+  deferredUntil: string | null;
+};
+export type DailyDrawUpload = {
+  /** The local date of the device, 2020-01-01 or later. */
+  date: string;
+  crystalId: string;
+  /** Null if the device had no question to ask. */
+  questionId: string | null;
+  /** Empty until answered. */
+  answer: string;
+  /** When answer was last edited. For a non-empty answer it defaults to now. */
+  answeredAt?: string | null;
+};
+export type FriendStatus = 'accepted' | 'incoming' | 'outgoing';
+export type Friend = {
+  customerId: string;
+  displayName: string;
+  status: FriendStatus;
+};
+export type PublicCustomer = {
+  customerId: string;
+  displayName: string;
+};
+export type LeaderboardEntry = {
+  customerId: string;
+  displayName: string;
+  weekKey: string;
+  /** Leaderboard points. They are not loyalty points. */
+  points: number;
+  /** Equal points share a rank: 1, 1, 3. */
+  rank: number;
+};
+export type LeaderboardRule = {
+  activity: 'dailyDraw' | 'prizeQuizAnswer' | 'practiceQuiz';
+  description: string;
+  pointsEach: number;
+  /** What the caller has earned from this rule in the week. */
+  earnedPoints: number;
+};
+export type Leaderboard = {
+  week: ShopWeek;
+  items: LeaderboardEntry[];
+  rules: LeaderboardRule[];
 };
 export type LiveBasket = {
   liveSessionId: string;
@@ -856,31 +1160,94 @@ export type PointsEntry = {
   orderId: string | null;
   createdAt: string;
 };
-export type PrizeStatus = 'awarded' | 'inBasket' | 'redeemed' | 'expired';
-export type Prize = {
+export type Delivery = {
+  name: string;
+  /** The newest product, whose image and dates stand for them all. */
+  product: Product;
+};
+export type QuizQuestion = {
+  prompt: string;
+  options: string[];
+};
+export type PrizeQuiz = {
+  /** Differs every week. */
   id: string;
-  kind: PrizeKind;
-  status: PrizeStatus;
-  /** Null until staff assign a product. */
-  productId: string | null;
-  product: {
+  title: string;
+  description: string;
+  kind: 'prize';
+  questions: QuizQuestion[];
+  maxAttemptCount: number;
+  /** Null if staff will choose the product after the draw. */
+  prizeProduct: {
     title: string;
     crystalId: string | null;
     /** The first image, at the size of a product card. */
     thumbnailUrl: string | null;
   } | null;
-  awardedAt: string;
-  /** Null while the prize has no product. */
-  expiresAt: string | null;
-  /** The order that redeemed the prize. */
-  orderId: string | null;
-  /** When staff shipped it without an order. */
-  shippedAt: string | null;
 };
-export type Delivery = {
-  name: string;
-  /** The newest product, whose image and dates stand for them all. */
-  product: Product;
+export type SolvedQuizQuestion = {
+  prompt: string;
+  options: string[];
+  id: string;
+  correctOptionIndex: number;
+  explanation: string;
+  /** The entry that supports the answer. The photo quiz shows its image. */
+  crystalId: string;
+};
+export type PracticeQuiz = {
+  /** Differs every week. */
+  id: string;
+  title: string;
+  description: string;
+  kind: 'meanings' | 'photo' | 'realOrFake';
+  questions: SolvedQuizQuestion[];
+};
+export type Quiz = PrizeQuiz | PracticeQuiz;
+export type QuizList = {
+  week: ShopWeek;
+  items: Quiz[];
+};
+export type QuizAttemptResult = {
+  id: string;
+  quizId: string;
+  weekKey: string;
+  optionIndexes: number[];
+  score: number;
+  total: number;
+  finishedAt: string;
+  bestScore: number;
+  /** Null for a practice quiz. */
+  remainingAttemptCount: number | null;
+};
+export type QuizAttempt = {
+  id: string;
+  quizId: string;
+  weekKey: string;
+  optionIndexes: number[];
+  score: number;
+  total: number;
+  finishedAt: string;
+};
+export type QuizEntry = {
+  quizId: string;
+  /** Null if no score is stored. */
+  bestAttempt: QuizAttempt | null;
+  /** Null for a practice quiz. */
+  remainingAttemptCount: number | null;
+};
+export type PrizeDraw = {
+  quizId: string;
+  weekKey: string;
+  drawnAt: string;
+  entrantCount: number;
+  /** Null if nobody entered. */
+  topScore: number | null;
+  /** In quiz order. A question that the open prize quiz repeats is null. */
+  questions: (SolvedQuizQuestion | null)[];
+  /** The entry of the caller. */
+  bestAttempt: QuizAttempt | null;
+  /** Null unless the caller won. */
+  prize: Prize | null;
 };
 export type ShopSettings = {
   messagingUrl: string | null;
