@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const notificationKindSchema = z
-  .enum(['stockAlert', 'liveReservation', 'prize', 'order', 'friend'])
+  .enum(['stockAlert', 'liveReservation', 'prize', 'friend'])
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
@@ -11,7 +11,7 @@ export const queuedNotificationSchema = z
     kind: notificationKindSchema,
     targetId: z
       .string()
-      .describe('By kind, the id of a product, live reservation, prize, order or customer.'),
+      .describe('By kind, the id of a product, live reservation, prize or customer.'),
     title: z.string(),
     body: z.string(),
     createdAt: z.iso.datetime(),
