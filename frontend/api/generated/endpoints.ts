@@ -1104,12 +1104,12 @@ export type Replay = {
     thumbnailUrl: string | null;
   } | null;
 };
-export type NotificationKind = 'stockAlert' | 'liveReservation' | 'prize' | 'order' | 'friend';
+export type NotificationKind = 'stockAlert' | 'liveReservation' | 'prize' | 'friend';
 export type QueuedNotification = {
   /** Stable, and unique across every queue. A device shows each id once. */
   id: string;
   kind: NotificationKind;
-  /** By kind, the id of a product, live reservation, prize, order or customer. */
+  /** By kind, the id of a product, live reservation, prize or customer. */
   targetId: string;
   title: string;
   body: string;
