@@ -1,5 +1,8 @@
+// Defines the paged endpoints and tags before stored responses are loaded into them.
+import '@/api/shopApi';
+import { basketEditsSlice } from '@/store/shop/basketEditsSlice';
 import type { AppThunk, StartListening } from '@/store/types';
 
-export const slices = [] as const;
+export const slices = [basketEditsSlice] as const;
 export const loaders: (() => AppThunk)[] = [];
 export const listeners: ((startListening: StartListening) => void)[] = [];

@@ -1,0 +1,25 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { formatMoney } from '@/utils/money';
+
+interface PriceChipProps {
+  priceMinor: number;
+  isMuted?: boolean;
+}
+
+export function PriceChip({ priceMinor, isMuted }: PriceChipProps): ReactNode {
+  return (
+    <View className={clsx('rounded-lg px-2 py-1.5', isMuted ? 'bg-surface-muted' : 'bg-primary')}>
+      <Text
+        variant="captionStrong"
+        color={isMuted ? 'foregroundMuted' : 'onPrimary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {formatMoney(priceMinor)}
+      </Text>
+    </View>
+  );
+}
