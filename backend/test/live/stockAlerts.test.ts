@@ -5,7 +5,7 @@ import { createOrder } from '../support/orderFactory.ts';
 import { createProduct, updateProduct } from '../support/productFactory.ts';
 import { TEST_START_TIME } from '../support/testServer.ts';
 import { changeStock, createDeviceClient, startServerWithDevice } from './support/deviceServer.ts';
-import { advanceClock, runLiveJobsAfter } from './support/liveJobs.ts';
+import { advanceClock } from './support/liveJobs.ts';
 
 const AMETHYST = { crystalId: 'amethyst', stock: 1 };
 
