@@ -4,7 +4,7 @@ import { hasCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';
-import { TEST_CUSTOMERS, TEST_PASSWORD } from './testLogins.ts';
+import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from './testLogins.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
 loadLaunchContent(context);
@@ -14,6 +14,7 @@ console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
 for (const { email } of Object.values(TEST_CUSTOMERS)) {
   console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
 }
+console.log(`Test claim code: ${TEST_LIVE_RESERVATION_CODE}`);
 if (!hasCrystalPhotos(context) && !context.environment.PHOTO_DIRECTORY) {
   console.log('No photographs are stored. Run "npm run import:photos" to download them.');
 }

@@ -1,11 +1,9 @@
 import type { AppContext } from '../../src/config/context.ts';
 import { customers } from '../../src/models/customer.model.ts';
-import { hashPassword } from '../../src/utils/password.ts';
 import { generateShortCode } from '../../src/utils/secretToken.ts';
-import { TEST_CUSTOMERS, TEST_PASSWORD } from '../testLogins.ts';
+import { TEST_CUSTOMERS } from '../testLogins.ts';
 
-export async function seedCustomers(context: AppContext): Promise<void> {
-  const passwordHash = await hashPassword(TEST_PASSWORD);
+export function seedCustomers(context: AppContext, passwordHash: string): void {
   const createdAt = context.getNow().toISOString();
   const rows = Object.values(TEST_CUSTOMERS).map((customer) => ({
     ...customer,

@@ -1,9 +1,47 @@
+import { subDays } from 'date-fns/subDays';
 import type { AppContext } from '../../src/config/context.ts';
+import { runTransaction } from '../../src/config/database.ts';
 import { customers } from '../../src/models/customer.model.ts';
+import { awardPrize } from '../../src/services/prize.service.ts';
+import { updateShopSettings } from '../../src/services/shopSettings.service.ts';
+import { hashPassword } from '../../src/utils/password.ts';
+import { TEST_CUSTOMERS, TEST_PASSWORD } from '../testLogins.ts';
 import { seedCustomers } from './customers.ts';
+import { seedGames } from './games.ts';
+import { seedLiveSessions } from './liveSessions.ts';
+import { seedOrderHistory } from './orderHistory.ts';
+import { createPastContext } from './pastContext.ts';
+import { seedProducts } from './products.ts';
+
+function seedShopSettings(context: AppContext): void {
+  updateShopSettings(context, {
+    messagingUrl: 'https://chat.example/fernstone-alerts',
+    deliveryNote: 'Plus £3.95 UK delivery, free on orders of £50 or more.',
+    promoterDetails: 'Fernstone, 4 Sample Yard, Whitby, North Yorkshire',
+    streakPrizeProductId: 'rose-quartz-tumble',
+  });
+}
+
+function seedPrize(context: AppContext): void {
+  awardPrize(createPastContext(context, subDays(context.getNow(), 9)), {
+    customerId: TEST_CUSTOMERS.rowan.id,
+    kind: 'quiz',
+    productId: 'tigers-eye-tumble',
+    idempotencyKey: 'sample-quiz-prize',
+  });
+}
 
 /** Fills a database that has no customers. Delete the data directory to start again. */
 export async function seedSampleData(context: AppContext): Promise<void> {
   if (context.database.select().from(customers).limit(1).get()) return;
-  await seedCustomers(context);
+  const passwordHash = await hashPassword(TEST_PASSWORD);
+  runTransaction(context.database, () => {
+    seedCustomers(context, passwordHash);
+    seedProducts(context);
+    seedShopSettings(context);
+    seedOrderHistory(context);
+    seedPrize(context);
+    seedLiveSessions(context);
+    seedGames(context);
+  });
 }
