@@ -1,6 +1,15 @@
 import { baseApi as api } from '../baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateCustomer: build.mutation<UpdateCustomerApiResponse, UpdateCustomerApiArg>({
+      query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.body }),
+    }),
+    deleteCustomerData: build.mutation<DeleteCustomerDataApiResponse, DeleteCustomerDataApiArg>({
+      query: () => ({ url: `/me/data`, method: 'DELETE' }),
+    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.body }),
     }),
@@ -271,6 +280,16 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type GetCustomerApiResponse = /** status 200 Success */ Customer;
+export type GetCustomerApiArg = void;
+export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
+export type UpdateCustomerApiArg = {
+  body: {
+    birthDate: string | null;
+  };
+};
+export type DeleteCustomerDataApiResponse = unknown;
+export type DeleteCustomerDataApiArg = void;
 export type SignInApiResponse = /** status 200 Success */ {
   accessToken: string;
   refreshToken: string;
