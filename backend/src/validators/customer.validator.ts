@@ -13,3 +13,7 @@ export const customerSchema = z
   })
   .meta({ id: 'Customer' });
 export type Customer = z.infer<typeof customerSchema>;
+
+/** Strict, because the website owns every other field and a silently ignored one would mislead. */
+export const customerUpdateSchema = z.strictObject({ birthDate: customerSchema.shape.birthDate });
+export type CustomerUpdate = z.infer<typeof customerUpdateSchema>;
