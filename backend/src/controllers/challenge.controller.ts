@@ -1,0 +1,7 @@
+import { ensureCurrentChallenge } from '../services/challenge.service.ts';
+import type { Challenge } from '../validators/challenge.validator.ts';
+import type { ApiRequest } from './request.ts';
+
+export function handleGetCurrentChallenge({ context }: ApiRequest): Challenge {
+  return ensureCurrentChallenge(context);
+}

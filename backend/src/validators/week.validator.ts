@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { findShopWeek } from '../utils/shopTime.ts';
+
+export const weekKeySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((weekKey) => findShopWeek(weekKey) !== null, 'Enter a week, such as 2027-W09');
+
+export const shopWeekSchema = z
+  .object({
+    weekKey: z.string().describe('The ISO week, such as 2026-W53.'),
+    firstDate: z.iso.date().describe('Monday.'),
+    lastDate: z.iso.date().describe('Sunday.'),
+    startsAt: z.iso.datetime(),
+    closesAt: z.iso.datetime().describe('Exclusive: the start of the next week.'),
+  })
+  .meta({ id: 'ShopWeek', description: 'An ISO week in Europe/London.' });
