@@ -1,10 +1,13 @@
 import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { CARD_GAP, RADII, SCREEN_PADDING } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { Text } from './Text';
+
+// Leaves some backdrop visible above the title, so that a tap can dismiss a long sheet.
+const MAX_CONTENT_HEIGHT_RATIO = 0.66;
 
 interface SheetProps {
   title: string;
@@ -30,6 +33,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
+  const { height } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
@@ -62,7 +66,7 @@ export function Sheet({
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={{ flexShrink: 1 }}
+        style={{ flexShrink: 1, maxHeight: height * MAX_CONTENT_HEIGHT_RATIO }}
         contentContainerStyle={{
           gap: CARD_GAP,
           paddingHorizontal: SCREEN_PADDING,
