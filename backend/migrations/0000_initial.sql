@@ -119,6 +119,11 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_email_unique` ON `customers` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `customers_inviteCode_unique` ON `customers` (`invite_code`);--> statement-breakpoint
+CREATE TABLE `customer_tombstones` (
+	`customer_id` text PRIMARY KEY NOT NULL,
+	`deleted_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `daily_draws` (
 	`customer_id` text NOT NULL,
 	`date` text NOT NULL,
@@ -491,4 +496,18 @@ CREATE TABLE `usage_counts` (
 	`event_name` text NOT NULL,
 	`event_count` integer NOT NULL,
 	PRIMARY KEY(`date`, `event_name`)
+);
+--> statement-breakpoint
+CREATE TABLE `deferred_webhook_events` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`dependency_key` text NOT NULL,
+	`resource_key` text,
+	`event` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `deferred_webhook_events_dependency` ON `deferred_webhook_events` (`dependency_key`);--> statement-breakpoint
+CREATE INDEX `deferred_webhook_events_resource` ON `deferred_webhook_events` (`resource_key`);--> statement-breakpoint
+CREATE TABLE `webhook_receipts` (
+	`webhook_id` text PRIMARY KEY NOT NULL,
+	`received_at` text NOT NULL
 );

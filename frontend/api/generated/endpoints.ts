@@ -276,6 +276,41 @@ const injectedRtkApi = api.injectEndpoints({
     recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
       query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.body }),
     }),
+    receiveWebsiteWebhook: build.mutation<
+      ReceiveWebsiteWebhookApiResponse,
+      ReceiveWebsiteWebhookApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/website/webhooks`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'webhook-id': queryArg['webhook-id'],
+          'webhook-timestamp': queryArg['webhook-timestamp'],
+          'webhook-signature': queryArg['webhook-signature'],
+        },
+      }),
+    }),
+    getWebsiteCheckout: build.query<GetWebsiteCheckoutApiResponse, GetWebsiteCheckoutApiArg>({
+      query: (queryArg) => ({
+        url: `/website/checkouts/${encodeURIComponent(String(queryArg.token))}`,
+      }),
+    }),
+    createWebsiteReservation: build.mutation<
+      CreateWebsiteReservationApiResponse,
+      CreateWebsiteReservationApiArg
+    >({
+      query: (queryArg) => ({ url: `/website/reservations`, method: 'POST', body: queryArg.body }),
+    }),
+    releaseWebsiteReservation: build.mutation<
+      ReleaseWebsiteReservationApiResponse,
+      ReleaseWebsiteReservationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/website/reservations/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -573,6 +608,132 @@ export type RecordUsageEventApiArg = {
   body: {
     name: UsageEventName;
   };
+};
+export type ReceiveWebsiteWebhookApiResponse = /** status 200 Success */ {
+  outcome: 'processed' | 'deferred' | 'duplicate';
+  /** The resource that a deferred event waits for, such as "customer:42". */
+  dependencyKey: string | null;
+};
+export type ReceiveWebsiteWebhookApiArg = {
+  /** Unique to the event, and the same on every retry. */
+  'webhook-id': string;
+  /** The Unix time of this attempt, in seconds. */
+  'webhook-timestamp': string;
+  'webhook-signature': string;
+  body:
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'customer.upserted';
+        data: {
+          id: string;
+          email: string;
+          displayName: string;
+          passwordHash: string;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'customer.deleted';
+        data: {
+          id: string;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'points.adjusted';
+        data: {
+          customerId: string;
+          pointsDelta: number;
+          reason: string;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'product.upserted';
+        data: {
+          id: string;
+          crystalId?: string | null;
+          title: string;
+          description?: string;
+          deliveryName?: string | null;
+          priceMinor: number;
+          currency?: 'GBP';
+          stock: number;
+          imageUrls?: string[];
+          publicFrom: string;
+          earlyAccessFrom: string;
+          /** For a new product, defaults to `stock` = 1. */
+          isOneOfAKind?: boolean;
+          /** False withdraws the product from sale. */
+          isPublished?: boolean;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'stock.adjusted';
+        data: {
+          productId: string;
+          stockDelta: number;
+          reservationId?: string | null;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'order.paid' | 'order.shipped' | 'order.cancelled';
+        data: {
+          orderId: string;
+        };
+      }
+    | {
+        /** When the change happened on the website. */
+        timestamp: string;
+        type: 'order.imported';
+        data: {
+          id: string;
+          customerId: string;
+          number: string;
+          placedAt: string;
+          totalMinor: number;
+          status: OrderStatus;
+        };
+      };
+};
+export type GetWebsiteCheckoutApiResponse = /** status 200 Success */ {
+  order: Order;
+  customer: {
+    id: string;
+    email: string;
+    displayName: string;
+  };
+  /** Opens the app. It carries no result: the app asks the backend. */
+  returnUrl: string;
+};
+export type GetWebsiteCheckoutApiArg = {
+  token: string;
+};
+export type CreateWebsiteReservationApiResponse = /** status 200 Success */ {
+  id: string;
+  productId: string;
+  qty: number;
+  expiresAt: string;
+};
+export type CreateWebsiteReservationApiArg = {
+  body: {
+    /** Repeating it replaces its reservation of `productId`. Products may share one. */
+    id?: string;
+    productId: string;
+    qty: number;
+  };
+};
+export type ReleaseWebsiteReservationApiResponse = unknown;
+export type ReleaseWebsiteReservationApiArg = {
+  id: string;
 };
 export type Customer = {
   id: string;
