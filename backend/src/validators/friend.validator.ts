@@ -5,7 +5,12 @@ export const friendRequestBodySchema = z.object({
   inviteCode: z
     .string()
     .max(40)
-    .transform((code) => code.toUpperCase().replace(/[^A-Z0-9]/g, ''))
+    .transform((code) =>
+      code
+        .normalize('NFKC')
+        .toUpperCase()
+        .replace(/[^A-Z0-9]/g, ''),
+    )
     .describe('Case, spaces and punctuation are ignored.'),
 });
 export type FriendRequestBody = z.infer<typeof friendRequestBodySchema>;
