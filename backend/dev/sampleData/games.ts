@@ -13,6 +13,7 @@ import { setWeeklyPrize } from '../../src/services/weeklyPrize.service.ts';
 import { generateShortCode } from '../../src/utils/secretToken.ts';
 import { formatShopDate, IN_SHOP_TIME_ZONE } from '../../src/utils/shopTime.ts';
 import { TEST_CUSTOMERS } from '../testLogins.ts';
+import { createPastContext } from './pastContext.ts';
 
 const ROWAN_ID = TEST_CUSTOMERS.rowan.id;
 
@@ -88,7 +89,7 @@ function seedFriendship(
 function seedStreak(context: AppContext, customerId: string, dayCount: number): void {
   for (const [index, draw] of SAMPLE_DRAWS.slice(0, dayCount).entries()) {
     const drawTime = new Date(subDays(context.getNow(), dayCount - index, IN_SHOP_TIME_ZONE));
-    const pastContext = { ...context, getNow: (): Date => drawTime };
+    const pastContext = createPastContext(context, drawTime);
     syncDailyDraws(pastContext, customerId, [{ ...draw, date: formatShopDate(drawTime) }]);
   }
 }
