@@ -4,14 +4,20 @@ import { runTransaction } from '../../src/config/database.ts';
 import { customers } from '../../src/models/customer.model.ts';
 import { awardPrize } from '../../src/services/prize.service.ts';
 import { updateShopSettings } from '../../src/services/shopSettings.service.ts';
+import { upsertCustomer } from '../../src/services/websiteCustomer.service.ts';
 import { hashPassword } from '../../src/utils/password.ts';
 import { TEST_CUSTOMERS, TEST_PASSWORD } from '../testLogins.ts';
-import { seedCustomers } from './customers.ts';
 import { seedGames } from './games.ts';
 import { seedLiveSessions } from './liveSessions.ts';
 import { seedOrderHistory } from './orderHistory.ts';
 import { createPastContext } from './pastContext.ts';
 import { seedProducts } from './products.ts';
+
+function seedCustomers(context: AppContext, passwordHash: string): void {
+  for (const customer of Object.values(TEST_CUSTOMERS)) {
+    upsertCustomer(context, { ...customer, passwordHash }, context.getNow().toISOString());
+  }
+}
 
 function seedShopSettings(context: AppContext): void {
   updateShopSettings(context, {
