@@ -1,5 +1,6 @@
+import { permissionSlice } from '@/store/notifications/permissionSlice';
 import type { AppThunk, StartListening } from '@/store/types';
 
-export const slices = [] as const;
+export const slices = [permissionSlice] as const;
 export const loaders: (() => AppThunk)[] = [];
 export const listeners: ((startListening: StartListening) => void)[] = [];

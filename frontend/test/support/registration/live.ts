@@ -1,3 +1,11 @@
+import { FakeBackgroundTask } from '@/dev/FakeBackgroundTask';
+import { FakePushGateway } from '@/dev/FakePushGateway';
+import { StubWebView } from '../StubWebView';
+
 export function createServices() {
-  return {};
+  return {
+    pushGateway: new FakePushGateway(),
+    backgroundTask: new FakeBackgroundTask(),
+    WebView: StubWebView,
+  };
 }
