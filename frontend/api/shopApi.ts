@@ -1,3 +1,4 @@
+import type { ProductQuery } from '@/utils/productFilters';
 import { baseApi } from './baseApi';
 import { CURSOR_PAGING, type Cursor } from './cursorPaging';
 import {
@@ -5,11 +6,8 @@ import {
   type ListOrdersApiResponse,
   type ListPointsEntriesApiResponse,
   type ListPrizesApiResponse,
-  type ListProductsApiArg,
   type ListProductsApiResponse,
 } from './generated/endpoints';
-
-export type ProductQuery = Omit<ListProductsApiArg, 'cursor'>;
 
 /** Everything that placing, paying for or cancelling an order can change. */
 export const SHOP_TAGS = [

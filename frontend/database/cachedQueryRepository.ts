@@ -23,7 +23,10 @@ export async function readCachedQueries(
   return rows.map((row) => JSON.parse(row.entryJson));
 }
 
-/** Stores `query` and evicts its endpoint's least recently written entries. */
+/**
+ * Stores `query` and evicts its endpoint's least recently written entries.
+ * The entry without filters, whose argument is `{}`, is never evicted.
+ */
 export async function writeCachedQuery(
   transaction: Transaction,
   cacheKey: string,
@@ -36,9 +39,10 @@ export async function writeCachedQuery(
   );
   await transaction.runAsync(
     `DELETE FROM cached_queries WHERE rowid IN (
-       SELECT rowid FROM cached_queries WHERE endpoint_name = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?
+       SELECT rowid FROM cached_queries WHERE endpoint_name = ? AND cache_key <> ?
+       ORDER BY rowid DESC LIMIT -1 OFFSET ?
      )`,
-    [query.endpointName, MAX_ENTRIES_PER_ENDPOINT],
+    [query.endpointName, `${query.endpointName}({})`, MAX_ENTRIES_PER_ENDPOINT],
   );
 }
 

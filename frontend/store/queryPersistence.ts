@@ -1,6 +1,7 @@
 import { baseApi } from '@/api/baseApi';
 import { generatedApi } from '@/api/generated/endpoints';
-import { PERSISTED_ENDPOINTS } from '@/api/persistedEndpoints';
+// A loaded entry gets only the tags that its endpoint has at that time.
+import '@/api/shopApi';
 import {
   deleteAccountQueries,
   PUBLIC_SCOPE,
@@ -9,31 +10,28 @@ import {
   type CachedQuery,
 } from '@/database/cachedQueryRepository';
 import { isAccountChange, selectCustomerId } from './account/sessionSlice';
+import {
+  isCompatibleQuery,
+  isPublicQuery,
+  isStorableQuery,
+  limitPageCount,
+} from './cachedQueryRules';
 import type { AppThunk, RootState, StartListening } from './types';
 
 type QueryEntries = Parameters<typeof generatedApi.util.upsertQueryEntries>[0];
+type KeyedQuery = [cacheKey: string, query: CachedQuery];
 
 function selectAccountScope(state: RootState): string {
   const customerId = selectCustomerId(state);
   return customerId ? `customer:${customerId}` : 'guest';
 }
 
-/** Returns each loaded query of a persisted endpoint, with its cache key. */
-function selectPersistedQueries(state: RootState): [string, CachedQuery][] {
-  return Object.entries(state.api.queries).flatMap(([cacheKey, query]): [string, CachedQuery][] =>
-    query?.endpointName && PERSISTED_ENDPOINTS[query.endpointName] && query.data !== undefined
-      ? [
-          [
-            cacheKey,
-            { endpointName: query.endpointName, arg: query.originalArgs, value: query.data },
-          ],
-        ]
-      : [],
-  );
-}
-
-function isPublicQuery(query: CachedQuery): boolean {
-  return PERSISTED_ENDPOINTS[query.endpointName] === 'public';
+function selectStorableQueries(state: RootState): KeyedQuery[] {
+  return Object.entries(state.api.queries).flatMap(([cacheKey, entry]): KeyedQuery[] => {
+    if (!entry?.endpointName) return [];
+    const query = { endpointName: entry.endpointName, arg: entry.originalArgs, value: entry.data };
+    return isStorableQuery(query) ? [[cacheKey, query]] : [];
+  });
 }
 
 /** Must run after the session has loaded, which decides whose entries to read. */
@@ -42,26 +40,23 @@ export function loadCachedQueries(): AppThunk {
     const queries = await database.runTransaction((transaction) =>
       readCachedQueries(transaction, selectAccountScope(getState())),
     );
-    const knownQueries = queries.filter((query) => PERSISTED_ENDPOINTS[query.endpointName]);
-    dispatch(generatedApi.util.upsertQueryEntries(knownQueries as QueryEntries));
+    dispatch(
+      generatedApi.util.upsertQueryEntries(queries.filter(isCompatibleQuery) as QueryEntries),
+    );
   };
 }
 
 function storeChangedQueries(previousState: RootState): AppThunk {
   return async (_dispatch, getState, { database }) => {
     const accountScope = selectAccountScope(getState());
-    const changedQueries = selectPersistedQueries(getState()).filter(
+    const changedQueries = selectStorableQueries(getState()).filter(
       ([cacheKey, query]) => query.value !== previousState.api.queries[cacheKey]?.data,
     );
     if (changedQueries.length === 0) return;
     await database.runTransaction(async (transaction) => {
       for (const [cacheKey, query] of changedQueries) {
-        await writeCachedQuery(
-          transaction,
-          cacheKey,
-          isPublicQuery(query) ? PUBLIC_SCOPE : accountScope,
-          query,
-        );
+        const scope = isPublicQuery(query) ? PUBLIC_SCOPE : accountScope;
+        await writeCachedQuery(transaction, cacheKey, scope, limitPageCount(query));
       }
     });
   };
@@ -69,7 +64,7 @@ function storeChangedQueries(previousState: RootState): AppThunk {
 
 function clearAccountQueries(): AppThunk {
   return (dispatch, getState, { database }) => {
-    const publicQueries = selectPersistedQueries(getState())
+    const publicQueries = selectStorableQueries(getState())
       .map(([, query]) => query)
       .filter(isPublicQuery);
     dispatch(baseApi.util.resetApiState());

@@ -1,4 +1,7 @@
+import { format } from 'date-fns/format';
 import type { BasketLine, Product } from '@/api/generated/endpoints';
+import { formatFullDate, formatTime } from './dateFormatting';
+import { formatMoney } from './money';
 
 export interface ProductAvailability {
   /** The units of the product that the customer is buying. */
@@ -32,4 +35,41 @@ export function getProductAvailability(
     canAdd: (ordinaryLine?.qty ?? 0) + pendingQty < maxQty,
     isSoldOut: maxQty === 0 && paidLines.every((line) => line.isSoldOut),
   };
+}
+
+/** Returns `lines` with the quantities that the user has requested, less the removed lines. */
+export function applyLineEdits(
+  lines: BasketLine[],
+  qtyByLineId: Record<string, number>,
+): BasketLine[] {
+  return lines
+    .map((line) => ({ ...line, qty: qtyByLineId[line.id] ?? line.qty }))
+    .filter((line) => line.qty > 0);
+}
+
+/** Describes a line that has more units than can be bought. */
+export function getStockWarning({ prizeId, isSoldOut, qty, maxQty }: BasketLine): string | null {
+  if (isSoldOut) return prizeId ? 'Out of stock, so not in this order' : 'Sold out';
+  return qty > maxQty ? `Only ${maxQty} left` : null;
+}
+
+export function getPriceWarning(line: BasketLine): string | null {
+  const { previousUnitPriceMinor, unitPriceMinor } = line;
+  if (previousUnitPriceMinor === null) return null;
+  const direction = unitPriceMinor > previousUnitPriceMinor ? 'up' : 'down';
+  return `Price ${direction} from ${formatMoney(previousUnitPriceMinor)}`;
+}
+
+export function isQtyAdjustable(line: BasketLine): boolean {
+  return isOrdinaryLine(line) && !line.isSoldOut && Math.max(line.qty, line.maxQty) > 1;
+}
+
+/** Gives the deadline of a prize or live reservation, or the unit price of an adjustable line. */
+export function getLineCaption(line: BasketLine): string | null {
+  if (isQtyAdjustable(line)) return `${formatMoney(line.unitPriceMinor)} each`;
+  if (line.expiresAt === null) return null;
+  const deadline = new Date(line.expiresAt);
+  return line.prizeId
+    ? `Use by ${formatFullDate(deadline)}`
+    : `Held until ${format(deadline, 'EEE d MMM')}, ${formatTime(deadline)}`;
 }

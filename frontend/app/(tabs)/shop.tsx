@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { BasketButton } from '@/components/shop/BasketButton';
+import { ProductBrowser } from '@/components/shop/list/ProductBrowser';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 
 export default function ShopScreen(): ReactNode {
   return (
     <Screen hasMotif>
-      <TitleBar title="Shop" />
-      <OfflineBanner className="mx-gutter" />
+      <TitleBar title="Shop" actions={<BasketButton />} />
+      <ProductBrowser />
     </Screen>
   );
 }

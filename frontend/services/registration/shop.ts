@@ -1,5 +1,9 @@
-export type FeatureServices = object;
+import { expoCheckoutBrowser, type CheckoutBrowser } from '../checkoutBrowser';
+
+export interface FeatureServices {
+  checkoutBrowser: CheckoutBrowser;
+}
 
 export function createServices(): FeatureServices {
-  return {};
+  return { checkoutBrowser: expoCheckoutBrowser };
 }

@@ -1,5 +1,3 @@
-// Defines the paged endpoints and tags before stored responses are loaded into them.
-import '@/api/shopApi';
 import { basketEditsSlice } from '@/store/shop/basketEditsSlice';
 import type { AppThunk, StartListening } from '@/store/types';
 

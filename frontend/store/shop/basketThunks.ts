@@ -1,5 +1,7 @@
 import type { AddBasketLineApiArg, Basket } from '@/api/generated/endpoints';
 import { shopApi } from '@/api/shopApi';
+import { selectHasSessionExpired } from '@/store/account/sessionSlice';
+import { waitForSignIn } from '@/store/account/sessionThunks';
 import type { AppThunk } from '@/store/types';
 import {
   additionRequested,
@@ -16,6 +18,7 @@ import { enqueueBasketTask } from './basketQueue';
 
 /** Resolves to the new basket, or to null if the change failed or a newer one replaced it. */
 type BasketThunk = AppThunk<Promise<Basket | null>>;
+type NewLine = Omit<AddBasketLineApiArg['body'], 'qty'>;
 
 const { endpoints, util } = shopApi;
 const UNTRACKED = { track: false };
@@ -39,9 +42,8 @@ function storeBasketResponse(mutation: { unwrap(): Promise<Basket> }): AppThunk<
   };
 }
 
-/** Adds one unit. */
-export function addProductToBasket(line: Omit<AddBasketLineApiArg['body'], 'qty'>): BasketThunk {
-  const sendAddition: BasketThunk = (dispatch) => {
+function sendAddition(line: NewLine): BasketThunk {
+  return (dispatch) => {
     const mutation = dispatch(
       endpoints.addBasketLine.initiate({ body: { ...line, qty: 1 } }, UNTRACKED),
     );
@@ -49,9 +51,16 @@ export function addProductToBasket(line: Omit<AddBasketLineApiArg['body'], 'qty'
       dispatch(additionSettled(line.productId)),
     );
   };
-  return (dispatch) => {
+}
+
+/** Adds one unit. If the session has expired, the unit is added after the next sign-in. */
+export function addProductToBasket(line: NewLine): BasketThunk {
+  return async (dispatch, getState) => {
     dispatch(additionRequested(line.productId));
-    return dispatch(enqueueBasketTask(sendAddition));
+    const basket = await dispatch(enqueueBasketTask(sendAddition(line)));
+    if (!selectHasSessionExpired(getState())) return basket;
+    const isSignedIn = await dispatch(waitForSignIn());
+    return isSignedIn ? dispatch(addProductToBasket(line)) : null;
   };
 }
 

@@ -1,3 +1,5 @@
+import { FakeCheckoutBrowser } from '../FakeCheckoutBrowser';
+
 export function createServices() {
-  return {};
+  return { checkoutBrowser: new FakeCheckoutBrowser() };
 }

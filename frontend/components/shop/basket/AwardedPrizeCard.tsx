@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Prize } from '@/api/generated/endpoints';
+import { ProductImage } from '@/components/shop/ProductImage';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectIsOffline } from '@/store/lifecycleSlice';
+import { addPrizeToBasket } from '@/store/shop/basketThunks';
+import { formatFullDate } from '@/utils/dateFormatting';
+
+interface AwardedPrizeCardProps {
+  prize: Prize;
+}
+
+/** Renders nothing until staff have assigned the prize a product. */
+export function AwardedPrizeCard({ prize }: AwardedPrizeCardProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function addPrize(): Promise<void> {
+    setIsAdding(true);
+    await dispatch(addPrizeToBasket(prize.id));
+    setIsAdding(false);
+  }
+
+  if (!prize.product || !prize.expiresAt) return null;
+
+  return (
+    <View className="flex-row items-center gap-3 rounded-card bg-accent-surface p-3">
+      <ProductImage product={prize.product} className="h-14 w-14 rounded-xl" />
+      <View className="flex-1">
+        <Text variant="overline" color="accentForeground">
+          Your free gift
+        </Text>
+        <Text variant="bodyStrong" className="leading-5">
+          {prize.product.title}
+        </Text>
+        <Text variant="caption" color="foregroundMuted">
+          Use by {formatFullDate(new Date(prize.expiresAt))}
+        </Text>
+      </View>
+      <Button
+        label="Add"
+        accessibilityLabel={`Add your gift, ${prize.product.title}`}
+        isDisabled={isOffline || isAdding}
+        onPress={addPrize}
+      />
+    </View>
+  );
+}

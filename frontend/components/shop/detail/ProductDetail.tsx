@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Product } from '@/api/generated/endpoints';
+import { CollapsingHeader, HEADER_HEIGHT } from '@/components/guide/detail/CollapsingHeader';
+import { BasketButton } from '@/components/shop/BasketButton';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { RADII } from '@/constants/theme';
+import { useAddToBasket } from '@/hooks/useAddToBasket';
+import { useCrystal } from '@/hooks/useCrystal';
+import { ProductActions } from './ProductActions';
+import { ProductArticle } from './ProductArticle';
+import { ProductGallery } from './ProductGallery';
+
+const GALLERY_HEIGHT_RATIO = 0.44;
+
+interface ProductDetailProps {
+  product: Product;
+  liveSessionId?: string;
+}
+
+/** Fills a full-bleed Screen. */
+export function ProductDetail({ product, liveSessionId }: ProductDetailProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const crystal = useCrystal(product.crystalId);
+  const control = useAddToBasket(product, liveSessionId);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
+  const galleryHeight = Math.round(height * GALLERY_HEIGHT_RATIO);
+
+  return (
+    <>
+      <CollapsingHeader
+        title={product.title}
+        actions={<BasketButton />}
+        scrollOffset={scrollOffset}
+        collapseOffset={galleryHeight - top - HEADER_HEIGHT}
+        hasPhoto={product.imageUrls.length > 0 || Boolean(crystal?.photos.length)}
+      />
+      <Animated.ScrollView onScroll={handleScroll}>
+        <ProductGallery product={product} height={galleryHeight + RADII.hero} />
+        <ProductArticle product={{ ...product, isSoldOut: control.isSoldOut }} />
+      </Animated.ScrollView>
+      <ActionBar>
+        <ProductActions crystalId={product.crystalId} control={control} />
+      </ActionBar>
+    </>
+  );
+}
