@@ -1,3 +1,17 @@
+CREATE TABLE `audit_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`staff_name` text NOT NULL,
+	`staff_email` text NOT NULL,
+	`category` text NOT NULL,
+	`description` text NOT NULL,
+	`target_path` text,
+	`customer_id` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `audit_entries_category` ON `audit_entries` (`category`);--> statement-breakpoint
+CREATE INDEX `audit_entries_customer` ON `audit_entries` (`customer_id`);--> statement-breakpoint
 CREATE TABLE `backup_items` (
 	`customer_id` text NOT NULL,
 	`id` text NOT NULL,
@@ -169,6 +183,13 @@ CREATE TABLE `file_deletions` (
 );
 --> statement-breakpoint
 CREATE INDEX `file_deletions_due` ON `file_deletions` (`due_at`);--> statement-breakpoint
+CREATE TABLE `form_submissions` (
+	`idempotency_key` text PRIMARY KEY NOT NULL,
+	`result` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `form_submissions_created` ON `form_submissions` (`created_at`);--> statement-breakpoint
 CREATE TABLE `customer_blocks` (
 	`customer_id` text NOT NULL,
 	`blocked_customer_id` text NOT NULL,
@@ -436,6 +457,23 @@ CREATE TABLE `shop_settings` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `staff_accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`name` text NOT NULL,
+	`password_hash` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `staff_accounts_email_unique` ON `staff_accounts` (`email`);--> statement-breakpoint
+CREATE TABLE `staff_sessions` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`staff_id` text NOT NULL,
+	`last_used_at` text NOT NULL,
+	FOREIGN KEY (`staff_id`) REFERENCES `staff_accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `staff_sessions_staff` ON `staff_sessions` (`staff_id`);--> statement-breakpoint
 CREATE TABLE `stock_movements` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`product_id` text NOT NULL,
