@@ -1,0 +1,28 @@
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { memoizeByDatabase, type Database } from '../config/database.ts';
+import { splitSearchWords } from '../utils/searchText.ts';
+
+function joinSearchText(...values: unknown[]): string {
+  return values.map((value) => splitSearchWords(String(value ?? '')).join('')).join(' ');
+}
+
+// SQLite's own LIKE and lower() fold only ASCII.
+const registerSearchFunction = memoizeByDatabase(({ $client }) =>
+  $client.function('search_text', { varargs: true, deterministic: true }, joinSearchText),
+);
+
+/**
+ * Matches rows where each word of `search` occurs in one of `columns`, ignoring case, accents and
+ * punctuation. It scans the table, so it is for staff lists only. An empty `search` is no condition.
+ */
+export function createSearchCondition(
+  database: Database,
+  columns: SQLWrapper[],
+  search: string,
+): SQL | undefined {
+  if (!search) return undefined;
+  registerSearchFunction(database);
+  const searchText = sql`search_text(${sql.join(columns, sql`, `)})`;
+  const conditions = splitSearchWords(search).map((word) => sql`instr(${searchText}, ${word}) > 0`);
+  return and(...conditions) ?? sql`false`;
+}
