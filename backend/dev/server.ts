@@ -5,12 +5,15 @@ import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from './testLogins.ts';
+import { startFakeWebsite } from './website/startFakeWebsite.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
 loadLaunchContent(context);
-await seedSampleData(context);
+seedSampleData(context);
+const websiteServer = await startFakeWebsite(context.environment);
 
 console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
+console.log(`Website: ${context.environment.WEBSITE_URL}`);
 for (const { email } of Object.values(TEST_CUSTOMERS)) {
   console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
 }
@@ -19,3 +22,4 @@ if (!hasCrystalPhotos(context) && !context.environment.PHOTO_DIRECTORY) {
   console.log('No photographs are stored. Run "npm run import:photos" to download them.');
 }
 await runServer(context);
+websiteServer?.close().closeAllConnections();

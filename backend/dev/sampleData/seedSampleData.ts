@@ -5,24 +5,24 @@ import { customers } from '../../src/models/customer.model.ts';
 import { awardPrize } from '../../src/services/prize.service.ts';
 import { updateShopSettings } from '../../src/services/shopSettings.service.ts';
 import { upsertCustomer } from '../../src/services/websiteCustomer.service.ts';
-import { hashPassword } from '../../src/utils/password.ts';
-import { TEST_CUSTOMERS, TEST_PASSWORD } from '../testLogins.ts';
+import { TEST_ACCOUNTS } from '../testAccounts.ts';
+import { TEST_CUSTOMERS } from '../testLogins.ts';
+import { DELIVERY_NOTE } from '../website/pricing.ts';
 import { seedGames } from './games.ts';
 import { seedLiveSessions } from './liveSessions.ts';
 import { seedOrderHistory } from './orderHistory.ts';
 import { createPastContext } from './pastContext.ts';
 import { seedProducts } from './products.ts';
 
-function seedCustomers(context: AppContext, passwordHash: string): void {
-  for (const customer of Object.values(TEST_CUSTOMERS)) {
-    upsertCustomer(context, { ...customer, passwordHash }, context.getNow().toISOString());
-  }
+function seedCustomers(context: AppContext): void {
+  const updatedAt = context.getNow().toISOString();
+  for (const account of TEST_ACCOUNTS) upsertCustomer(context, account, updatedAt);
 }
 
 function seedShopSettings(context: AppContext): void {
   updateShopSettings(context, {
     messagingUrl: 'https://chat.example/fernstone-alerts',
-    deliveryNote: 'Plus £3.95 UK delivery, free on orders of £50 or more.',
+    deliveryNote: DELIVERY_NOTE,
     promoterDetails: 'Fernstone, 4 Sample Yard, Whitby, North Yorkshire',
     streakPrizeProductId: 'rose-quartz-tumble',
   });
@@ -38,11 +38,10 @@ function seedPrize(context: AppContext): void {
 }
 
 /** Fills a database that has no customers. Delete the data directory to start again. */
-export async function seedSampleData(context: AppContext): Promise<void> {
+export function seedSampleData(context: AppContext): void {
   if (context.database.select().from(customers).limit(1).get()) return;
-  const passwordHash = await hashPassword(TEST_PASSWORD);
   runTransaction(context.database, () => {
-    seedCustomers(context, passwordHash);
+    seedCustomers(context);
     seedProducts(context);
     seedShopSettings(context);
     seedOrderHistory(context);
