@@ -1,0 +1,18 @@
+import type { DailyDraw } from '@/api/generated/endpoints';
+
+/** Whose journal a draw belongs to. */
+export type JournalOwnerId = 'guest' | `customer:${string}`;
+
+/** A daily draw as the device stores it. Streaks are derived from the dates. */
+export interface JournalDraw extends Omit<DailyDraw, 'streakAfter'> {
+  ownerId: JournalOwnerId;
+  /** True once the server is known to hold this exact version. */
+  isSynced: boolean;
+}
+
+export interface Journal {
+  /** Newest first. */
+  draws: JournalDraw[];
+  /** The guest draws on a shared device that the customer has neither imported nor declined. */
+  importableDrawCount: number;
+}
