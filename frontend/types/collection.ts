@@ -1,6 +1,6 @@
 import type { BackupItem, BackupWishlistItem } from '@/api/generated/endpoints';
 
-interface BackupStatus {
+export interface BackupStatus {
   /** Null until the server is known to hold this exact version. */
   backedUpAt: string | null;
 }
@@ -10,3 +10,24 @@ export type CollectionItem = BackupItem & BackupStatus;
 
 /** A tombstone if `deletedAt` is set. There is at most one for each `crystalId`. */
 export type WishlistItem = BackupWishlistItem & BackupStatus;
+
+/** What a user can change about a CollectionItem. */
+export type ItemFields = Pick<
+  CollectionItem,
+  'crystalId' | 'customName' | 'photoIds' | 'notes' | 'acquiredOn' | 'pricePaidMinor'
+>;
+
+/** ItemFields as the edit form holds them, with the price as typed. */
+export type ItemFormValues = Omit<ItemFields, 'pricePaidMinor'> & { priceText: string };
+
+/** An edit that has been neither saved nor discarded. */
+export interface ItemDraft {
+  itemId: string;
+  /** The fields when the edit began. */
+  initialFields: ItemFields;
+  values: ItemFormValues;
+  /** True while the camera or photo library is open for this edit. */
+  isPickerOpen: boolean;
+}
+
+export type TransferKind = 'backup' | 'restore';

@@ -1,1 +1,1 @@
-export const persistedEndpoints = {} as const;
+export const persistedEndpoints = { getBackupSummary: 'account' } as const;

@@ -1,5 +1,6 @@
 import type { FeatureServices } from '@/services/registration/collection';
+import { browserPhotoStore } from '../browserPhotoStore';
 
 export function createServices(): Partial<FeatureServices> {
-  return {};
+  return { photoStore: browserPhotoStore };
 }

@@ -1,5 +1,11 @@
-export type FeatureServices = object;
+import { expoPhotoPicker, type PhotoPicker } from '../photoPicker';
+import { expoPhotoStore, type PhotoStore } from '../photoStore';
+
+export interface FeatureServices {
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+}
 
 export function createServices(): FeatureServices {
-  return {};
+  return { photoPicker: expoPhotoPicker, photoStore: expoPhotoStore };
 }

@@ -1,6 +1,8 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
+import { selectCrystalsById } from '@/store/guide/catalogueSlice';
 import type { RootState } from '@/store/types';
 import type { CollectionItem } from '@/types/collection';
+import { createCollectionEntry, type CollectionEntry } from '@/utils/collection/collectionEntries';
 
 const adapter = createEntityAdapter<CollectionItem>();
 
@@ -13,21 +15,29 @@ export const collectionSlice = createSlice({
 
 export const { collectionItemsStored } = collectionSlice.actions;
 
-const selectors = adapter.getSelectors((state: RootState) => state.collection);
-
-export const selectCollectionItemsWithTombstones = selectors.selectAll;
+export const { selectAll: selectCollectionItemsWithTombstones } = adapter.getSelectors(
+  (state: RootState) => state.collection,
+);
 
 export const selectCollectionItems = createSelector(
   [selectCollectionItemsWithTombstones],
   (items): CollectionItem[] => items.filter((item) => item.deletedAt === null),
 );
 
-export function selectCollectionItemById(state: RootState, id: string): CollectionItem | undefined {
-  const item: CollectionItem | undefined = selectors.selectById(state, id);
-  return item?.deletedAt === null ? item : undefined;
-}
-
 export const selectOwnedCrystalIds = createSelector(
   [selectCollectionItems],
   (items): ReadonlySet<string> => new Set(items.flatMap((item) => item.crystalId ?? [])),
 );
+
+export const selectCollectionEntries = createSelector(
+  [selectCollectionItems, selectCrystalsById],
+  (items, crystalsById): CollectionEntry[] =>
+    items.map((item) => createCollectionEntry(item, crystalsById)),
+);
+
+export function selectCollectionEntry(
+  state: RootState,
+  itemId: string,
+): CollectionEntry | undefined {
+  return selectCollectionEntries(state).find((entry) => entry.item.id === itemId);
+}

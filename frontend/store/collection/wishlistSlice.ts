@@ -2,7 +2,10 @@ import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolk
 import type { RootState } from '@/store/types';
 import type { WishlistItem } from '@/types/collection';
 
-const adapter = createEntityAdapter({ selectId: (item: WishlistItem) => item.crystalId });
+const adapter = createEntityAdapter({
+  selectId: (item: WishlistItem) => item.crystalId,
+  sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+});
 
 /** Mirrors the wishlist_items table, tombstones included. */
 export const wishlistSlice = createSlice({
@@ -17,6 +20,7 @@ export const { selectAll: selectWishlistItemsWithTombstones } = adapter.getSelec
   (state: RootState) => state.wishlist,
 );
 
+/** Selects the most recently added first. */
 export const selectWishlistItems = createSelector(
   [selectWishlistItemsWithTombstones],
   (items): WishlistItem[] => items.filter((item) => item.deletedAt === null),

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { WishlistButton } from '@/components/collection/wishlist/WishlistButton';
+import { CrystalActionBar } from '@/components/guide/detail/CrystalActionBar';
 import { CrystalDetail } from '@/components/guide/detail/CrystalDetail';
 import { MissingCrystalScreen } from '@/components/guide/detail/MissingCrystalScreen';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +22,12 @@ export default function CrystalDetailScreen(): ReactNode {
 
   return (
     <Screen isFullBleed>
-      <CrystalDetail key={crystal.id} crystal={crystal} />
+      <CrystalDetail
+        key={crystal.id}
+        crystal={crystal}
+        headerActions={<WishlistButton crystalId={crystal.id} />}
+      />
+      <CrystalActionBar crystalId={crystal.id} />
     </Screen>
   );
 }

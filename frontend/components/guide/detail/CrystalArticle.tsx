@@ -9,7 +9,6 @@ import type { Crystal } from '@/api/generated/endpoints';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { CrystalIntroduction } from './CrystalIntroduction';
 import { DetailSection } from './DetailSection';
 import { FolkloreSection } from './FolkloreSection';
@@ -32,13 +31,12 @@ export function CrystalArticle({
   onScrollRequest,
   onCreditPress,
 }: CrystalArticleProps): ReactNode {
-  const paddingBottom = useBottomPadding();
   const careOffsetRef = useRef(0);
   const fakeChecksOffsetRef = useRef(0);
   const isManMade = crystal.materialType === 'man-made';
 
   return (
-    <View className="gap-3 rounded-t-hero bg-background px-gutter pt-5" style={{ paddingBottom }}>
+    <View className="gap-3 rounded-t-hero bg-background p-gutter">
       <CrystalIntroduction crystal={crystal} />
       <OfflineBanner detail="Showing your saved guide" />
       <View className="mt-1 gap-2">

@@ -9,13 +9,19 @@ interface CrystalGalleryProps {
   crystal: Crystal;
   width: number;
   height: number;
+  /** The height at the top that an illustration stays clear of. */
+  topInset?: number;
   /** The height at the bottom that other content overlaps. */
   bottomInset?: number;
   renderOverlay?: (photo: CrystalPhoto) => ReactNode;
 }
 
 /** The photos of `crystal`, or its labelled illustration if it has none. */
-export function CrystalGallery({ crystal, ...carouselProps }: CrystalGalleryProps): ReactNode {
+export function CrystalGallery({
+  crystal,
+  topInset,
+  ...carouselProps
+}: CrystalGalleryProps): ReactNode {
   const { width, height, bottomInset } = carouselProps;
   const photos = useMemo(
     () => crystal.photos.map((photo) => ({ ...photo, caption: formatAttribution(photo) })),
@@ -28,7 +34,7 @@ export function CrystalGallery({ crystal, ...carouselProps }: CrystalGalleryProp
 
   return (
     <View style={{ width, height }}>
-      <LabelledIllustration crystal={crystal} bottomInset={bottomInset} />
+      <LabelledIllustration crystal={crystal} topInset={topInset} bottomInset={bottomInset} />
     </View>
   );
 }

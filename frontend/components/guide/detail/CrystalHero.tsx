@@ -5,6 +5,7 @@ import Animated, {
   useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Crystal } from '@/api/generated/endpoints';
 import { PhotoBadge } from '@/components/ui/PhotoBadge';
 import { RADII } from '@/constants/theme';
@@ -27,6 +28,7 @@ export function CrystalHero({
   onCreditPress,
 }: CrystalHeroProps): ReactNode {
   const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const galleryHeight = height + RADII.hero;
   const parallaxStyle = useAnimatedStyle(() => {
@@ -41,6 +43,7 @@ export function CrystalHero({
         crystal={crystal}
         width={width}
         height={galleryHeight}
+        topInset={top}
         bottomInset={RADII.hero}
         renderOverlay={(photo) => (
           <Pressable

@@ -24,7 +24,7 @@ export function RatingTile({ icon, label, value, tone, onPress }: RatingTileProp
     <Pressable
       role="button"
       aria-label={`${label}: ${value}`}
-      accessibilityHint="Scrolls to the full advice"
+      accessibilityHint="Shows the full advice"
       onPress={onPress}
       className={clsx('grow items-center rounded-card px-1 py-2.5 active:opacity-70', className)}
       style={{ flexBasis: MIN_WIDTH * fontScale }}

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import type { Crystal } from '@/api/generated/endpoints';
+import { OwnershipTag } from '@/components/collection/OwnershipTag';
 import { CrystalImage } from '@/components/guide/CrystalImage';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -51,9 +52,17 @@ export const CrystalRow = memo(function CrystalRow({
               Also called {matchedAlias}
             </Text>
           )}
-          {crystal.hazards.length > 0 && (
-            <Tag label="Handle with care" tone="warning" icon={TriangleAlert} className="mt-0.5" />
-          )}
+          <View className="flex-row flex-wrap gap-x-1.5 self-stretch">
+            <OwnershipTag crystalId={crystal.id} className="mt-0.5" />
+            {crystal.hazards.length > 0 && (
+              <Tag
+                label="Handle with care"
+                tone="warning"
+                icon={TriangleAlert}
+                className="mt-0.5"
+              />
+            )}
+          </View>
         </View>
       </View>
     </Pressable>

@@ -1,3 +1,13 @@
+import { InMemoryPhotoStore } from '../InMemoryPhotoStore';
+
 export function createServices() {
-  return {};
+  return {
+    photoStore: new InMemoryPhotoStore(),
+    photoPicker: {
+      requestCameraPermission: jest.fn(async () => true),
+      takePhoto: jest.fn(async () => []),
+      choosePhotos: jest.fn(async () => []),
+      getPendingPhotoUris: jest.fn(async () => []),
+    },
+  };
 }

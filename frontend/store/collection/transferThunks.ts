@@ -1,0 +1,104 @@
+import { addListener, removeListener } from '@reduxjs/toolkit';
+import { convertToApiError } from '@/api/apiError';
+import { createBackupClient, type BackupClient } from '@/api/backupClient';
+import { generatedApi, type BackupSummary } from '@/api/generated/endpoints';
+import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
+import { playSuccessHaptic } from '@/services/haptics';
+import { showSuccessToast } from '@/services/toast';
+import { isAccountChange, selectCustomerId } from '@/store/account/sessionSlice';
+import type { AppThunk } from '@/store/types';
+import { trackUsageEvent } from '@/store/usageEvents';
+import type { TransferKind } from '@/types/collection';
+import { describeStorageError } from '@/utils/collection/storageError';
+import { selectBackupCustomerId, selectTransfer, transferChanged } from './backupSlice';
+import { backUpRecords } from './backupThunks';
+import { loadCollectionRecords } from './recordThunks';
+import { restoreRecords } from './restoreThunks';
+
+const SUCCESS_MESSAGES: Record<TransferKind, string> = {
+  backup: 'Your collection is backed up',
+  restore: 'Your collection is restored',
+};
+
+/** Also updates the cached summary, from which screens derive the backup's status. */
+function fetchSummary(client: BackupClient): AppThunk<Promise<BackupSummary>> {
+  return async (dispatch) => {
+    const value = await client.getSummary();
+    dispatch(
+      generatedApi.util.upsertQueryEntries([
+        { endpointName: 'getBackupSummary', arg: undefined, value },
+      ]),
+    );
+    return value;
+  };
+}
+
+function setBackupAccount(customerId: string): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    if (selectBackupCustomerId(getState()) === customerId) return;
+    await database.runTransaction((transaction) =>
+      replaceBackupCustomerId(transaction, customerId),
+    );
+    await dispatch(loadCollectionRecords());
+  };
+}
+
+/** Resolves to a message if the transfer was incomplete, otherwise null. */
+function transferRecords(
+  kind: TransferKind,
+  customerId: string,
+  client: BackupClient,
+): AppThunk<Promise<string | null>> {
+  return async (dispatch) => {
+    try {
+      const summary = await dispatch(fetchSummary(client));
+      if (kind === 'restore' && summary.backedUpAt === null)
+        return 'This account has no backup yet.';
+      await dispatch(setBackupAccount(customerId));
+      const errorMessage = await dispatch(
+        kind === 'backup' ? backUpRecords(client, summary) : restoreRecords(client),
+      );
+      await dispatch(fetchSummary(client));
+      return errorMessage;
+    } catch (error) {
+      return describeStorageError(error, convertToApiError(error).message);
+    }
+  };
+}
+
+/** Stops at a sign-in or sign-out, so that no request reaches an account other than `customerId`. */
+function runTransfer(kind: TransferKind, customerId: string): AppThunk {
+  return async (dispatch, _getState, { httpClient }) => {
+    const abortController = new AbortController();
+    const accountListener = { matcher: isAccountChange, effect: () => abortController.abort() };
+    const client = createBackupClient(httpClient, abortController.signal);
+
+    dispatch(
+      transferChanged({ kind, status: 'running', progress: { completedCount: 0, totalCount: 0 } }),
+    );
+    dispatch(addListener(accountListener));
+    const errorMessage = await dispatch(transferRecords(kind, customerId, client));
+    dispatch(removeListener(accountListener));
+
+    const hasFailed = errorMessage !== null && !abortController.signal.aborted;
+    dispatch(transferChanged(hasFailed ? { kind, status: 'failed', errorMessage } : null));
+    if (errorMessage !== null) return;
+    showSuccessToast(SUCCESS_MESSAGES[kind]);
+    playSuccessHaptic();
+    if (kind === 'backup') dispatch(trackUsageEvent('backup_completed'));
+  };
+}
+
+/**
+ * Backs up to, or restores from, the signed-in account; `selectTransfer` reports the outcome.
+ * If the device last used another account's backup, it first waits for the user's confirmation.
+ */
+export function startTransfer(kind: TransferKind, { isAccountConfirmed = false } = {}): AppThunk {
+  return async (dispatch, getState) => {
+    const customerId = selectCustomerId(getState());
+    if (customerId === null || selectTransfer(getState())?.status === 'running') return;
+    const isSameAccount = (selectBackupCustomerId(getState()) ?? customerId) === customerId;
+    if (isSameAccount || isAccountConfirmed) await dispatch(runTransfer(kind, customerId));
+    else dispatch(transferChanged({ kind, status: 'awaitingConfirmation' }));
+  };
+}
