@@ -5,10 +5,12 @@ import type { ComponentType, ReactNode } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Services } from '@/services/Services';
 import { createStore } from '@/store/createStore';
+import { runBackgroundSync } from '@/store/notifications/syncThunks';
 
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
   const store = createStore(services);
+  services.backgroundTask.defineHandler(() => store.dispatch(runBackgroundSync()));
   const routeContext = require.context('./app');
 
   return function App(): ReactNode {

@@ -1,3 +1,4 @@
+import { startOfSecond } from 'date-fns/startOfSecond';
 import {
   addNotificationReceivedListener,
   addNotificationResponseReceivedListener,
@@ -74,7 +75,8 @@ export function createExpoPushGateway(): PushGateway {
 
     async scheduleLocal(id, date, title, details) {
       await createNotificationChannels();
-      if (date.getTime() <= Date.now()) return;
+      // iOS truncates `date` to whole seconds, and rejects a result that is not in the future.
+      if (startOfSecond(date) <= new Date()) return;
       await scheduleNotificationAsync({
         identifier: id,
         content: createContent(date, title, details),

@@ -1,1 +1,6 @@
-export const persistedEndpoints = {} as const;
+export const persistedEndpoints = {
+  getNextLiveSession: 'public',
+  listUpcomingLiveSessions: 'public',
+  getLastLiveSession: 'account',
+  listReplays: 'account',
+} as const;

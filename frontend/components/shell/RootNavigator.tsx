@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { PermissionSheet } from '@/components/notifications/PermissionSheet';
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useExpiredSessionRedirect } from '@/hooks/useExpiredSessionRedirect';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -20,7 +20,7 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
       <ConsentSheet />
-      <PermissionSheet />
+      <NotificationHost />
       <ToastHost />
     </>
   );

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { LiveSession } from '@/api/generated/endpoints';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Text } from '@/components/ui/Text';
+import { useServerClock } from '@/hooks/useServerClock';
+import { formatRelativeTime } from '@/utils/liveSessions';
+import { Countdown } from './Countdown';
+import { ReminderActions } from './ReminderActions';
+
+interface CountdownHeroProps {
+  session: LiveSession;
+}
+
+export function CountdownHero({ session }: CountdownHeroProps): ReactNode {
+  const startTime = useServerClock((nowMs) =>
+    formatRelativeTime(new Date(session.startsAt), new Date(nowMs)),
+  );
+  return (
+    <HeroCard className="gap-4">
+      <View className="gap-1.5">
+        <Text variant="overline" color="accent">
+          Next live · {startTime}
+        </Text>
+        <Text role="heading" variant="heading" color="onHero" className="pr-10">
+          {session.title}
+        </Text>
+      </View>
+      <Countdown session={session} />
+      <ReminderActions />
+    </HeroCard>
+  );
+}

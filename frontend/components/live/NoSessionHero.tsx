@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Text } from '@/components/ui/Text';
+import { ReminderActions } from './ReminderActions';
+
+export function NoSessionHero(): ReactNode {
+  return (
+    <HeroCard className="gap-4">
+      <View className="gap-1.5 pr-10">
+        <Text variant="overline" color="accent">
+          Next live
+        </Text>
+        <Text role="heading" variant="heading" color="onHero">
+          No live sale scheduled yet
+        </Text>
+        <Text color="onHeroMuted">
+          We’re still choosing the pieces. Keep reminders on and you won’t miss it.
+        </Text>
+      </View>
+      <ReminderActions />
+    </HeroCard>
+  );
+}
