@@ -1,4 +1,5 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { customers } from './customer.model.ts';
 import { liveReservations } from './liveReservation.model.ts';
 import { liveSessions } from './liveSession.model.ts';
@@ -36,7 +37,15 @@ export const basketLines = sqliteTable(
     liveReservationId: text().references(() => liveReservations.id),
     prizeId: text().references(() => prizes.id),
   },
-  (table) => [index('basket_lines_customer').on(table.customerId)],
+  (table) => [
+    index('basket_lines_customer').on(table.customerId),
+    uniqueIndex('basket_lines_live_reservation')
+      .on(table.liveReservationId)
+      .where(sql`live_reservation_id is not null`),
+    uniqueIndex('basket_lines_prize')
+      .on(table.prizeId)
+      .where(sql`prize_id is not null`),
+  ],
 );
 
 export type BasketLineRow = typeof basketLines.$inferSelect;

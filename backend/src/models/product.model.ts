@@ -25,7 +25,7 @@ export const products = sqliteTable(
     stockOnHand: integer().notNull().default(0),
     /** The sum of the product's stock reservations. */
     reservedStock: integer().notNull().default(0),
-    /** The normalized words that a search matches, without separators. */
+    /** The product's search terms, separated by spaces. */
     searchText: text().notNull().default(''),
     /** The timestamp of the newest upsert applied. Stock changes do not move it. */
     updatedAt: text().notNull(),

@@ -50,15 +50,27 @@ function requireLine(basket: Basket, lineId: string): BasketLine {
   return line;
 }
 
-function assertQtyAvailable(qty: number, maxQty: number, isInBasket: boolean): void {
+function assertQtyAvailable(qty: number, maxQty: number): void {
   if (qty <= maxQty) return;
   if (maxQty === MAX_LINE_QTY) {
     throw new ApiError(409, 'QTY_LIMIT', `You can buy up to ${MAX_LINE_QTY} of each piece.`);
   }
-  if (isInBasket && maxQty === 1) {
-    throw new ApiError(409, 'INSUFFICIENT_STOCK', 'Only 1 left, and it’s already in your basket.');
-  }
   rejectInsufficientStock(maxQty);
+}
+
+function assertUnitsAddable(
+  context: AppContext,
+  { lines, pendingOrder }: Basket,
+  { productId, qty }: NewBasketLine,
+): void {
+  const stock = { productId, ...getStockLevel(context, productId) };
+  const maxQty = getPurchasableQty(context, stock, pendingOrder?.id);
+  const currentQty = findOrdinaryLine(lines, productId)?.qty ?? 0;
+  const isInBasket = lines.some((line) => line.productId === productId);
+  if (isInBasket && currentQty === maxQty && maxQty < MAX_LINE_QTY) {
+    throw new ApiError(409, 'INSUFFICIENT_STOCK', 'The last one is already in your basket.');
+  }
+  assertQtyAvailable(currentQty + qty, maxQty);
 }
 
 /** Adds to the product's ordinary line if the basket has one. */
@@ -68,18 +80,17 @@ export function addBasketLine(
   input: NewBasketLine,
 ): Basket {
   const { productId } = input;
-  return updateBasket(context, customerId, ({ lines, pendingOrder }) => {
+  return updateBasket(context, customerId, (basket) => {
     const { priceMinor } = getVisibleProduct(context, customerId, productId);
     if (input.liveSessionId) requireLiveSession(context, input.liveSessionId);
-    const line = findOrdinaryLine(lines, productId);
-    const qty = input.qty + (line?.qty ?? 0);
-    const stock = { productId, ...getStockLevel(context, productId) };
-    assertQtyAvailable(qty, getPurchasableQty(context, stock, pendingOrder?.id), Boolean(line));
+    assertUnitsAddable(context, basket, input);
 
+    const line = findOrdinaryLine(basket.lines, productId);
+    const qty = input.qty + (line?.qty ?? 0);
     const liveSessionId = input.liveSessionId ?? line?.liveSessionId ?? null;
     const values = { qty, unitPriceMinor: priceMinor, liveSessionId };
     if (line) return updateBasketLine(context, customerId, { id: line.id, ...values });
-    if (lines.length >= MAX_LINE_COUNT) {
+    if (basket.lines.length >= MAX_LINE_COUNT) {
       const message = `A basket holds up to ${MAX_LINE_COUNT} different pieces.`;
       throw new ApiError(409, 'BASKET_FULL', message);
     }
@@ -99,7 +110,7 @@ export function setBasketLineQty(
     if (!isOrdinaryLine(line)) {
       throw new ApiError(409, 'QTY_FIXED', 'The quantity of a live claim or a gift can’t change.');
     }
-    if (qty > line.qty) assertQtyAvailable(qty, line.maxQty, true);
+    if (qty > line.qty) assertQtyAvailable(qty, line.maxQty);
     updateBasketLine(context, customerId, { ...line, qty });
   });
 }

@@ -10,7 +10,12 @@ import {
 } from '../models/order.model.ts';
 import { products } from '../models/product.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
+import {
+  createCursorCondition,
+  createPage,
+  createPageLimit,
+  FIRST_PAGE_CURSOR,
+} from '../utils/pagination.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { Order } from '../validators/order.validator.ts';
@@ -51,7 +56,7 @@ const getStatements = memoizeByDatabase((database) => {
       .from(orders)
       .where(and(hasCustomer, createCursorCondition(orders.placedAt, orders.sequenceNumber)))
       .orderBy(desc(orders.placedAt), desc(orders.sequenceNumber))
-      .limit(PAGE_SIZE + 1)
+      .limit(createPageLimit(PAGE_SIZE))
       .prepare(),
     selectLines: database
       // The line's own title, copied at checkout, replaces the product's.

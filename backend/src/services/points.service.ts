@@ -4,7 +4,12 @@ import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { pointsEntries } from '../models/pointsEntry.model.ts';
 import { getSpendablePoints } from '../utils/basketRules.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
+import {
+  createCursorCondition,
+  createPage,
+  createPageLimit,
+  FIRST_PAGE_CURSOR,
+} from '../utils/pagination.ts';
 import { createPlaceholders } from '../utils/placeholders.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
@@ -45,7 +50,7 @@ const getStatements = memoizeByDatabase((database) => ({
       ),
     )
     .orderBy(desc(pointsEntries.createdAt), desc(pointsEntries.id))
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .prepare(),
 }));
 

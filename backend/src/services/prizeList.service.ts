@@ -2,7 +2,12 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
 import { prizes, type PrizeRow } from '../models/prize.model.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
+import {
+  createCursorCondition,
+  createPage,
+  createPageLimit,
+  FIRST_PAGE_CURSOR,
+} from '../utils/pagination.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { Prize } from '../validators/prize.validator.ts';
@@ -22,7 +27,7 @@ const getPageQuery = memoizeByDatabase((database) =>
       ),
     )
     .orderBy(desc(prizes.awardedAt), desc(prizes.id))
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .prepare(),
 );
 

@@ -4,7 +4,7 @@ import { and, desc, eq, gt, gte, isNotNull, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, type Database } from '../config/database.ts';
 import { products, productSearchPrefixes } from '../models/product.model.ts';
-import { createCursorCondition, createPage } from '../utils/pagination.ts';
+import { createCursorCondition, createPage, createPageLimit } from '../utils/pagination.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { Delivery, Product, ProductQuery } from '../validators/product.validator.ts';
@@ -26,7 +26,7 @@ const CONDITIONS_BY_FILTER = {
     eq(productSearchPrefixes.productId, products.id),
   ),
   searchWords: sql`not exists (select 1 from json_each(${sql.placeholder('searchWords')})
-    where instr(${products.searchText}, value) = 0)`,
+    where instr(' ' || ${products.searchText}, ' ' || value) = 0)`,
   crystalIds: sql`${products.crystalId} in
     (select value from json_each(${sql.placeholder('crystalIds')}))`,
   deliveryName: eq(products.deliveryName, sql.placeholder('deliveryName')),
@@ -54,14 +54,14 @@ function prepareListQuery(database: Database, filterNames: FilterName[]): ListQu
   return source
     .where(
       and(
-        isProductVisible,
         createCursorCondition(timestampColumn, idColumn),
         gte(timestampColumn, sql.placeholder('oldestTimestamp')),
         ...filterNames.map((name) => CONDITIONS_BY_FILTER[name]),
+        isProductVisible,
       ),
     )
     .orderBy(desc(timestampColumn), desc(idColumn))
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .prepare();
 }
 
@@ -76,8 +76,8 @@ function getListQuery(database: Database, filterNames: FilterName[]): ListQuery 
   return query;
 }
 
-function getFilterValues(query: ProductQuery): Record<FilterName, unknown> {
-  const search = query.search ? parseProductSearch(query.search) : null;
+function getFilterValues(context: AppContext, query: ProductQuery): Record<FilterName, unknown> {
+  const search = query.search ? parseProductSearch(context, query.search) : null;
   return {
     searchPrefix: search?.prefix,
     searchWords: search && JSON.stringify(search.words),
@@ -99,7 +99,7 @@ export function listProducts(
   customerId: string | null,
   query: ProductQuery,
 ): Page<Product> {
-  const filterValues = getFilterValues(query);
+  const filterValues = getFilterValues(context, query);
   const filterNames = FILTER_NAMES.filter((name) => filterValues[name]);
   const visibility = getVisibilityParameters(context, customerId);
   const rows = getListQuery(context.database, filterNames).all({

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Page } from '../validators/common.validator.ts';
 import { formatCursor, type Cursor } from '../validators/cursor.validator.ts';
@@ -12,13 +12,22 @@ export function createCursorCondition(timestampColumn: SQLiteColumn, idColumn: S
   return sql`(${timestampColumn}, ${idColumn}) < ${cursor}`;
 }
 
+/**
+ * Returns the LIMIT of a page's query: one extra row, which shows that another page follows.
+ * It is a literal, because SQLite recompiles a statement on every run if its LIMIT is a parameter.
+ * Remove the cast once Drizzle's `limit` is typed to accept SQL.
+ */
+export function createPageLimit(pageSize: number): Placeholder {
+  return sql.raw(String(pageSize + 1)) as unknown as Placeholder;
+}
+
 interface PageOptions<Row, Item> {
   pageSize: number;
   getSortKey: (row: Row) => [timestamp: string, id: string | number];
   serializeRow: (row: Row) => Item;
 }
 
-/** `rows` must be limited to `pageSize + 1`; the extra row shows that another page follows. */
+/** `rows` come from a query limited by `createPageLimit(pageSize)`. */
 export function createPage<Row, Item>(
   rows: Row[],
   { pageSize, getSortKey, serializeRow }: PageOptions<Row, Item>,
