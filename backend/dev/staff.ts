@@ -1,8 +1,8 @@
 import type { AppContext } from '../src/config/context.ts';
 import { createStaffAccount, findStaffByEmail } from '../src/services/staff.service.ts';
-import { TEST_PASSWORD } from './testLogins.ts';
+import { TEST_STAFF } from './testStaff.ts';
 
-export const TEST_STAFF = { email: 'staff@example.com', name: 'Fern', password: TEST_PASSWORD };
+export { TEST_STAFF };
 
 /** Creates the test staff account unless it exists. */
 export async function seedStaff(context: AppContext): Promise<void> {

@@ -1,6 +1,8 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createAdminApp } from './admin/adminApp.ts';
+import { ADMIN_BASE_PATH } from './admin/adminPaths.ts';
 import type { AppContext } from './config/context.ts';
 import { createErrorMiddleware, rejectUnknownRoute } from './middleware/error.middleware.ts';
 import { createLoggingMiddleware } from './middleware/logging.middleware.ts';
@@ -16,6 +18,8 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
 
   app.use(createLoggingMiddleware(context.logger));
+  // The back office sets its own security headers and renders its own errors.
+  app.use(ADMIN_BASE_PATH, createAdminApp(context));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   // Any origin may call the API, because it authenticates by bearer token and never by cookie.
   app.use(API_BASE_PATH, cors({ exposedHeaders: ['ETag'], maxAge: 600 }), createApiRouter(context));

@@ -1,0 +1,25 @@
+import { Router } from 'express';
+import { listAuditEntries } from '../../services/audit.service.ts';
+import { auditCategorySchema, type AuditCategory } from '../../validators/audit.validator.ts';
+import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { parseListQuery } from '../forms/listQuery.ts';
+
+const CATEGORY_LABELS: Record<AuditCategory, string> = {
+  liveReservation: 'Claims',
+  stock: 'Stock',
+  points: 'Points',
+  order: 'Orders',
+  liveSession: 'Live sales',
+  product: 'Products',
+  crystal: 'Guide',
+  games: 'Fun',
+  settings: 'Settings',
+};
+
+function handleListActivity(request: AdminRequest, response: AdminResponse): void {
+  const category = auditCategorySchema.safeParse(request.query.category).data;
+  const page = listAuditEntries(response.locals.context, parseListQuery(request), category);
+  response.render('activity/list', { page, categoryLabels: CATEGORY_LABELS });
+}
+
+export const activityRouter = Router().get('/activity', handleListActivity);

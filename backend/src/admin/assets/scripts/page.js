@@ -1,0 +1,39 @@
+// Enhancements for every page. Each form also works without them.
+
+const confirmDialog = document.querySelector('#confirm-dialog');
+
+function requestConfirmation(button) {
+  const confirmButton = confirmDialog.querySelector('#confirm-button');
+  confirmDialog.querySelector('#confirm-message').textContent = button.dataset.confirm;
+  confirmButton.textContent = button.textContent.trim() || button.ariaLabel;
+  confirmButton.onclick = () => button.form.requestSubmit(button);
+  confirmDialog.showModal();
+}
+
+function copyAdjacentText(button) {
+  getSelection().selectAllChildren(button.previousElementSibling);
+  // navigator.clipboard does not exist on plain http, which a phone uses in development.
+  if (!document.execCommand('copy')) return;
+  getSelection().removeAllRanges();
+  for (const otherButton of document.querySelectorAll('[data-copy]')) {
+    otherButton.lastElementChild.textContent = otherButton === button ? 'Copied' : 'Copy';
+  }
+}
+
+document.addEventListener('click', (event) => {
+  const button = event.target.closest('button');
+  if (button?.matches('[data-copy]')) copyAdjacentText(button);
+  if (button?.matches('[data-confirm]')) {
+    event.preventDefault();
+    requestConfirmation(button);
+  }
+});
+
+document.addEventListener('submit', ({ target: form, submitter }) => {
+  if (form.method === 'post') submitter?.classList.add('submitting');
+});
+
+// The back button can restore a page exactly as it was left.
+addEventListener('pageshow', () => {
+  document.querySelector('.submitting')?.classList.remove('submitting');
+});

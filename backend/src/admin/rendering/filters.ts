@@ -1,0 +1,58 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatPrice } from '../../utils/money.ts';
+import { IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
+
+const numberFormat = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Returns "1 claim" or "1,200 claims". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${Math.abs(count) === 1 ? singular : plural}`;
+}
+
+/** `pattern` is a date-fns format. The default gives "Fri 8 Jan 2027". */
+export function formatDate(timestamp: string, pattern = 'EEE d MMM yyyy'): string {
+  return format(timestamp, pattern, IN_SHOP_TIME_ZONE);
+}
+
+/** Returns "7 pm" or "7:30 pm". */
+export function formatTime(timestamp: string): string {
+  return formatDate(timestamp, 'h:mm aaa').replace(':00', '');
+}
+
+export function formatDateTime(timestamp: string, datePattern?: string): string {
+  return `${formatDate(timestamp, datePattern)}, ${formatTime(timestamp)}`;
+}
+
+/** Returns "in 2 hours" or "3 days ago". */
+function formatRelativeTime(timestamp: string, now: string): string {
+  return formatDistanceStrict(timestamp, now, { addSuffix: true });
+}
+
+/** A null `value` removes the parameter. */
+function setQueryParameter(path: string, name: string, value: string | number | null): string {
+  const url = new URL(path, 'http://localhost');
+  if (value === null) url.searchParams.delete(name);
+  else url.searchParams.set(name, String(value));
+  return url.pathname + url.search;
+}
+
+function getInitial(name: string): string {
+  return /[\p{Letter}\p{Number}]/u.exec(name)?.[0].toUpperCase() ?? '';
+}
+
+export const templateFilters = {
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  formatPrice,
+  formatRelativeTime,
+  formatTime,
+  getInitial,
+  setQueryParameter,
+};
