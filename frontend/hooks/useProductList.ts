@@ -16,20 +16,23 @@ export interface ProductList {
   refreshProducts: () => unknown;
 }
 
-/** A null `query` matches nothing. Offline, an uncached query filters the cached unfiltered list. */
+/**
+ * Until the server has answered `query`, returns its matches in the cached unfiltered list.
+ * A null `query` matches nothing.
+ */
 export function useProductList(query: ProductQuery | null): ProductList {
   const isOffline = useAppSelector(selectIsOffline);
   const unfilteredProducts = useAppSelector(selectUnfilteredProducts);
-  const { data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
+  // Not `data`, which keeps the previous account's products after the cache is reset.
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     useListProductsInfiniteQuery(query ?? skipToken);
 
   function getProducts(): Product[] | undefined {
     if (!query) return [];
     if (currentData) return listPageItems(currentData);
-    if (isOffline)
-      return unfilteredProducts && filterProducts(unfilteredProducts, query, new Date());
-    // The previous query's results stay on screen while the user types.
-    return data && !error ? listPageItems(data) : undefined;
+    const matches = unfilteredProducts && filterProducts(unfilteredProducts, query, new Date());
+    // The cached list may be partial, so online only the server can say that nothing matches.
+    return isOffline || matches?.length ? matches : undefined;
   }
 
   return {

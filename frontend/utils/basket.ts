@@ -64,10 +64,11 @@ export function isQtyAdjustable(line: BasketLine): boolean {
   return isOrdinaryLine(line) && !line.isSoldOut && Math.max(line.qty, line.maxQty) > 1;
 }
 
-/** Gives the deadline of a prize or live reservation, or the unit price of an adjustable line. */
+/** Gives the unit price or scarcity of an ordinary line, and the deadline of any other. */
 export function getLineCaption(line: BasketLine): string | null {
   if (isQtyAdjustable(line)) return `${formatMoney(line.unitPriceMinor)} each`;
-  if (line.expiresAt === null) return null;
+  if (line.isSoldOut) return null;
+  if (line.expiresAt === null) return 'The only one in stock';
   const deadline = new Date(line.expiresAt);
   return line.prizeId
     ? `Use by ${formatFullDate(deadline)}`

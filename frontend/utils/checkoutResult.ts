@@ -19,14 +19,14 @@ function getCancellationMessage({ paidAt, cancellationReason }: Order): string {
 
 function getPendingMessage({ expiresAt }: Order): string {
   const deadline = expiresAt ? ` until ${formatTime(new Date(expiresAt))}` : '';
-  return `We’re holding your order${deadline}. If you’ve just paid, this will update in a moment.`;
+  return `We’re holding your order${deadline}. If you’ve paid, it will show here soon.`;
 }
 
 function getPaidMessage({ isUnderReview, status }: Order): string {
   if (isUnderReview) return 'We need to check something about this order, and will be in touch.';
   return status === 'shipped'
     ? 'Your order is on its way.'
-    : 'We’ll wrap your order with care and tell you when it’s on its way.';
+    : 'We’ll wrap your order with care. You can follow it on the Me tab.';
 }
 
 export function describeCheckoutResult(order: Order): CheckoutResultText {

@@ -4,6 +4,7 @@ import { normalizeSearchText, splitSearchWords } from './searchText';
 
 const BUDGET_PRICE_MINOR = 2000;
 const NEW_PRODUCT_DAYS = 14;
+const PLURAL_PATTERN = /^(.{3,})s$/;
 
 export type ProductQuery = Omit<ListProductsApiArg, 'cursor'>;
 
@@ -33,10 +34,12 @@ export function buildProductQuery(
 
 function matchesSearch({ title, crystalId, deliveryName }: Product, search: string): boolean {
   const productText = normalizeSearchText([title, crystalId, deliveryName].join(' '));
-  return splitSearchWords(search).every((word) => productText.includes(word.replace(/s$/, '')));
+  return splitSearchWords(search).every((word) =>
+    productText.includes(word.replace(PLURAL_PATTERN, '$1')),
+  );
 }
 
-/** Applies `query` on the device, for use while the server is unreachable. */
+/** Applies `query` on the device, for use until the server answers. */
 export function filterProducts(products: Product[], query: ProductQuery, now: Date): Product[] {
   const { search, crystalId, deliveryName, priceBelowMinor, inStockOnly, newOnly } = query;
   return products.filter(

@@ -46,7 +46,7 @@ export function ProductCard({ product, liveSessionId }: ProductCardProps): React
         <View className="min-h-[60px] items-start justify-center pl-3 pr-[52px]">
           <PriceChip priceMinor={product.priceMinor} isMuted={isSoldOut} />
         </View>
-        <View className="absolute inset-x-2 top-2 items-start gap-1">
+        <View className="absolute left-0 top-0 aspect-[6/5] w-full items-start justify-between p-2">
           {listProductTags({ ...product, isSoldOut }).map((tag) => (
             <Tag key={tag.label} {...tag} />
           ))}

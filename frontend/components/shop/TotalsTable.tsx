@@ -30,7 +30,7 @@ export function TotalsTable({
           </Text>
         </View>
       )}
-      <View accessible aria-live="polite" testID="total-row" className={ROW_CLASSES}>
+      <View accessible aria-live="polite" className={ROW_CLASSES}>
         <Text variant="section">Total</Text>
         <Text variant="section">{formatMoney(totalMinor)}</Text>
       </View>

@@ -51,7 +51,7 @@ export function ProductArticle({ product }: ProductArticleProps): ReactNode {
         </Text>
       )}
       {product.isEarlyAccess && !product.isSoldOut && (
-        <Notice icon={Sparkles} message={`Yours first. Everyone else sees it on ${publicDate}.`} />
+        <Notice icon={Sparkles} message={`Yours first until ${publicDate}`} />
       )}
       {crystal?.hazards.map((hazard) => (
         <HazardTile key={hazard.warning} hazard={hazard} />

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from '@/api/generated/endpoints';
+import { WishlistButton } from '@/components/collection/wishlist/WishlistButton';
 import { CollapsingHeader, HEADER_HEIGHT } from '@/components/guide/detail/CollapsingHeader';
 import { BasketButton } from '@/components/shop/BasketButton';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -36,7 +37,12 @@ export function ProductDetail({ product, liveSessionId }: ProductDetailProps): R
     <>
       <CollapsingHeader
         title={product.title}
-        actions={<BasketButton />}
+        actions={
+          <>
+            {crystal && <WishlistButton crystalId={crystal.id} />}
+            <BasketButton />
+          </>
+        }
         scrollOffset={scrollOffset}
         collapseOffset={galleryHeight - top - HEADER_HEIGHT}
         hasPhoto={product.imageUrls.length > 0 || Boolean(crystal?.photos.length)}

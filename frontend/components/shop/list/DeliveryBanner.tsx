@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useRouter } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { ProductImage } from '@/components/shop/ProductImage';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatWeekdayDate } from '@/utils/dateFormatting';
 
 interface DeliveryBannerProps {
   delivery: Delivery;
@@ -15,7 +15,7 @@ interface DeliveryBannerProps {
 
 export function DeliveryBanner({ delivery: { name, product } }: DeliveryBannerProps): ReactNode {
   const router = useRouter();
-  const publicDate = formatWeekdayDate(new Date(product.publicFrom));
+  const publicDate = format(new Date(product.publicFrom), 'd\u00a0MMMM');
   return (
     <Pressable
       role="link"

@@ -43,7 +43,7 @@ export function ProductGrid({ query, header, emptyState, onRefresh }: ProductGri
 
   return (
     <>
-      <OfflineBanner detail="Showing saved pieces." className="mx-gutter mb-2" />
+      <OfflineBanner detail={list.products && 'Showing saved pieces.'} className="mx-gutter mb-2" />
       <FlashList
         ref={listRef}
         data={list.products}
@@ -56,7 +56,8 @@ export function ProductGrid({ query, header, emptyState, onRefresh }: ProductGri
             <ProductGridFooter list={list} emptyState={emptyState} />
           </View>
         }
-        onEndReached={list.loadNextPage}
+        // After a failure the end is still in view, which would otherwise retry without pause.
+        onEndReached={list.error ? undefined : list.loadNextPage}
         onEndReachedThreshold={1.5}
         // The default would keep the old first row in view when a wider search adds rows above it.
         maintainVisibleContentPosition={{ disabled: true }}
