@@ -1,8 +1,11 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { setHours } from 'date-fns/setHours';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { useServices } from '@/hooks/useServices';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { formatFullDate } from '@/utils/dateFormatting';
 import { formatLocalDate, parseLocalDate } from '@/utils/localDate';
 import { Button } from './Button';
@@ -11,18 +14,31 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
 
 const EARLIEST_DATE = new Date(1900, 0, 1);
+
+// A picker keeps the time of day of its initial value. At noon, the date is the same even if the
+// system and the JavaScript engine disagree about a past year's UTC offset.
+const PICKER_HOUR = 12;
 
 interface PastDateFieldProps extends FormFieldProps {
   /** YYYY-MM-DD */
   value: string | null;
   onChange: (value: string | null) => void;
+  /** Offers the year first, as suits a birth date. */
+  startsWithYear?: boolean;
 }
 
 /** An optional date, today or earlier, chosen with the system's picker. */
-export function PastDateField({ value, onChange, ...fieldProps }: PastDateFieldProps): ReactNode {
+export function PastDateField({
+  value,
+  onChange,
+  startsWithYear = false,
+  ...fieldProps
+}: PastDateFieldProps): ReactNode {
   const { DatePicker } = useServices();
+  const colors = useThemeColors();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickerDate, setPickerDate] = useState(() => new Date());
   const { label } = fieldProps;
@@ -30,12 +46,16 @@ export function PastDateField({ value, onChange, ...fieldProps }: PastDateFieldP
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setPickerDate(value ? parseLocalDate(value) : new Date());
+    setPickerDate(setHours(value ? parseLocalDate(value) : new Date(), PICKER_HOUR));
     setIsPickerOpen(true);
   }
 
-  function confirmDate(date: Date): void {
+  function closePicker(): void {
     setIsPickerOpen(false);
+  }
+
+  function confirmDate(date: Date): void {
+    closePicker();
     onChange(formatLocalDate(date));
   }
 
@@ -43,8 +63,10 @@ export function PastDateField({ value, onChange, ...fieldProps }: PastDateFieldP
     label,
     value: pickerDate,
     minimumDate: EARLIEST_DATE,
-    maximumDate: new Date(),
-    onDismiss: (): void => setIsPickerOpen(false),
+    maximumDate: endOfDay(new Date()),
+    startsWithYear,
+    accentColor: colors.accentForeground,
+    onDismiss: closePicker,
   };
 
   return (
@@ -68,8 +90,14 @@ export function PastDateField({ value, onChange, ...fieldProps }: PastDateFieldP
       {Platform.OS === 'android' ? (
         isPickerOpen && <DatePicker {...pickerProps} onChange={confirmDate} />
       ) : (
-        <Sheet title={label} isOpen={isPickerOpen} onClose={pickerProps.onDismiss}>
-          <View className="items-center">
+        <Sheet
+          title={label}
+          isOpen={isPickerOpen}
+          onClose={closePicker}
+          headerAction={<TextButton label="Cancel" onPress={closePicker} />}
+        >
+          {/* The iOS calendar needs the full width of a 320-point screen. */}
+          <View className="-mx-gutter items-center">
             <DatePicker {...pickerProps} onChange={setPickerDate} />
           </View>
           <Button label="Done" onPress={() => confirmDate(pickerDate)} />
