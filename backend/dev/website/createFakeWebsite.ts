@@ -15,6 +15,8 @@ const TEMPLATE_DIRECTORIES = [
 ];
 const STATIC_DIRECTORIES = [
   path.join(import.meta.dirname, 'public'),
+  // Supplies the logo and the colour tokens.
+  path.join(BACKEND_DIRECTORY, 'src/admin/assets'),
   path.join(PACKAGES_DIRECTORY, '@fontsource/fraunces/files'),
   path.join(PACKAGES_DIRECTORY, '@fontsource-variable/inter/files'),
 ];

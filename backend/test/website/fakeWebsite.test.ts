@@ -158,4 +158,13 @@ describe('fake website pages', () => {
       expect((await browser.get(new URL(url).pathname)).status).toBe(200);
     },
   );
+
+  it('serves every stylesheet and icon that a page links', async () => {
+    const { browser } = await startServerWithWebsite();
+    const links = load((await browser.get('/')).text)('link').toArray();
+
+    const responses = await Promise.all(links.map((link) => browser.get(link.attribs.href)));
+
+    expect(new Set(responses.map((response) => response.status))).toEqual(new Set([200]));
+  });
 });

@@ -3,7 +3,7 @@
   gap: 14px;
   padding: 18px;
   border: 1px solid var(--border);
-  border-radius: 16px;
+  border-radius: var(--card-radius);
   background: var(--surface);
 }
 
@@ -13,7 +13,7 @@
   min-height: 50px;
   padding: 8px 16px;
   border: 0;
-  border-radius: 10px;
+  border-radius: var(--control-radius);
   background: var(--primary);
   color: var(--on-primary);
   font: inherit;
@@ -60,8 +60,8 @@
   width: 100%;
   min-height: 48px;
   padding: 0 14px;
-  border: 1px solid var(--foreground-muted);
-  border-radius: 10px;
+  border: 1px solid var(--control-border);
+  border-radius: var(--control-radius);
   background: var(--background);
   color: inherit;
   font: inherit;
@@ -131,6 +131,7 @@ dd {
   gap: 12px;
   padding-block: 16px 12px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .outcome .icon {

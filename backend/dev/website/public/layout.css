@@ -1,3 +1,15 @@
+@font-face {
+  font-family: Fraunces;
+  font-weight: 600;
+  src: url('fraunces-latin-600-normal.woff2');
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  src: url('inter-latin-wght-normal.woff2');
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -62,7 +74,7 @@ header {
   align-items: center;
   justify-content: space-between;
   padding-block: 8px;
-  background: var(--hero);
+  background: linear-gradient(135deg, var(--hero-start), var(--hero-end));
 }
 
 .wordmark {
