@@ -4,12 +4,14 @@ import { hasCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';
+import { seedStaff, TEST_STAFF } from './staff.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from './testLogins.ts';
 import { startFakeWebsite } from './website/startFakeWebsite.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
 loadLaunchContent(context);
 seedSampleData(context);
+await seedStaff(context);
 const websiteServer = await startFakeWebsite(context.environment);
 
 console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
@@ -17,6 +19,7 @@ console.log(`Website: ${context.environment.WEBSITE_URL}`);
 for (const { email } of Object.values(TEST_CUSTOMERS)) {
   console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
 }
+console.log(`Test staff: ${TEST_STAFF.email} / ${TEST_STAFF.password}`);
 console.log(`Test claim code: ${TEST_LIVE_RESERVATION_CODE}`);
 if (!hasCrystalPhotos(context) && !context.environment.PHOTO_DIRECTORY) {
   console.log('No photographs are stored. Run "npm run import:photos" to download them.');

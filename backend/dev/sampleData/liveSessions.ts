@@ -14,17 +14,18 @@ import { createPastContext } from './pastContext.ts';
 
 const CHANNEL_URL = 'https://video.example/fernstone';
 const START_HOUR = 19;
-const DURATION_MINUTES = 100;
 
 interface EndedSession {
   title: string;
   ageDays: number;
+  durationMinutes: number;
   featuredProductIds: string[];
 }
 
 const LAST_SESSION: EndedSession = {
   title: 'The collector’s cabinet',
   ageDays: 1,
+  durationMinutes: 100,
   featuredProductIds: [
     'azurite-rosette',
     'larimar-slice',
@@ -41,11 +42,13 @@ const EARLIER_SESSIONS: EndedSession[] = [
   {
     title: 'Opening the South American crate',
     ageDays: 8,
+    durationMinutes: 135,
     featuredProductIds: ['amethyst-cluster', 'natural-citrine-twin', 'rhodochrosite-slice'],
   },
   {
     title: 'Pocket stones under £10',
     ageDays: 15,
+    durationMinutes: 48,
     featuredProductIds: [
       'tigers-eye-tumble',
       'moonstone-tumble',
@@ -56,6 +59,7 @@ const EARLIER_SESSIONS: EndedSession[] = [
   {
     title: 'An evening of Indian minerals',
     ageDays: 22,
+    durationMinutes: 85,
     featuredProductIds: ['cavansite-on-stilbite', 'apophyllite-cluster', 'scolecite-spray'],
   },
 ];
@@ -72,9 +76,12 @@ function seedScheduledSession(context: AppContext, title: string, startTime: Dat
 }
 
 /** Returns the session id. */
-function seedEndedSession(context: AppContext, { ageDays, ...session }: EndedSession): string {
+function seedEndedSession(
+  context: AppContext,
+  { ageDays, durationMinutes, ...session }: EndedSession,
+): string {
   const startTime = getStartTime(context, -ageDays);
-  const endContext = createPastContext(context, addMinutes(startTime, DURATION_MINUTES));
+  const endContext = createPastContext(context, addMinutes(startTime, durationMinutes));
   const { id } = scheduleLiveSession(endContext, {
     ...session,
     startsAt: startTime.toISOString(),
