@@ -6,8 +6,8 @@ export type JournalOwnerId = 'guest' | `customer:${string}`;
 /** A daily draw as the device stores it. Streaks are derived from the dates. */
 export interface JournalDraw extends Omit<DailyDraw, 'streakAfter'> {
   ownerId: JournalOwnerId;
-  /** True once the server is known to hold this exact version. */
-  isSynced: boolean;
+  /** `new` has never been uploaded. `edited` has, but with an earlier answer. */
+  syncStatus: 'new' | 'edited' | 'synced';
 }
 
 export interface Journal {

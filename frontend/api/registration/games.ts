@@ -1,1 +1,4 @@
-export const persistedEndpoints = {} as const;
+export const persistedEndpoints = {
+  listDailyQuestions: 'public',
+  getCurrentChallenge: 'public',
+} as const;

@@ -6,7 +6,7 @@ export const CREATE_GAMES_TABLES = `
     question_id TEXT,
     answer TEXT NOT NULL,
     answered_at TEXT,
-    is_synced INTEGER NOT NULL,
+    sync_status TEXT NOT NULL,
     PRIMARY KEY (owner_id, date)
   );
 
@@ -35,8 +35,8 @@ export const CREATE_GAMES_TABLES = `
   );
 
   CREATE TABLE earned_badges (
-    badge_id TEXT PRIMARY KEY,
-    earned_at TEXT NOT NULL,
+    id TEXT PRIMARY KEY,
+    earned_on TEXT NOT NULL,
     is_seen INTEGER NOT NULL
   );
 `;

@@ -1,5 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CrystalView, GameActivity, QuizResult } from '@/types/gameActivity';
+import type {
+  CompletedChallenge,
+  CrystalView,
+  GameActivity,
+  QuizResult,
+} from '@/types/gameActivity';
 
 type ActivityState = Pick<GameActivity, 'crystalViews' | 'quizResults' | 'completedChallenges'>;
 
@@ -10,10 +15,7 @@ export const activitySlice = createSlice({
   name: 'gameActivity',
   initialState,
   reducers: {
-    activityLoaded: (state, action: PayloadAction<Partial<ActivityState>>) => ({
-      ...state,
-      ...action.payload,
-    }),
+    activityLoaded: (_state, action: PayloadAction<ActivityState>) => action.payload,
     crystalViewStored(state, { payload: view }: PayloadAction<CrystalView>) {
       const otherViews = state.crystalViews.filter(({ crystalId }) => crystalId !== view.crystalId);
       state.crystalViews = [...otherViews, view];
@@ -21,14 +23,20 @@ export const activitySlice = createSlice({
     quizResultStored(state, action: PayloadAction<QuizResult>) {
       state.quizResults.push(action.payload);
     },
+    challengeCompleted(state, action: PayloadAction<CompletedChallenge>) {
+      state.completedChallenges.unshift(action.payload);
+    },
   },
   selectors: {
-    selectCrystalViews: (state) => state.crystalViews,
-    selectQuizResults: (state) => state.quizResults,
+    selectRecordedActivity: (state) => state,
+    /** Newest first. */
     selectCompletedChallenges: (state) => state.completedChallenges,
+    selectIsChallengeCompleted: (state, weekKey: string) =>
+      state.completedChallenges.some((challenge) => challenge.weekKey === weekKey),
   },
 });
 
-export const { activityLoaded, crystalViewStored, quizResultStored } = activitySlice.actions;
-export const { selectCrystalViews, selectQuizResults, selectCompletedChallenges } =
+export const { activityLoaded, crystalViewStored, quizResultStored, challengeCompleted } =
+  activitySlice.actions;
+export const { selectRecordedActivity, selectCompletedChallenges, selectIsChallengeCompleted } =
   activitySlice.selectors;
