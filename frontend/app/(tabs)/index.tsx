@@ -1,5 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DailyCardPrompt } from '@/components/games/daily/DailyCardPrompt';
+import { GamesButton } from '@/components/games/hub/GamesButton';
 import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
 import { CrystalBrowser } from '@/components/guide/list/CrystalBrowser';
 import { FirstLaunchOfflineState } from '@/components/guide/list/FirstLaunchOfflineState';
@@ -18,16 +20,21 @@ const MIN_HEIGHT_FOR_TITLE = 360;
 export default function GuideScreen(): ReactNode {
   const isCatalogueLoaded = useAppSelector(selectIsCatalogueLoaded);
   const isOffline = useAppSelector(selectIsOffline);
-  const isTitleVisible = useKeyboardTop() >= MIN_HEIGHT_FOR_TITLE;
+  const keyboardTop = useKeyboardTop();
+  const isKeyboardHidden = keyboardTop === Infinity;
+  const isTitleVisible = keyboardTop >= MIN_HEIGHT_FOR_TITLE;
   useCataloguePolling(useIsFocused());
 
   return (
     <Screen hasMotif={isTitleVisible}>
-      {isTitleVisible && <TitleBar overline="Fernstone" title="Crystal guide" />}
+      {isTitleVisible && (
+        <TitleBar overline="Fernstone" title="Crystal guide" actions={<GamesButton />} />
+      )}
       {isOffline && !isCatalogueLoaded ? (
         <FirstLaunchOfflineState />
       ) : (
         <CatalogueGate skeleton={<GuideSkeleton />}>
+          {isKeyboardHidden && <DailyCardPrompt />}
           <CrystalBrowser />
         </CatalogueGate>
       )}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { BadgeCelebration } from '@/components/games/badges/BadgeCelebration';
+import { BadgesTile } from '@/components/games/hub/BadgesTile';
+import { ChallengeTile } from '@/components/games/hub/ChallengeTile';
+import { DailyCardHero } from '@/components/games/hub/DailyCardHero';
+import { DiscoveryTiles } from '@/components/games/hub/DiscoveryTiles';
+import { WeeklyTiles } from '@/components/games/hub/WeeklyTiles';
+import { FolkloreDisclaimer } from '@/components/ui/FolkloreDisclaimer';
+import { NavigationBar } from '@/components/ui/NavigationBar';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { refreshHub } from '@/store/games/refreshThunks';
+
+export default function GamesScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  return (
+    <Screen>
+      <NavigationBar title="A little fun" />
+      <ScrollContent onRefresh={() => dispatch(refreshHub())}>
+        <OfflineBanner detail="You can still play." />
+        <DailyCardHero />
+        <SectionHeader title="This week" />
+        <ChallengeTile />
+        <WeeklyTiles />
+        <SectionHeader title="Just for you" />
+        <DiscoveryTiles />
+        <BadgesTile />
+        <FolkloreDisclaimer />
+      </ScrollContent>
+      <BadgeCelebration />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { BADGE_FRAME_PATHS } from '@/constants/enamel/badgeFrames';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import type { Badge } from '@/types/badge';
+import { convertToLineArt } from '@/utils/enamelShapes';
+import { EnamelLayers } from './EnamelLayers';
+import { EnamelPin } from './EnamelPin';
+
+const LINE_ALPHA_HEX = '99';
+
+interface BadgeArtworkProps {
+  badge: Badge;
+  /** Sets the dimensions. */
+  className: string;
+}
+
+/** An enamel pin once `badge` is earned, and a line drawing of it until then. */
+export function BadgeArtwork({ badge, className }: BadgeArtworkProps): ReactNode {
+  const colors = useThemeColors();
+  const framePath = BADGE_FRAME_PATHS[badge.category];
+
+  if (badge.earnedOn !== null) {
+    return (
+      <View className={className}>
+        <EnamelPin artwork={badge.artwork} framePath={framePath} />
+      </View>
+    );
+  }
+
+  const lineColor = colors.foregroundMuted + LINE_ALPHA_HEX;
+  return (
+    <View className={className}>
+      <Svg aria-hidden width="100%" height="100%" viewBox="-60 -60 120 120">
+        <EnamelLayers
+          layers={[
+            { d: framePath, fill: colors.border, stroke: colors.border },
+            { d: framePath, fill: colors.surfaceMuted, stroke: 'none', transform: 'scale(0.91)' },
+            ...convertToLineArt(badge.artwork.layers, lineColor, colors.surface),
+          ]}
+        />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
+import { GOLD } from '@/constants/enamel/palette';
+import type { EnamelLayer } from '@/types/enamelArtwork';
+
+interface EnamelLayersProps {
+  layers: EnamelLayer[];
+}
+
+/** Draws `layers` inside an Svg. */
+export function EnamelLayers({ layers }: EnamelLayersProps): ReactNode {
+  return (
+    <G
+      fill="none"
+      stroke={GOLD.base}
+      strokeWidth={1.1}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {layers.map((layer, index) => (
+        <Path key={index} {...layer} />
+      ))}
+    </G>
+  );
+}

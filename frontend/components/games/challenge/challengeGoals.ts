@@ -1,0 +1,78 @@
+import type { Href } from 'expo-router';
+import type { ChallengeGoal } from '@/api/generated/endpoints';
+import { COLLECTION_ARTWORK } from '@/constants/enamel/collectionArtwork';
+import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
+import { GUIDE_ARTWORK } from '@/constants/enamel/guideArtwork';
+import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
+import { QUIZ_ARTWORK } from '@/constants/enamel/quizArtwork';
+import type { ChallengeProgress } from '@/hooks/useWeeklyChallenge';
+import type { EnamelArtwork } from '@/types/enamelArtwork';
+
+interface GoalPresentation {
+  artwork: EnamelArtwork;
+  /** Follows the count, as in "3 of 5 read". */
+  countSuffix: string;
+  actionLabel: string;
+  /** The screen where the user makes progress. */
+  href: Href;
+  /** A tab is already beneath this screen, so navigating would stack a second copy. */
+  isTab?: boolean;
+}
+
+export const GOAL_PRESENTATIONS: Record<ChallengeGoal['type'], GoalPresentation> = {
+  viewCrystals: {
+    artwork: GUIDE_ARTWORK.magnifier,
+    countSuffix: 'read',
+    actionLabel: 'Browse the guide',
+    href: '/',
+    isTab: true,
+  },
+  drawCards: {
+    artwork: DAILY_CARD_ARTWORK.deck,
+    countSuffix: 'drawn',
+    actionLabel: 'Go to today’s card',
+    href: '/games/daily-card',
+  },
+  answerDailyQuestions: {
+    artwork: DAILY_CARD_ARTWORK.quill,
+    countSuffix: 'answered',
+    actionLabel: 'Go to today’s question',
+    href: '/games/daily-card',
+  },
+  addCollectionItems: {
+    artwork: HUB_ARTWORK.threeCrystals,
+    countSuffix: 'added',
+    actionLabel: 'Go to my collection',
+    href: '/collection',
+    isTab: true,
+  },
+  addWishlistItems: {
+    artwork: COLLECTION_ARTWORK.shootingStar,
+    countSuffix: 'added',
+    actionLabel: 'Browse the guide',
+    href: '/',
+    isTab: true,
+  },
+  finishQuizzes: {
+    artwork: QUIZ_ARTWORK.lightBulb,
+    countSuffix: 'finished',
+    actionLabel: 'Go to the quizzes',
+    href: '/games/quizzes',
+  },
+  scoreQuiz: {
+    artwork: QUIZ_ARTWORK.brilliant,
+    countSuffix: 'right',
+    actionLabel: 'Go to the quizzes',
+    href: '/games/quizzes',
+  },
+};
+
+/** "3 of 5 read" or "Complete" */
+export function formatGoalProgress({
+  challenge: { goal },
+  count,
+  isComplete,
+}: ChallengeProgress): string {
+  if (isComplete) return 'Complete';
+  return `${count} of ${goal.targetCount} ${GOAL_PRESENTATIONS[goal.type].countSuffix}`;
+}

@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatGoalProgress } from '@/components/games/challenge/challengeGoals';
+import { ChallengeRing } from '@/components/games/challenge/ChallengeRing';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useWeeklyChallenge } from '@/hooks/useWeeklyChallenge';
+
+export function ChallengeTile(): ReactNode {
+  const router = useRouter();
+  const { progress } = useWeeklyChallenge();
+
+  return (
+    <Card
+      onPress={() => router.navigate('/games/challenge')}
+      className="flex-row items-center gap-3 p-3"
+    >
+      <View className="h-[72px] w-[72px]">
+        {progress ? (
+          <ChallengeRing progress={progress} color="accentForeground" />
+        ) : (
+          <View className="flex-1 items-center justify-center rounded-full bg-accent-surface">
+            <Icon icon={Target} size={30} color="accentForeground" />
+          </View>
+        )}
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="overline" color="accentForeground">
+          Weekly challenge
+        </Text>
+        <Text variant="row">{progress?.challenge.title ?? 'A goal for the week'}</Text>
+        <Text variant="caption" color="foregroundMuted">
+          {progress
+            ? `${formatGoalProgress(progress)} · ${progress.deadlineLabel}`
+            : 'New every Monday'}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
+import { createMoonArtwork, createSignArtwork, HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
+import { BACKGROUNDS } from '@/constants/enamel/palette';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useToday';
+import { selectDraws } from '@/store/games/journalSlice';
+import { selectCrystals } from '@/store/guide/catalogueSlice';
+import { selectSettings } from '@/store/settingsSlice';
+import { formatJournalStatus, formatMoonStatus, formatStarSignStatus } from '@/utils/hubStatus';
+import { parseLocalDate } from '@/utils/localDate';
+import { getMoonDay } from '@/utils/moonCalendar';
+import { getZodiacSign } from '@/utils/zodiac';
+import { HubTile } from './HubTile';
+
+const JOURNAL_ARTWORK = { ...DAILY_CARD_ARTWORK.quill, background: BACKGROUNDS.emerald };
+
+export function DiscoveryTiles(): ReactNode {
+  const today = useToday();
+  const { birthDate } = useAppSelector(selectSettings);
+  const crystals = useAppSelector(selectCrystals);
+  const draws = useAppSelector(selectDraws);
+
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <HubTile
+        title="Find your crystal"
+        status="Five quick questions"
+        href="/games/crystal-finder"
+        artwork={HUB_ARTWORK.threeCrystals}
+      />
+      <HubTile
+        title="Moon calendar"
+        status={formatMoonStatus(today)}
+        href="/games/moon"
+        artwork={createMoonArtwork(getMoonDay(parseLocalDate(today)).phaseFraction)}
+      />
+      <HubTile
+        title="Star sign"
+        status={formatStarSignStatus(birthDate, crystals)}
+        href="/games/star-sign"
+        artwork={createSignArtwork(getZodiacSign(birthDate ?? today))}
+      />
+      <HubTile
+        title="Journal"
+        status={formatJournalStatus(draws.length)}
+        href="/games/journal"
+        artwork={JOURNAL_ARTWORK}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRouter, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { EnamelLayers } from '@/components/games/badges/EnamelLayers';
+import { StarField } from '@/components/games/StarField';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { EnamelArtwork } from '@/types/enamelArtwork';
+
+/** Above this font scale, a tile takes a whole row so that its title does not break mid-word. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
+interface HubTileProps {
+  title: string;
+  status: string;
+  href: Href;
+  artwork: EnamelArtwork;
+}
+
+export function HubTile({ title, status, href, artwork }: HubTileProps): ReactNode {
+  const router = useRouter();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Card
+      aria-label={`${title}. ${status}`}
+      onPress={() => router.navigate(href)}
+      className={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-2/5'}
+    >
+      <View className="h-[88px]">
+        <LinearGradient
+          colors={artwork.background}
+          start={{ x: 0, y: -0.6 }}
+          end={{ x: 0.7, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+        <StarField />
+        <View className="flex-1">
+          <Svg aria-hidden width="100%" height="100%" viewBox="-40 -40 80 80">
+            <EnamelLayers layers={artwork.layers} />
+          </Svg>
+        </View>
+      </View>
+      <View className="py-2.5 pl-3 pr-1.5">
+        <Text variant="row">{title}</Text>
+        <Text variant="caption" color="foregroundMuted">
+          {status}
+        </Text>
+      </View>
+    </Card>
+  );
+}
