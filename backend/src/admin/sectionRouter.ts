@@ -4,6 +4,7 @@ import { activityRouter } from './activity/activity.router.ts';
 import { crystalsRouter } from './crystals/crystals.router.ts';
 import { customersRouter } from './customers/customers.router.ts';
 import { gamesRouter } from './games/games.router.ts';
+import { homeRouter } from './home/home.router.ts';
 import { liveRouter } from './live/live.router.ts';
 import { ordersRouter } from './orders/orders.router.ts';
 import { productsRouter } from './products/products.router.ts';
@@ -14,6 +15,7 @@ import { createStaffRouter } from './settings/staff.router.ts';
 export function createSectionRouter(): Router {
   return Router().use(
     signOutRouter,
+    homeRouter,
     liveRouter,
     productsRouter,
     crystalsRouter,

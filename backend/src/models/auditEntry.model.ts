@@ -1,6 +1,16 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { AuditCategory } from '../validators/audit.validator.ts';
 import { customers } from './customer.model.ts';
+
+export type AuditCategory =
+  | 'liveReservation'
+  | 'stock'
+  | 'points'
+  | 'order'
+  | 'liveSession'
+  | 'product'
+  | 'crystal'
+  | 'games'
+  | 'settings';
 
 /** The append-only record of what staff changed. */
 export const auditEntries = sqliteTable(

@@ -1,9 +1,12 @@
 import { and, count, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { auditEntries, type AuditEntryRow } from '../models/auditEntry.model.ts';
+import {
+  auditEntries,
+  type AuditCategory,
+  type AuditEntryRow,
+} from '../models/auditEntry.model.ts';
 import { customers } from '../models/customer.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import type { AuditCategory } from '../validators/audit.validator.ts';
 import { createSearchCondition } from './staffSearch.service.ts';
 import type { Staff } from './staffSession.service.ts';
 

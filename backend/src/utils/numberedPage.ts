@@ -6,6 +6,8 @@ export interface ListQuery {
   pageNumber: number;
 }
 
+export const DEFAULT_LIST_QUERY: ListQuery = { search: '', pageNumber: 1 };
+
 /** A page of a back office list. Page and item numbers start at 1. */
 export interface NumberedPage<Item> {
   items: Item[];

@@ -1,8 +1,8 @@
 import { Router } from 'express';
+import type { AuditCategory } from '../../models/auditEntry.model.ts';
 import { listAuditEntries } from '../../services/audit.service.ts';
-import { auditCategorySchema, type AuditCategory } from '../../validators/audit.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
-import { parseListQuery } from '../forms/listQuery.ts';
+import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 
 const CATEGORY_LABELS: Record<AuditCategory, string> = {
   liveReservation: 'Claims',
@@ -17,7 +17,7 @@ const CATEGORY_LABELS: Record<AuditCategory, string> = {
 };
 
 function handleListActivity(request: AdminRequest, response: AdminResponse): void {
-  const category = auditCategorySchema.safeParse(request.query.category).data;
+  const category = parseFilter(request.query.category, CATEGORY_LABELS);
   const page = listAuditEntries(response.locals.context, parseListQuery(request), category);
   response.render('activity/list', { page, categoryLabels: CATEGORY_LABELS });
 }

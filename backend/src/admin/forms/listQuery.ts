@@ -19,3 +19,11 @@ export function parseListQuery({ query }: Pick<Request, 'query'>): ListQuery {
     pageNumber: pageNumberSchema.parse(query.page),
   };
 }
+
+/** Reads a query parameter that `lists.filters` sets. Anything but a key of `labels` is no filter. */
+export function parseFilter<Filter extends string>(
+  value: unknown,
+  labels: Record<Filter, string>,
+): Filter | undefined {
+  return (Object.keys(labels) as Filter[]).find((filter) => filter === value);
+}

@@ -171,6 +171,11 @@
   background: var(--background);
 }
 
+.card .form-footer {
+  margin-bottom: -12px;
+  background: var(--surface);
+}
+
 @media (max-width: 720px) {
   .form-footer .primary {
     flex: 1;

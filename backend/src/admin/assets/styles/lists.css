@@ -5,6 +5,10 @@
   gap: 12px;
 }
 
+.toolbar.spread {
+  justify-content: space-between;
+}
+
 .search {
   flex: 0 1 360px;
 }

@@ -133,7 +133,15 @@
     grid-template-columns: 232px minmax(0, 1fr);
   }
 
+  /* Fills the column behind the sidebar for the height of the page. */
+  body:has(.sidebar)::before {
+    content: '';
+    grid-area: 1 / 1;
+    background: var(--hero-end);
+  }
+
   .sidebar {
+    grid-area: 1 / 1;
     position: sticky;
     top: 0;
     flex-direction: column;

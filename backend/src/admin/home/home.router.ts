@@ -1,0 +1,29 @@
+import { Router } from 'express';
+import { listExpiringLiveReservations } from '../../services/liveReservationSearch.service.ts';
+import { getNextLiveSession } from '../../services/liveSessionList.service.ts';
+import { searchOrders } from '../../services/orderSearch.service.ts';
+import { listDailyUsage, listOutOfStockDemand } from '../../services/shopReport.service.ts';
+import { DEFAULT_LIST_QUERY } from '../../utils/numberedPage.ts';
+import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { createForm } from '../forms/formState.ts';
+import { parseFilter } from '../forms/listQuery.ts';
+import { createUsageChart, USAGE_EVENT_LABELS } from './usageChart.ts';
+
+const MAX_ROW_COUNT = 5;
+
+function handleShowHome(request: AdminRequest, response: AdminResponse): void {
+  const { context } = response.locals;
+  const eventName = parseFilter(request.query.usage, USAGE_EVENT_LABELS) ?? 'app_opened';
+  response.render('home/home', {
+    maxRowCount: MAX_ROW_COUNT,
+    session: getNextLiveSession(context),
+    flaggedOrders: searchOrders(context, DEFAULT_LIST_QUERY, { filter: 'flagged' }),
+    expiringReservations: listExpiringLiveReservations(context),
+    demandedCrystals: listOutOfStockDemand(context, MAX_ROW_COUNT),
+    chart: createUsageChart(listDailyUsage(context, eventName)),
+    chartForm: createForm({ usage: eventName }),
+    chartOptions: Object.entries(USAGE_EVENT_LABELS).map(([value, label]) => ({ value, label })),
+  });
+}
+
+export const homeRouter = Router().get('/', handleShowHome);

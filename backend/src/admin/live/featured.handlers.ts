@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import type { LiveSessionRow } from '../../models/liveSession.model.ts';
+import { requireLiveSession } from '../../services/liveReservation.service.ts';
+import {
+  addFeaturedProducts,
+  moveFeaturedProductFirst,
+  removeFeaturedProduct,
+} from '../../services/liveSessionStaff.service.ts';
+import { describeLiveProduct, suggestLiveProducts } from '../../services/liveSuggestion.service.ts';
+import { requireProduct } from '../../services/product.service.ts';
+import { idSchema } from '../../validators/common.validator.ts';
+import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { createListField } from '../forms/fields.ts';
+import { createForm, type FormState } from '../forms/formState.ts';
+import { parseListQuery } from '../forms/listQuery.ts';
+import { submitAction, submitForm } from '../forms/submitForm.ts';
+import { formatCount } from '../rendering/filters.ts';
+import { getSessionPath } from './livePaths.ts';
+
+const MAX_CANDIDATE_COUNT = 12;
+
+const additionFormSchema = z.object({
+  productIds: createListField(z.array(idSchema).min(1, 'Tick the pieces to feature')),
+});
+
+function getFeaturedPath(session: LiveSessionRow): string {
+  return `${getSessionPath(session.id)}/featured`;
+}
+
+function renderFeatured(
+  request: AdminRequest<'id'>,
+  response: AdminResponse,
+  form: FormState,
+): void {
+  const { context } = response.locals;
+  const session = requireLiveSession(context, request.params.id);
+  response.render('live/featured', {
+    session,
+    form,
+    featuredProducts: session.featuredProductIds.map((productId) =>
+      describeLiveProduct(context, requireProduct(context, productId)),
+    ),
+    candidates: suggestLiveProducts(context, parseListQuery(request).search, {
+      maxCount: MAX_CANDIDATE_COUNT,
+      excludedIds: session.featuredProductIds,
+    }),
+  });
+}
+
+export function handleShowFeatured(request: AdminRequest<'id'>, response: AdminResponse): void {
+  renderFeatured(request, response, createForm());
+}
+
+export function handleAddFeatured(
+  request: AdminRequest<'id'>,
+  response: AdminResponse,
+): Promise<void> {
+  const { context } = response.locals;
+  const session = requireLiveSession(context, request.params.id);
+  return submitForm(request, response, {
+    schema: additionFormSchema,
+    save: ({ productIds }) => {
+      addFeaturedProducts(context, session.id, productIds);
+      const message = `${formatCount(productIds.length, 'piece')} added.`;
+      return { redirectPath: getFeaturedPath(session), message };
+    },
+    renderRefusal: (form) => renderFeatured(request, response, form),
+  });
+}
+
+export function handleRemoveFeatured(
+  { params }: AdminRequest<'id' | 'productId'>,
+  response: AdminResponse,
+): void {
+  const { context } = response.locals;
+  submitAction(response, {
+    redirectPath: getFeaturedPath(requireLiveSession(context, params.id)),
+    save: () => {
+      removeFeaturedProduct(context, params.id, params.productId);
+      return {
+        message: `${requireProduct(context, params.productId).title} is no longer featured.`,
+      };
+    },
+  });
+}
+
+export function handleMoveFeaturedFirst(
+  { params }: AdminRequest<'id' | 'productId'>,
+  response: AdminResponse,
+): void {
+  const { context } = response.locals;
+  submitAction(response, {
+    redirectPath: getFeaturedPath(requireLiveSession(context, params.id)),
+    save: () => {
+      moveFeaturedProductFirst(context, params.id, params.productId);
+      return { message: `${requireProduct(context, params.productId).title} is now first.` };
+    },
+  });
+}

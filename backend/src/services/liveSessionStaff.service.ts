@@ -1,0 +1,57 @@
+import { and, desc, not } from 'drizzle-orm';
+import type { AppContext } from '../config/context.ts';
+import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
+import { ApiError } from '../utils/ApiError.ts';
+import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import { liveSessionInputSchema } from '../validators/liveSession.validator.ts';
+import { requireLiveSession } from './liveReservation.service.ts';
+import { sumLiveReservations } from './liveReservationSearch.service.ts';
+import { isLiveSessionOpen, updateLiveSession } from './liveSession.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
+
+type ClosedLiveSession = LiveSessionRow & ReturnType<typeof sumLiveReservations>;
+
+/** Lists ended and cancelled sessions by title, newest first. */
+export function searchClosedLiveSessions(
+  context: AppContext,
+  { search, pageNumber }: ListQuery,
+): NumberedPage<ClosedLiveSession> {
+  const isMatch = createSearchCondition(context.database, [liveSessions.title], search);
+  const sessions = context.database
+    .select()
+    .from(liveSessions)
+    .where(and(not(isLiveSessionOpen), isMatch))
+    .orderBy(desc(liveSessions.startsAt), liveSessions.id)
+    .all();
+  const page = sliceNumberedPage(pageNumber, sessions);
+  const items = page.items.map((row) => ({ ...row, ...sumLiveReservations(context, row.id) }));
+  return { ...page, items };
+}
+
+// Each change below applies to the stored list, so two staff can edit it at once.
+
+export function addFeaturedProducts(context: AppContext, id: string, productIds: string[]): void {
+  const { featuredProductIds } = requireLiveSession(context, id);
+  const listSchema = liveSessionInputSchema.shape.featuredProductIds;
+  const { data, error } = listSchema.safeParse([...featuredProductIds, ...productIds]);
+  if (error) throw new ApiError(400, 'TOO_MANY_FEATURED_PRODUCTS', error.issues[0]!.message);
+  updateLiveSession(context, id, { featuredProductIds: data });
+}
+
+function listOtherFeaturedIds(context: AppContext, id: string, productId: string): string[] {
+  const { featuredProductIds } = requireLiveSession(context, id);
+  if (!featuredProductIds.includes(productId)) {
+    throw new ApiError(409, 'PRODUCT_NOT_FEATURED', 'That piece is no longer featured.');
+  }
+  return featuredProductIds.filter((featuredId) => featuredId !== productId);
+}
+
+export function removeFeaturedProduct(context: AppContext, id: string, productId: string): void {
+  const featuredProductIds = listOtherFeaturedIds(context, id, productId);
+  updateLiveSession(context, id, { featuredProductIds });
+}
+
+export function moveFeaturedProductFirst(context: AppContext, id: string, productId: string): void {
+  const featuredProductIds = [productId, ...listOtherFeaturedIds(context, id, productId)];
+  updateLiveSession(context, id, { featuredProductIds });
+}
