@@ -10,13 +10,13 @@ import { runBackgroundSync } from '@/store/notifications/syncThunks';
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
   const store = createStore(services);
+  // The system can launch the app for this task alone, without rendering App.
   services.backgroundTask.defineHandler(() => store.dispatch(runBackgroundSync()));
-  const routeContext = require.context('./app');
 
   return function App(): ReactNode {
     return (
       <AppProviders services={services} store={store}>
-        <ExpoRoot context={routeContext} />
+        <ExpoRoot context={require.context('./app')} />
       </AppProviders>
     );
   };

@@ -1,5 +1,5 @@
 import { FLOATING_SHADOW, LIGHT_COLORS } from '@/constants/theme';
-import type { Reminder } from '@/types/notification';
+import type { NotificationDetails, Reminder } from '@/types/notification';
 import { FakePushGateway } from './FakePushGateway';
 
 /** Set this localStorage item to "denied" to refuse the prompt or withdraw the permission. */
@@ -27,6 +27,16 @@ export class BrowserPushGateway extends FakePushGateway {
   override async requestPermission(): Promise<boolean> {
     if (!localStorage.getItem(PERMISSION_KEY)) localStorage.setItem(PERMISSION_KEY, 'granted');
     return this.hasPermission();
+  }
+
+  override async scheduleLocal(
+    id: string,
+    date: Date,
+    title: string,
+    details: NotificationDetails,
+  ): Promise<void> {
+    await super.scheduleLocal(id, date, title, details);
+    console.info(`reminder "${id}" scheduled for ${date.toISOString()}`);
   }
 
   private showBanner(notification: Reminder): void {

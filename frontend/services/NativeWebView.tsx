@@ -35,6 +35,7 @@ export function NativeWebView({ url, label, onLoad, onError }: WebViewProps): Re
       onShouldStartLoadWithRequest={isNavigationAllowed}
       allowsFullscreenVideo
       allowsInlineMediaPlayback
+      nestedScrollEnabled
       onLoad={onLoad}
       onError={onError}
       onHttpError={onError}

@@ -22,7 +22,7 @@ export function CountdownHero({ session }: CountdownHeroProps): ReactNode {
         <Text variant="overline" color="accent">
           Next live · {startTime}
         </Text>
-        <Text role="heading" variant="heading" color="onHero" className="pr-10">
+        <Text role="heading" variant="heading" color="onHero" className="max-w-[85%]">
           {session.title}
         </Text>
       </View>

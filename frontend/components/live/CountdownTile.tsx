@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { FONT_FAMILIES } from '@/constants/theme';
+import { FONT_FAMILIES, TYPE_SCALE } from '@/constants/theme';
 
 // The display font has no tabular figures.
-const DIGIT_STYLE = { fontFamily: FONT_FAMILIES['sans-semibold'] };
+const DIGIT_STYLE = {
+  fontFamily: FONT_FAMILIES['sans-semibold'],
+  lineHeight: TYPE_SCALE.title.lineHeight,
+};
 
 interface CountdownTileProps {
   digits: string;
@@ -18,11 +21,10 @@ export const CountdownTile = memo(function CountdownTile({
   return (
     <View className="flex-1 items-center rounded-xl border border-white/10 bg-white/10 pb-2 pt-1.5">
       <Text
-        variant="title"
+        variant={digits.length > 2 ? 'section' : 'title'}
         color="accent"
         hasTabularFigures
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
         style={DIGIT_STYLE}
       >
         {digits}

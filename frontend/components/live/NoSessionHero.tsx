@@ -7,7 +7,7 @@ import { ReminderActions } from './ReminderActions';
 export function NoSessionHero(): ReactNode {
   return (
     <HeroCard className="gap-4">
-      <View className="gap-1.5 pr-10">
+      <View className="max-w-[85%] gap-1.5">
         <Text variant="overline" color="accent">
           Next live
         </Text>
@@ -15,7 +15,7 @@ export function NoSessionHero(): ReactNode {
           No live sale scheduled yet
         </Text>
         <Text color="onHeroMuted">
-          We’re still choosing the pieces. Keep reminders on and you won’t miss it.
+          We’re still choosing the pieces. With reminders on, you won’t miss it.
         </Text>
       </View>
       <ReminderActions />

@@ -26,7 +26,7 @@ export function OnNowHero({ session }: OnNowHeroProps): ReactNode {
           Since {formatTime(new Date(startsAt))}
         </Text>
       </View>
-      <Text role="heading" variant="heading" color="onHero" className="pr-10">
+      <Text role="heading" variant="heading" color="onHero" className="max-w-[85%]">
         {title}
       </Text>
       <Text color="onHeroMuted" className="mb-1">

@@ -33,7 +33,7 @@ export function ReservationCard({ basket }: ReservationCardProps): ReactNode {
           <ProductImage product={basket.lines[0] ?? null} className="h-12 w-12 rounded-xl" />
         }
         title={describeReservedProducts(basket)}
-        subtitle={`Held for you until ${deadlineText}`}
+        subtitle={`Held until ${deadlineText}`}
         onPress={() => router.navigate('/basket')}
       />
       {isPermissionMissing && (

@@ -27,7 +27,7 @@ export function AccountNotificationCard(): ReactNode {
       <ListRow
         icon={Gift}
         title="Claims, gifts and friends"
-        subtitle="Includes a reminder before a piece you claimed is released"
+        subtitle="With a reminder before a claim runs out"
         trailing={renderStatus()}
       />
     </Card>

@@ -3,12 +3,12 @@ import isEqual from 'fast-deep-equal';
 import { generatedApi } from '@/api/generated/endpoints';
 import { isAccountChange, signedIn } from '@/store/account/sessionSlice';
 import { selectStockAlertCrystalIds } from '@/store/collection/wishlistSlice';
-import { isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
+import { appStarted, isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
 import { selectSettings } from '@/store/settingsSlice';
 import type { RootState, StartListening } from '@/store/types';
 import { createDeadlineEvent, createSessionEvent } from '@/utils/liveEvents';
 import { permissionAnswered } from './permissionSlice';
-import { updateLiveEvents } from './reminderThunks';
+import { reconcileReminders, rescheduleListedReminders, updateLiveEvents } from './reminderThunks';
 import { syncNotifications } from './syncThunks';
 
 function selectPreferences(state: RootState): unknown[] {
@@ -16,7 +16,11 @@ function selectPreferences(state: RootState): unknown[] {
   return [liveReminders, liveReminderMinutes, fullMoonReminder, selectStockAlertCrystalIds(state)];
 }
 
-export function registerNotificationListeners(startListening: StartListening): void {
+function registerReminderListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect: (_action, { dispatch }) => dispatch(rescheduleListedReminders()),
+  });
   startListening({
     matcher: generatedApi.endpoints.listUpcomingLiveSessions.matchFulfilled,
     effect: ({ payload }, { dispatch }) =>
@@ -28,9 +32,18 @@ export function registerNotificationListeners(startListening: StartListening): v
       dispatch(updateLiveEvents('liveReservation', payload.items.map(createDeadlineEvent))),
   });
   startListening({
+    // Its response can change the clock offset.
+    matcher: generatedApi.endpoints.getNextLiveSession.matchFulfilled,
+    effect: (_action, { dispatch }) => dispatch(reconcileReminders()),
+  });
+  startListening({
     matcher: isAccountChange,
     effect: (_action, { dispatch }) => dispatch(updateLiveEvents('liveReservation', [])),
   });
+}
+
+export function registerNotificationListeners(startListening: StartListening): void {
+  registerReminderListeners(startListening);
   startListening({
     matcher: isAnyOf(isSyncTrigger, signedIn, permissionAnswered),
     effect: (_action, { dispatch }) => dispatch(syncNotifications()),

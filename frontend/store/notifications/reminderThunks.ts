@@ -63,6 +63,17 @@ export function reconcileReminders(): AppThunk {
     });
 }
 
+/** A force stop on Android clears the app's alarms, but their reminders are still listed. */
+export function rescheduleListedReminders(): AppThunk {
+  return (dispatch, _getState, { pushGateway }) =>
+    reconcileMutex.runExclusive(async () => {
+      if (!(await pushGateway.hasPermission())) return;
+      for (const reminder of await pushGateway.listScheduled()) {
+        await dispatch(scheduleReminder(reminder));
+      }
+    });
+}
+
 /**
  * Stores the latest events of `kind` and reconciles. They have their own table because the query
  * cache drops invalidated entries and is not written to disk during a background run.

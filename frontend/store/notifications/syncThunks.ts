@@ -18,9 +18,11 @@ const LOG_RETENTION_DAYS = 120;
 function fetchLiveSchedule(): AppThunk {
   return async (dispatch, getState) => {
     if (!selectSettings(getState()).liveReminders) return;
-    // First, because the clock offset in its response decides which reminder dates have passed.
-    await dispatch(extendedLiveApi.endpoints.getNextLiveSession.initiate(undefined, FETCH_ONCE));
-    await dispatch(liveApi.endpoints.listUpcomingLiveSessions.initiate(undefined, FETCH_ONCE));
+    await Promise.all([
+      dispatch(liveApi.endpoints.listUpcomingLiveSessions.initiate(undefined, FETCH_ONCE)),
+      // For the clock offset.
+      dispatch(extendedLiveApi.endpoints.getNextLiveSession.initiate(undefined, FETCH_ONCE)),
+    ]);
   };
 }
 
