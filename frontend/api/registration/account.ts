@@ -1,1 +1,1 @@
-export const persistedEndpoints = {} as const;
+export const persistedEndpoints = { getCustomer: 'account' } as const;
