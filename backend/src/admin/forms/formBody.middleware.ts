@@ -10,7 +10,7 @@ const MAX_FIELD_COUNT = 1000;
 
 // Limits on single files are in `createFilesField`, where a refusal can keep what was typed.
 const parseMultipartFields = multer({
-  limits: { fieldSize: MAX_TEXT_BYTE_COUNT, parts: MAX_FIELD_COUNT },
+  limits: { fieldSize: MAX_TEXT_BYTE_COUNT, parts: MAX_FIELD_COUNT, fieldNestingDepth: 0 },
   defParamCharset: 'utf8',
 }).any();
 

@@ -49,9 +49,7 @@ function createChatHandleOption(chatHandle: string, isNew: boolean): PickerOptio
   return {
     value: formatOptionValue({ chatHandle }),
     label: `@${chatHandle}`,
-    hint: isNew
-      ? 'New chat handle. You’ll get a code for them.'
-      : 'Has claims, but no account linked yet.',
+    hint: isNew ? 'New handle. You’ll get a code.' : 'Has claims. Not linked yet.',
     icon: isNew ? 'plus' : 'at-sign',
   };
 }

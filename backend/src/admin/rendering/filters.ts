@@ -1,9 +1,12 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatPrice } from '../../utils/money.ts';
 import { IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
 
 const numberFormat = new Intl.NumberFormat('en-GB');
+const relativeTimeFormat = new Intl.RelativeTimeFormat('en-GB', { numeric: 'auto' });
 
 export function formatNumber(value: number): string {
   return numberFormat.format(value);
@@ -28,9 +31,13 @@ export function formatDateTime(timestamp: string, datePattern?: string): string 
   return `${formatDate(timestamp, datePattern)}, ${formatTime(timestamp)}`;
 }
 
-/** Returns "in 2 hours" or "3 days ago". */
+/** Returns "in 2 hours" within a day, and otherwise counts dates: "tomorrow", "3 days ago". */
 function formatRelativeTime(timestamp: string, now: string): string {
-  return formatDistanceStrict(timestamp, now, { addSuffix: true });
+  if (differenceInDays(timestamp, now, IN_SHOP_TIME_ZONE) === 0) {
+    return formatDistanceStrict(timestamp, now, { addSuffix: true });
+  }
+  const dayCount = differenceInCalendarDays(timestamp, now, IN_SHOP_TIME_ZONE);
+  return relativeTimeFormat.format(dayCount, 'day');
 }
 
 /** A null `value` removes the parameter. */

@@ -1,5 +1,6 @@
 import { listAuditEntries } from '../../../src/services/audit.service.ts';
 import { createStaffAccount } from '../../../src/services/staff.service.ts';
+import { DEFAULT_LIST_QUERY } from '../../../src/utils/numberedPage.ts';
 import { startTestServer } from '../../support/testServer.ts';
 import { AdminBrowser } from './AdminBrowser.ts';
 
@@ -23,6 +24,6 @@ export async function startAdminServer(context) {
 
 /** Lists newest first. */
 export function listAuditDescriptions(context, category) {
-  const { items } = listAuditEntries(context, { search: '', pageNumber: 1 }, category);
+  const { items } = listAuditEntries(context, DEFAULT_LIST_QUERY, category);
   return items.map((entry) => entry.description);
 }

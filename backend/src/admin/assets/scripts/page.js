@@ -5,7 +5,8 @@ const confirmDialog = document.querySelector('#confirm-dialog');
 function requestConfirmation(button) {
   const confirmButton = confirmDialog.querySelector('#confirm-button');
   confirmDialog.querySelector('#confirm-message').textContent = button.dataset.confirm;
-  confirmButton.textContent = button.textContent.trim() || button.ariaLabel;
+  const label = button.textContent.trim() || button.ariaLabel;
+  confirmButton.textContent = `Yes, ${label.toLowerCase()}`;
   confirmButton.onclick = () => button.form.requestSubmit(button);
   confirmDialog.showModal();
 }

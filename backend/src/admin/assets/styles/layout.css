@@ -93,7 +93,7 @@
   padding: calc(var(--card-padding) + 4px);
   border-radius: var(--hero-radius);
   background:
-    url('../images/motif.svg') right 4% center / auto min(76%, 150px) no-repeat,
+    url('../images/motif.svg') right 3% top 18px / auto min(76%, 23vw, 170px) no-repeat,
     linear-gradient(135deg, var(--hero-start), var(--hero-end));
   color: var(--on-hero);
 }

@@ -11,6 +11,7 @@
 
 .search {
   flex: 0 1 360px;
+  scroll-margin-top: 200px;
 }
 
 .search button {

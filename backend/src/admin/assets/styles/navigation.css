@@ -6,7 +6,7 @@
 }
 
 .skip-link:not(:focus) {
-  translate: 0 -200%;
+  clip-path: inset(50%);
 }
 
 .sidebar {

@@ -20,6 +20,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 2px 8px;
+  margin-right: 8px;
   font-size: 0.875rem;
 }
 
@@ -90,8 +91,8 @@
 
 @media (max-width: 720px) {
   .page-header:has(.session-time) {
-    row-gap: 0;
-    margin-bottom: -12px;
+    row-gap: 4px;
+    margin-bottom: -10px;
   }
 
   .page-header .actions:has(.session-time) {
