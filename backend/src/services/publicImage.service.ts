@@ -1,12 +1,10 @@
 import { hash } from 'node:crypto';
-import sharp, { type ResizeOptions } from 'sharp';
+import type { ResizeOptions } from 'sharp';
 import type { AppContext } from '../config/context.ts';
-import { ApiError } from '../utils/ApiError.ts';
+import { convertImage } from '../utils/imageConversion.ts';
 
 export const MEDIA_BASE_PATH = '/media';
 
-const MAX_MEGAPIXELS = 50;
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 // Effort 2 encodes about twice as fast as the default of 4, for files about 3% larger.
 const WEBP_EFFORT = 2;
 const STORAGE_KEY_PREFIX = 'public/';
@@ -39,33 +37,10 @@ const PRODUCT_CARD: ImageVariant = {
   quality: 76,
 };
 
-function rejectInvalidImage(): never {
-  throw new ApiError(
-    400,
-    'INVALID_IMAGE',
-    'That file is not a photo we can read. Please use a JPEG, PNG or WebP.',
-  );
-}
-
-/** Reads only the header of `source`, so an oversized image is refused before it is decoded. */
-async function assertSupportedImage(source: Buffer): Promise<void> {
-  if (source.length === 0) rejectInvalidImage();
-  const { format, width, height } = await sharp(source, { limitInputPixels: false })
-    .metadata()
-    .catch(rejectInvalidImage);
-  if (!SUPPORTED_FORMATS.includes(format)) rejectInvalidImage();
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw new ApiError(413, 'IMAGE_TOO_LARGE', `Photos can be up to ${MAX_MEGAPIXELS} megapixels.`);
-  }
-}
-
 function encodeVariant(source: Buffer, { resizeOptions, quality }: ImageVariant): Promise<Buffer> {
-  // Some phone cameras write JPEGs that decode correctly but with warnings.
-  return sharp(source, { autoOrient: true, failOn: 'error' })
-    .resize(resizeOptions)
-    .webp({ quality, effort: WEBP_EFFORT })
-    .toBuffer()
-    .catch(rejectInvalidImage);
+  return convertImage(source, (image) =>
+    image.resize(resizeOptions).webp({ quality, effort: WEBP_EFFORT }),
+  );
 }
 
 /**
@@ -76,7 +51,6 @@ export async function storePublicImage(
   { mediaStorage }: MediaContext,
   source: Buffer,
 ): Promise<string> {
-  await assertSupportedImage(source);
   const image = await encodeVariant(source, FULL_SIZE);
   const thumbnail = await encodeVariant(source, THUMBNAIL);
   const imageId = hash('sha256', Buffer.concat([image, thumbnail])).slice(0, IMAGE_ID_LENGTH);
