@@ -63,21 +63,14 @@ export function unlinkChatHandle(context: AppContext, chatHandle: string): void 
   context.database.delete(chatHandles).where(eq(chatHandles.chatHandle, chatHandle)).run();
 }
 
-function normalizeCode(typedCode: string): string {
-  return typedCode
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, '');
-}
-
 /** Links the code's chat handle to the customer. Repeating it for the same customer changes nothing. */
 export function redeemLiveReservationCode(
   context: AppContext,
   customerId: string,
-  typedCode: string,
+  code: string,
 ): void {
   runTransaction(context.database, () => {
-    const hasCode = eq(liveReservations.code, normalizeCode(typedCode));
+    const hasCode = eq(liveReservations.code, code);
     const reservation = context.database.select().from(liveReservations).where(hasCode).get();
     if (!reservation?.chatHandle) {
       throw new ApiError(404, 'CODE_NOT_FOUND', 'We don’t recognise that code. Please check it.');

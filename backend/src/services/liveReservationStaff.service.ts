@@ -140,9 +140,16 @@ function requireActiveReservation(context: AppContext, reservationId: string): L
 
 export function cancelLiveReservation(context: AppContext, reservationId: string): void {
   runTransaction(context.database, () => {
-    requireActiveReservation(context, reservationId);
+    const { customerId, productId } = requireActiveReservation(context, reservationId);
     assertNotInPendingOrder(context, getLiveReservationOwner(reservationId));
     closeLiveReservation(context, reservationId, 'cancelled');
+    if (!customerId) return;
+    queueCustomerNotification(context, customerId, {
+      kind: 'liveReservation',
+      targetId: reservationId,
+      title: 'A live claim was taken out of your basket',
+      body: `We’ve undone your claim on ${requireProduct(context, productId).title}. Get in touch if that’s not right.`,
+    });
   });
 }
 

@@ -3,6 +3,7 @@ import { normalizeChatHandle } from '../utils/chatHandle.ts';
 import { basketLineSchema, qtySchema } from './basket.validator.ts';
 import { idSchema } from './common.validator.ts';
 import { priceMinorSchema, productTitleSchema } from './product.validator.ts';
+import { shortCodeSchema } from './shortCode.validator.ts';
 
 export const chatHandleSchema = z
   .string()
@@ -25,9 +26,7 @@ export const newLiveReservationSchema = z
   });
 export type NewLiveReservation = z.infer<typeof newLiveReservationSchema>;
 
-export const codeRedemptionSchema = z.object({
-  code: z.string().max(100).describe('Case, spaces and punctuation are ignored.'),
-});
+export const codeRedemptionSchema = z.object({ code: shortCodeSchema });
 export type CodeRedemption = z.infer<typeof codeRedemptionSchema>;
 
 export const liveBasketSchema = z

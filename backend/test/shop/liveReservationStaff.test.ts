@@ -13,7 +13,7 @@ import { createTestContext } from '../support/testServer.ts';
 import { startWithLiveReservation } from './support/liveReservation.ts';
 import { startWithPendingOrder } from './support/pendingOrder.ts';
 import { startShopServer } from './support/shopServer.ts';
-import { getTimeAfter } from './support/shopState.ts';
+import { advanceTime, getTimeAfter } from './support/shopState.ts';
 
 describe('recording a live reservation', () => {
   it.each([
@@ -97,6 +97,16 @@ describe('cancelling a live reservation', () => {
 
     expect((await customer.getBasket()).lines).toEqual([]);
     expect(getAvailableStock(context, product.id)).toBe(1);
+  });
+
+  it('tells the customer', async () => {
+    const { context, customer, reservation } = await startWithLiveReservation();
+    advanceTime(context, { minutes: 1 });
+
+    cancelLiveReservation(context, reservation.id);
+
+    const [notification] = (await customer.getBody('/me/notifications')).items;
+    expect(notification.body).toContain('undone your claim on Fluorite cube');
   });
 
   it('is refused during the customer’s checkout', async () => {
