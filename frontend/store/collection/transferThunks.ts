@@ -4,7 +4,7 @@ import { createBackupClient, type BackupClient } from '@/api/backupClient';
 import { generatedApi, type BackupSummary } from '@/api/generated/endpoints';
 import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import { playSuccessHaptic } from '@/services/haptics';
-import { showSuccessToast } from '@/services/toast';
+import { showErrorToast, showSuccessToast } from '@/services/toast';
 import { isAccountChange, selectCustomerId } from '@/store/account/sessionSlice';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
@@ -19,6 +19,7 @@ const SUCCESS_MESSAGES: Record<TransferKind, string> = {
   backup: 'Your collection is backed up',
   restore: 'Your collection is restored',
 };
+const NO_BACKUP_MESSAGE = 'This account has no backup. Are you signed in to the right one?';
 
 /** Also updates the cached summary, from which screens derive the backup's status. */
 function fetchSummary(client: BackupClient): AppThunk<Promise<BackupSummary>> {
@@ -52,8 +53,7 @@ function transferRecords(
   return async (dispatch) => {
     try {
       const summary = await dispatch(fetchSummary(client));
-      if (kind === 'restore' && summary.backedUpAt === null)
-        return 'This account has no backup yet.';
+      if (kind === 'restore' && summary.backedUpAt === null) return NO_BACKUP_MESSAGE;
       await dispatch(setBackupAccount(customerId));
       const errorMessage = await dispatch(
         kind === 'backup' ? backUpRecords(client, summary) : restoreRecords(client),
@@ -63,6 +63,21 @@ function transferRecords(
     } catch (error) {
       return describeStorageError(error, convertToApiError(error).message);
     }
+  };
+}
+
+/** Shows a toast as well, because the user may have left the Collection tab. */
+function reportOutcome(kind: TransferKind, errorMessage: string | null): AppThunk<void> {
+  return (dispatch) => {
+    if (errorMessage !== null) {
+      dispatch(transferChanged({ kind, status: 'failed', errorMessage }));
+      showErrorToast(`Your ${kind} didn’t finish`);
+      return;
+    }
+    dispatch(transferChanged(null));
+    showSuccessToast(SUCCESS_MESSAGES[kind]);
+    playSuccessHaptic();
+    if (kind === 'backup') dispatch(trackUsageEvent('backup_completed'));
   };
 }
 
@@ -80,12 +95,8 @@ function runTransfer(kind: TransferKind, customerId: string): AppThunk {
     const errorMessage = await dispatch(transferRecords(kind, customerId, client));
     dispatch(removeListener(accountListener));
 
-    const hasFailed = errorMessage !== null && !abortController.signal.aborted;
-    dispatch(transferChanged(hasFailed ? { kind, status: 'failed', errorMessage } : null));
-    if (errorMessage !== null) return;
-    showSuccessToast(SUCCESS_MESSAGES[kind]);
-    playSuccessHaptic();
-    if (kind === 'backup') dispatch(trackUsageEvent('backup_completed'));
+    if (abortController.signal.aborted) dispatch(transferChanged(null));
+    else dispatch(reportOutcome(kind, errorMessage));
   };
 }
 

@@ -2,10 +2,8 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { TextButton } from '@/components/ui/TextButton';
-import { useAppSelector } from '@/hooks/useAppStore';
 import { useStartTransfer } from '@/hooks/useStartTransfer';
 import { useToday } from '@/hooks/useToday';
-import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { formatLastBackup } from '@/utils/collection/backupStatus';
 import { formatInteger } from '@/utils/counts';
 import { parseLocalDate } from '@/utils/localDate';
@@ -19,13 +17,11 @@ interface BackupStatusRowProps {
 export function BackupStatusRow({ unsavedCount, backedUpAt }: BackupStatusRowProps): ReactNode {
   const startTransfer = useStartTransfer();
   const today = parseLocalDate(useToday());
-  const isSignedIn = useAppSelector(selectIsSignedIn);
   const isBackedUp = unsavedCount === 0;
 
   function getDetail(): string {
     if (backedUpAt) return formatLastBackup(new Date(backedUpAt), today);
-    if (isBackedUp) return 'Saved in your account';
-    return isSignedIn ? 'Only on this phone' : 'Sign in to keep a copy';
+    return isBackedUp ? 'Saved in your account' : 'Only on this phone';
   }
 
   return (

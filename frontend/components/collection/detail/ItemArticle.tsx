@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -7,7 +9,9 @@ import { View } from 'react-native';
 import { DetailSection } from '@/components/guide/detail/DetailSection';
 import { HazardTile } from '@/components/guide/detail/HazardTile';
 import { PropertyRow } from '@/components/guide/detail/PropertyRow';
+import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -28,6 +32,7 @@ export function ItemArticle({
   entry: { item, crystal, name },
   undownloadedPhotoCount,
 }: ItemArticleProps): ReactNode {
+  const router = useRouter();
   const isBackedUp = !useBackupOverview().pendingRecords.items.includes(item);
   return (
     <View className="gap-3 rounded-t-hero bg-background p-gutter">
@@ -64,6 +69,17 @@ export function ItemArticle({
         )}
         <PropertyRow label="Added" value={formatFullDate(new Date(item.createdAt))} />
       </ListGroup>
+      {item.photoIds.length === 0 && (
+        <Card>
+          <ListRow
+            title="Add your own photo"
+            icon={Camera}
+            onPress={() =>
+              router.navigate({ pathname: '/collection/edit', params: { id: item.id } })
+            }
+          />
+        </Card>
+      )}
       {item.notes !== '' && (
         <DetailSection title="Your notes" icon={NotebookPen} text={item.notes} />
       )}

@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, type ScrollView } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
 import { PastDateField } from '@/components/ui/PastDateField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import type { TextField } from '@/components/ui/TextField';
 import { useCrystal } from '@/hooks/useCrystal';
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import type { ItemFormControls } from '@/hooks/useItemForm';
-import { useKeyboardTop } from '@/hooks/useKeyboardTop';
+import type { ItemFormValues } from '@/types/collection';
 import { MAX_NOTES_LENGTH } from '@/utils/collection/itemForm';
 import { formatInteger } from '@/utils/counts';
 import { CrystalField } from './CrystalField';
@@ -17,23 +19,33 @@ const PRICE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 
 type ItemFormFieldsProps = Pick<ItemFormControls, 'form' | 'values' | 'photoPicker'>;
 
 export function ItemFormFields({ form, values, photoPicker }: ItemFormFieldsProps): ReactNode {
-  const { control, setValue, clearErrors } = form;
+  const { control, formState, setValue, clearErrors } = form;
   const crystal = useCrystal(values.crystalId);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const keyboardTop = useKeyboardTop();
-  const [lastFocusedField, setLastFocusedField] = useState<keyof typeof values>();
+  const { scrollViewRef, recordFieldLayout, setFocusedField } = useFocusedFieldScroll(
+    formState.submitCount,
+  );
   // The limit counts code points, so an emoji is one character.
   const notesLength = [...values.notes].length;
-
-  // The system reveals only the caret's line of a multi-line input, and not its counter.
-  useEffect(() => {
-    if (lastFocusedField === 'notes' && keyboardTop < Infinity)
-      scrollViewRef.current?.scrollToEnd();
-  }, [lastFocusedField, keyboardTop]);
 
   function changeCrystal(crystalId: string | null): void {
     setValue('crystalId', crystalId);
     clearErrors('customName');
+  }
+
+  function renderTextField(
+    name: keyof ItemFormValues,
+    fieldProps: ComponentProps<typeof TextField>,
+  ): ReactNode {
+    return (
+      <View onLayout={(event) => recordFieldLayout(name, event)}>
+        <ControlledTextField
+          control={control}
+          name={name}
+          onFocus={() => setFocusedField(name)}
+          {...fieldProps}
+        />
+      </View>
+    );
   }
 
   return (
@@ -44,39 +56,30 @@ export function ItemFormFields({ form, values, photoPicker }: ItemFormFieldsProp
         onChange={(photoIds) => setValue('photoIds', photoIds)}
       />
       <CrystalField crystalId={values.crystalId} onChange={changeCrystal} />
-      <ControlledTextField
-        control={control}
-        name="customName"
-        label="Name"
-        placeholder={crystal?.name ?? 'What do you call it?'}
-        autoComplete="off"
-        enterKeyHint="done"
-        onFocus={() => setLastFocusedField('customName')}
-      />
+      {renderTextField('customName', {
+        label: 'Name',
+        placeholder: crystal?.name ?? 'What do you call it?',
+        autoComplete: 'off',
+        enterKeyHint: 'done',
+      })}
       <PastDateField
         label="Date acquired"
         value={values.acquiredOn}
         onChange={(acquiredOn) => setValue('acquiredOn', acquiredOn)}
       />
-      <ControlledTextField
-        control={control}
-        name="priceText"
-        label="Price paid (£)"
-        placeholder="0.00"
-        keyboardType={PRICE_KEYBOARD_TYPE}
-        autoCorrect={false}
-        enterKeyHint="done"
-        onFocus={() => setLastFocusedField('priceText')}
-      />
-      <ControlledTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="Where it came from, who gave it to you, what you love about it"
-        hint={`${formatInteger(notesLength)} of ${formatInteger(MAX_NOTES_LENGTH)} characters`}
-        multiline
-        onFocus={() => setLastFocusedField('notes')}
-      />
+      {renderTextField('priceText', {
+        label: 'Price paid (£)',
+        placeholder: 'For example, 12.50',
+        keyboardType: PRICE_KEYBOARD_TYPE,
+        autoCorrect: false,
+        enterKeyHint: 'done',
+      })}
+      {renderTextField('notes', {
+        label: 'Notes',
+        placeholder: 'Where it came from, who gave it to you, what you love about it',
+        hint: `${formatInteger(notesLength)} of ${formatInteger(MAX_NOTES_LENGTH)} characters`,
+        multiline: true,
+      })}
     </ScrollContent>
   );
 }

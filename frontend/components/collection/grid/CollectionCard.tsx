@@ -1,14 +1,18 @@
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { ItemPhoto } from '@/components/collection/ItemPhoto';
 import { CrystalIllustration } from '@/components/guide/illustration/CrystalIllustration';
 import { Card } from '@/components/ui/Card';
 import { PhotoBadge } from '@/components/ui/PhotoBadge';
 import { Text } from '@/components/ui/Text';
 import { UNLINKED_ITEM_ILLUSTRATION } from '@/constants/collectionArtwork';
+import { TYPE_SCALE } from '@/constants/theme';
 import { formatEntryCaption, type CollectionEntry } from '@/utils/collection/collectionEntries';
 import { formatCount } from '@/utils/counts';
+
+/** On a narrower screen, a name such as "Rhodochrosite" would break mid-word at its usual size. */
+const MIN_WIDTH_FOR_LARGE_NAME = 360;
 
 interface CollectionCardProps {
   entry: CollectionEntry;
@@ -19,6 +23,7 @@ export const CollectionCard = memo(function CollectionCard({
   entry,
 }: CollectionCardProps): ReactNode {
   const router = useRouter();
+  const isNarrowScreen = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_NAME;
   const { item, crystal, name } = entry;
   const [coverPhotoId] = item.photoIds;
 
@@ -41,8 +46,8 @@ export const CollectionCard = memo(function CollectionCard({
           </View>
         )}
       </View>
-      <View className="px-3 py-2.5">
-        <Text variant="row" numberOfLines={2}>
+      <View className="py-2.5 pl-3 pr-1.5">
+        <Text variant="row" numberOfLines={2} style={isNarrowScreen && TYPE_SCALE.body}>
           {name}
         </Text>
         <Text variant="caption" color="foregroundMuted" numberOfLines={1}>

@@ -37,6 +37,8 @@ export function CollectionGrid(): ReactNode {
 
   return (
     <FlashList
+      // Reordered cells keep their old reading order for a screen reader unless the list remounts.
+      key={sortOrder}
       ref={listRef}
       data={matchingEntries}
       numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}

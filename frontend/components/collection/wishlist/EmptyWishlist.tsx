@@ -20,7 +20,7 @@ export function EmptyWishlist({ onAdd }: EmptyWishlistProps): ReactNode {
       <EmptyState
         artwork={<EmptyStateArtwork crystals={EMPTY_WISHLIST_ARTWORK} />}
         title="Make a wishlist"
-        message="Save the crystals you’re hoping for, and we can tell you when they come in."
+        message="Save the crystals you’re hoping for, and hear when they come in."
       >
         <Button label="Choose a crystal" icon={Heart} onPress={onAdd} />
       </EmptyState>

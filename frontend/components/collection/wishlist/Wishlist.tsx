@@ -46,20 +46,19 @@ export function Wishlist(): ReactNode {
         </View>
       )}
       ListHeaderComponent={
-        <>
-          <OfflineBanner detail="Stock may have changed." className="mb-3" />
+        <View className="gap-3 pb-3">
+          <OfflineBanner detail="Stock may have changed." />
           {isPermissionMissing && items.some((item) => item.notifyOnStock) && (
             <Notice
               tone="warning"
               icon={BellOff}
-              message="Notifications are off, so your alerts can’t reach you."
+              message="Your alerts need notifications."
               action={<TextButton label="Turn on" color="warning" onPress={requestPermission} />}
-              className="mb-3"
             />
           )}
-        </>
+          <BackupCard />
+        </View>
       }
-      ListFooterComponent={<BackupCard />}
       // The default would scroll past an item that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}

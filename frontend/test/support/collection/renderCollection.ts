@@ -1,0 +1,67 @@
+import { renderApp } from '../renderApp';
+import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { selectCollectionItems } from '@/store/collection/collectionSlice';
+import { buildCrystal } from '../crystalFactory';
+import { startFakeApiServer } from '../fakeApiServer';
+import { buildSignInResponse } from '../session';
+import { createTestDevice, waitForQueuedWrites } from './TestDevice';
+
+const EMPTY_BACKUP_SUMMARY = { backedUpAt: null, itemIds: [], wishlistCrystalIds: [] };
+
+/** Handlers for an account whose backup holds `items`, and which stores whatever it receives. */
+export function createBackupHandlers(items = []) {
+  const backedUpAt = '2020-05-03T12:00:00.000Z';
+  return {
+    'GET /backup': () => ({ items, wishlist: [], nextCursor: null }),
+    'GET /backup/summary': () =>
+      items.length === 0
+        ? EMPTY_BACKUP_SUMMARY
+        : { ...EMPTY_BACKUP_SUMMARY, backedUpAt, itemIds: items.map((item) => item.id) },
+    'PUT /backup/collection': ({ body }) => {
+      items.push(...body.items);
+      return { ...body, backedUpAt };
+    },
+  };
+}
+
+/** Launches the app on a device that `prepareDevice` has filled, with Amethyst in the guide. */
+export async function renderCollection({
+  location = '/collection',
+  crystals = [buildCrystal()],
+  handlers = {},
+  prepareDevice,
+} = {}) {
+  const fakeApi = await startFakeApiServer({
+    'GET /crystals': { items: crystals },
+    'POST /auth/login': buildSignInResponse(),
+    ...createBackupHandlers(),
+    ...handlers,
+  });
+  const device = await createTestDevice(fakeApi);
+  const { services } = device;
+  await prepareDevice?.(device, fakeApi);
+  await waitForQueuedWrites();
+  let store = await renderApp(services, { location });
+
+  return {
+    fakeApi,
+    services,
+    getItems: () => selectCollectionItems(store.getState()),
+    async restartApp(nextLocation = '/collection') {
+      await cleanupAsync();
+      await waitForQueuedWrites();
+      store = await renderApp(services, { location: nextLocation });
+    },
+  };
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Makes every later database write fail, until the returned spy is restored. */
+export async function failDatabaseWrites(services) {
+  return jest
+    .spyOn(await services.openSqlConnection(), 'runAsync')
+    .mockRejectedValue(new Error('database or disk is full'));
+}
