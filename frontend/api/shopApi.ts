@@ -31,7 +31,9 @@ export const shopApi = generatedApi.enhanceEndpoints({
     listLiveBaskets: { providesTags: ['LiveBasket'] },
     // A refusal shows that the stock on screen is out of date.
     addBasketLine: { invalidatesTags: (_basket, error) => (error?.status ? ['Product'] : []) },
-    removeBasketLine: { invalidatesTags: (basket) => (basket ? ['Prize', 'LiveBasket'] : []) },
+    removeBasketLine: {
+      invalidatesTags: (basket) => (basket ? ['Prize', 'LiveBasket', 'Product'] : []),
+    },
     addPrizeToBasket: { invalidatesTags: ['Prize'] },
     redeemLiveReservationCode: { invalidatesTags: ['Basket', 'LiveBasket'] },
     startCheckout: { invalidatesTags: (checkout) => (checkout ? SHOP_TAGS : ['Basket']) },

@@ -7,7 +7,7 @@ interface CheckoutResultText {
 }
 
 const CANCELLATION_MESSAGES = {
-  website: 'No payment was taken. Your basket is saved for whenever you’re ready.',
+  website: 'Your basket is saved for whenever you’re ready.',
   expired: 'The time to pay ran out. Your basket is saved, so you can check out again.',
   replaced: 'Another of your orders has taken its place.',
 };

@@ -31,7 +31,7 @@ export default function ProductScreen(): ReactNode {
 
   return (
     <Screen isFullBleed>
-      <ProductDetail product={product} liveSessionId={liveSessionId} />
+      <ProductDetail product={product} liveSessionId={liveSessionId} onRefresh={refetch} />
     </Screen>
   );
 }

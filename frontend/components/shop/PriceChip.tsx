@@ -11,7 +11,12 @@ interface PriceChipProps {
 
 export function PriceChip({ priceMinor, isMuted }: PriceChipProps): ReactNode {
   return (
-    <View className={clsx('rounded-lg px-2 py-1.5', isMuted ? 'bg-surface-muted' : 'bg-primary')}>
+    <View
+      className={clsx(
+        'max-w-full rounded-lg px-1.5 py-1',
+        isMuted ? 'bg-surface-muted' : 'bg-primary',
+      )}
+    >
       <Text
         variant="captionStrong"
         color={isMuted ? 'foregroundMuted' : 'onPrimary'}

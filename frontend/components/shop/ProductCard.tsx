@@ -37,8 +37,8 @@ export function ProductCard({ product, liveSessionId }: ProductCardProps): React
           size="full"
           className={clsx('aspect-[6/5]', isSoldOut && 'opacity-50')}
         />
-        <View className="grow items-start gap-1 px-3 pt-2.5">
-          <Text variant="bodyStrong" numberOfLines={2} className="leading-5">
+        <View className="grow items-start gap-1 pl-3 pt-2.5">
+          <Text variant="bodyStrong" numberOfLines={2} className="mr-1.5 leading-5">
             {product.title}
           </Text>
           <OwnershipTag crystalId={product.crystalId} />

@@ -48,6 +48,9 @@ export function BasketContent({ basket, onRefresh }: BasketContentProps): ReactN
         <AwardedPrizeList basketLines={basket.lines} />
         {basket.maxRedeemablePoints > 0 && <PointsCard basket={basket} />}
         <BasketTotals basket={basket} />
+        {basket.checkoutBlocker?.code === 'PAID_LINE_REQUIRED' && (
+          <BrowseShopButton variant="secondary" />
+        )}
       </ScrollContent>
       <CheckoutBar basket={basket} />
     </>

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import type { BasketLine } from '@/api/generated/endpoints';
 import { Tag } from '@/components/ui/Tag';
 import { getPriceWarning, getStockWarning } from '@/utils/basket';
-
-const PRIZE_KIND_LABELS = { quiz: 'Weekly quiz prize', streak7: '7-day streak gift' };
+import { PRIZE_KIND_LABELS } from '@/utils/prizes';
 
 interface BasketLineTagsProps {
   line: BasketLine;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { RefreshControl, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from '@/api/generated/endpoints';
@@ -10,6 +10,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { RADII } from '@/constants/theme';
 import { useAddToBasket } from '@/hooks/useAddToBasket';
 import { useCrystal } from '@/hooks/useCrystal';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { ProductActions } from './ProductActions';
 import { ProductArticle } from './ProductArticle';
 import { ProductGallery } from './ProductGallery';
@@ -19,14 +20,20 @@ const GALLERY_HEIGHT_RATIO = 0.44;
 interface ProductDetailProps {
   product: Product;
   liveSessionId?: string;
+  onRefresh: () => unknown;
 }
 
 /** Fills a full-bleed Screen. */
-export function ProductDetail({ product, liveSessionId }: ProductDetailProps): ReactNode {
+export function ProductDetail({
+  product,
+  liveSessionId,
+  onRefresh,
+}: ProductDetailProps): ReactNode {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const crystal = useCrystal(product.crystalId);
   const control = useAddToBasket(product, liveSessionId);
+  const refreshProps = usePullToRefresh(onRefresh);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
@@ -47,7 +54,10 @@ export function ProductDetail({ product, liveSessionId }: ProductDetailProps): R
         collapseOffset={galleryHeight - top - HEADER_HEIGHT}
         hasPhoto={product.imageUrls.length > 0 || Boolean(crystal?.photos.length)}
       />
-      <Animated.ScrollView onScroll={handleScroll}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        refreshControl={<RefreshControl progressViewOffset={top} {...refreshProps} />}
+      >
         <ProductGallery product={product} height={galleryHeight + RADII.hero} />
         <ProductArticle product={{ ...product, isSoldOut: control.isSoldOut }} />
       </Animated.ScrollView>

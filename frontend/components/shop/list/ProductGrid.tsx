@@ -12,8 +12,8 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ProductQuery } from '@/utils/productFilters';
 import { ProductGridFooter } from './ProductGridFooter';
 
-/** Fits a long word of a title at the default font scale. */
-const MIN_COLUMN_WIDTH = 145;
+/** Two columns of this total width fit a long word of a title at the default font scale. */
+const MIN_TWO_COLUMN_WIDTH = 280;
 const CELL_STYLE = { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP, flexGrow: 1 };
 
 function renderCell({ item }: ListRenderItemInfo<Product>): ReactElement {
@@ -49,7 +49,7 @@ export function ProductGrid({ query, header, emptyState, onRefresh }: ProductGri
         data={list.products}
         renderItem={renderCell}
         keyExtractor={(product) => product.id}
-        numColumns={Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))))}
+        numColumns={width >= MIN_TWO_COLUMN_WIDTH * fontScale ? 2 : 1}
         ListHeaderComponent={header && <View style={CELL_STYLE}>{header}</View>}
         ListFooterComponent={
           <View style={CELL_STYLE}>
