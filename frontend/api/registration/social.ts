@@ -1,1 +1,7 @@
-export const persistedEndpoints = {} as const;
+export const persistedEndpoints = {
+  listQuizzes: 'public',
+  listQuizEntries: 'account',
+  getLatestPrizeDraw: 'account',
+  listFriends: 'account',
+  getLeaderboard: 'account',
+} as const;
