@@ -1,4 +1,6 @@
-import { useGetCustomerQuery } from '@/api/accountApi';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { accountApi, useGetCustomerQuery } from '@/api/accountApi';
 import { listPageItems } from '@/api/cursorPaging';
 import type { Customer, LiveBasket, Order, Prize } from '@/api/generated/endpoints';
 import {
@@ -7,7 +9,7 @@ import {
   useListPrizesInfiniteQuery,
 } from '@/api/shopApi';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
-import { useAppSelector } from './useAppStore';
+import { useAppDispatch, useAppSelector } from './useAppStore';
 
 /** Every list is empty for a guest. `orders` and `prizes` hold the pages loaded so far. */
 interface AccountOverview {
@@ -20,12 +22,23 @@ interface AccountOverview {
 }
 
 export function useAccountOverview(): AccountOverview {
-  const options = { skip: !useAppSelector(selectIsSignedIn) };
+  const dispatch = useAppDispatch();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const options = { skip: !isSignedIn };
   const customerQuery = useGetCustomerQuery(undefined, options);
   const liveBasketsQuery = useListLiveBasketsQuery(undefined, options);
   const ordersQuery = useListOrdersInfiniteQuery(undefined, options);
   const prizesQuery = useListPrizesInfiniteQuery(undefined, options);
   const queries = [customerQuery, liveBasketsQuery, ordersQuery, prizesQuery];
+
+  // The tab stays mounted, and staff can record a reservation or adjust points at any time.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSignedIn) return;
+      dispatch(accountApi.util.prefetch('getCustomer', undefined, { force: true }));
+      dispatch(accountApi.util.prefetch('listLiveBaskets', undefined, { force: true }));
+    }, [dispatch, isSignedIn]),
+  );
 
   return {
     customer: customerQuery.currentData,

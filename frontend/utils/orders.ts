@@ -35,14 +35,6 @@ export function listOrderSteps(order: Order): OrderStep[] {
   }
 }
 
-/** "Amethyst cluster and 2 more" */
-export function describeOrderLines({ lines: [firstLine, ...otherLines] }: Order): string {
-  if (!firstLine) return 'Ordered on our website';
-  return otherLines.length > 0
-    ? `${firstLine.title} and ${otherLines.length} more`
-    : firstLine.title;
-}
-
 export function describeOrderStatus(order: Order): { title: string; message: string } {
   const checkoutResult = describeCheckoutResult(order);
   if (!isOrderPaid(order) || order.isUnderReview) return checkoutResult;

@@ -11,7 +11,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { playSuccessHaptic } from '@/services/haptics';
-import { showSuccessToast } from '@/services/toast';
 import { redeemReservationCode } from '@/store/account/reservationCodeThunks';
 
 const MAX_CODE_LENGTH = 100;
@@ -30,8 +29,7 @@ export function ReservationCodeForm(): ReactNode {
     try {
       await dispatch(redeemReservationCode(code));
       playSuccessHaptic();
-      showSuccessToast('Your claim is in your basket');
-      router.dismissTo('/me');
+      router.replace('/basket');
     } catch (error) {
       setError('code', { message: convertToApiError(error).message });
     }

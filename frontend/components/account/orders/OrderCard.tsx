@@ -10,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatFullDate } from '@/utils/dateFormatting';
 import { formatMoney } from '@/utils/money';
-import { describeOrderLines } from '@/utils/orders';
 import { OrderStatusTag } from './OrderStatusTag';
 
 interface OrderCardProps {
@@ -19,7 +18,7 @@ interface OrderCardProps {
 
 export function OrderCard({ order }: OrderCardProps): ReactNode {
   const router = useRouter();
-  const [firstLine] = order.lines;
+  const [firstLine, ...otherLines] = order.lines;
   return (
     <Card
       className="mb-3"
@@ -37,10 +36,15 @@ export function OrderCard({ order }: OrderCardProps): ReactNode {
             <Icon icon={Globe} size={26} color="accentForeground" />
           </View>
         )}
-        <View className="flex-1 gap-1">
+        <View className="flex-1 gap-0.5">
           <Text variant="row" numberOfLines={3}>
-            {describeOrderLines(order)}
+            {firstLine?.title ?? 'Ordered on our website'}
           </Text>
+          {otherLines.length > 0 && (
+            <Text variant="caption" color="foregroundMuted">
+              and {otherLines.length} more
+            </Text>
+          )}
           <Text variant="caption" color="foregroundMuted">
             <Text variant="captionStrong">{formatMoney(order.totalMinor)}</Text> · {order.number}
           </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useGetOrderQuery } from '@/api/shopApi';
+import { shopApi, useGetOrderQuery } from '@/api/shopApi';
 import { WebsiteLinkRow } from '@/components/account/WebsiteLinkRow';
 import { TotalsTable } from '@/components/shop/TotalsTable';
 import { Card } from '@/components/ui/Card';
@@ -13,12 +13,19 @@ import { OrderHero } from './OrderHero';
 import { OrderLineRow } from './OrderLineRow';
 import { ResumeCheckoutBar } from './ResumeCheckoutBar';
 
+const PENDING_POLLING_INTERVAL_MS = 10_000;
+
 interface OrderDetailProps {
   orderId: string;
 }
 
 export function OrderDetail({ orderId }: OrderDetailProps): ReactNode {
-  const { currentData: order, error, refetch } = useGetOrderQuery({ id: orderId });
+  const { currentData: order } = shopApi.endpoints.getOrder.useQueryState({ id: orderId });
+  const pollingInterval = order?.status === 'pending' ? PENDING_POLLING_INTERVAL_MS : 0;
+  const { error, refetch } = useGetOrderQuery(
+    { id: orderId },
+    { pollingInterval, skipPollingIfUnfocused: true },
+  );
 
   if (!order) {
     return (

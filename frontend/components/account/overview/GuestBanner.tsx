@@ -18,7 +18,7 @@ export function GuestBanner(): ReactNode {
       <Text role="heading" variant="heading" color="onHero" className="pr-16">
         See new pieces before anyone else
       </Text>
-      <Text color="onHeroMuted">
+      <Text color="onHeroMuted" className="pr-10">
         Sign in with your website account to spend points, collect prizes and back up your
         collection.
       </Text>

@@ -25,13 +25,11 @@ export function PointsHistory(): ReactNode {
       header={
         <View className="gap-3 pb-3">
           {customer && (
-            <HeroCard className="gap-3">
+            <HeroCard className="gap-2">
               <PointsBalance pointsBalance={customer.pointsBalance} />
-              <View className="border-t border-white/15 pt-3">
-                <Text variant="caption" color="onHeroMuted">
-                  Every point is 1p off. Choose how many to spend in your basket.
-                </Text>
-              </View>
+              <Text variant="caption" color="onHeroMuted" className="pr-16">
+                Every point is 1p off. Choose how many to spend in your basket.
+              </Text>
             </HeroCard>
           )}
           {hasEntries && <SectionHeader title="History" />}

@@ -1,0 +1,87 @@
+import { waitFor } from '@testing-library/react-native';
+import { accountApi } from '@/api/accountApi';
+import { insertDraw } from '@/database/dailyDrawRepository';
+import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
+import { setStockAlert } from '@/store/collection/wishlistThunks';
+import { selectDraws, selectJournalOwnerId } from '@/store/games/journalSlice';
+import { updateJournal } from '@/store/games/journalThunks';
+import { syncJournal } from '@/store/games/syncThunks';
+import { syncStockAlerts } from '@/store/notifications/queueThunks';
+import { failWithNetworkError, setUpBackupBackend } from '@/test/support/collection/backupBackend';
+
+const createDevice = setUpBackupBackend();
+
+async function createBackedUpDevice() {
+  const device = await createDevice();
+  await device.addItem();
+  await device.runBackup();
+  return device;
+}
+
+/** Returns a device whose stock alert was registered before the deletion. */
+async function deleteRegisteredDevice() {
+  const device = await createDevice();
+  await device.store.dispatch(setStockAlert('amethyst', true));
+  await device.store.dispatch(syncStockAlerts());
+  await device.store.dispatch(deleteCustomerData());
+  await waitFor(() => expect(device.getWishlist()).toMatchObject([{ notifyOnStock: false }]));
+  device.requestRoutes = [];
+  return device;
+}
+
+it('keeps the items on the device, marked as not backed up', async () => {
+  const device = await createBackedUpDevice();
+
+  await device.store.dispatch(deleteCustomerData());
+
+  await waitFor(() => expect(device.getItems()).toMatchObject([{ backedUpAt: null }]));
+});
+
+it('empties the cached backup summary', async () => {
+  const { store } = await createBackedUpDevice();
+
+  await store.dispatch(deleteCustomerData());
+
+  const { data: summary } = accountApi.endpoints.getBackupSummary.select()(store.getState());
+  expect(summary).toMatchObject({ backedUpAt: null, itemIds: [] });
+});
+
+it('leaves the backup status unchanged if the request fails', async () => {
+  const device = await createBackedUpDevice();
+  device.interceptOnce('DELETE /me/data', failWithNetworkError);
+
+  await expect(device.store.dispatch(deleteCustomerData())).rejects.toMatchObject({
+    code: 'SERVER_UNREACHABLE',
+  });
+
+  expect(device.getItems()).toMatchObject([{ backedUpAt: expect.any(String) }]);
+});
+
+it('does not register the device again unasked', async () => {
+  const device = await deleteRegisteredDevice();
+
+  await device.store.dispatch(syncStockAlerts());
+
+  expect(device.requestRoutes).not.toContainEqual(expect.stringContaining('/devices/'));
+});
+
+it('registers the device again when the same alert is turned back on', async () => {
+  const device = await deleteRegisteredDevice();
+
+  await device.store.dispatch(setStockAlert('amethyst', true));
+  await device.store.dispatch(syncStockAlerts());
+
+  expect(device.requestRoutes).toContainEqual(expect.stringContaining('PUT /devices/'));
+});
+
+it('does not bring erased draws back at the next sync', async () => {
+  const { store } = await createDevice();
+  const ownerId = selectJournalOwnerId(store.getState());
+  const draw = { ownerId, date: '2026-06-01', crystalId: 'amethyst', questionId: null };
+  await store.dispatch(updateJournal(ownerId, (transaction) => insertDraw(transaction, draw)));
+
+  await store.dispatch(deleteCustomerData());
+  await store.dispatch(syncJournal());
+
+  expect(selectDraws(store.getState())).toEqual([]);
+});
