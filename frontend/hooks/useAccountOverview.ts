@@ -2,7 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { accountApi, useGetCustomerQuery } from '@/api/accountApi';
 import { listPageItems } from '@/api/cursorPaging';
-import type { Customer, LiveBasket, Order, Prize } from '@/api/generated/endpoints';
+import { useListFriendsQuery } from '@/api/friendsApi';
+import type { Customer, Friend, LiveBasket, Order, Prize } from '@/api/generated/endpoints';
 import {
   useListLiveBasketsQuery,
   useListOrdersInfiniteQuery,
@@ -17,6 +18,7 @@ interface AccountOverview {
   liveBaskets: LiveBasket[];
   orders: Order[];
   prizes: Prize[];
+  friends: Friend[];
   hasError: boolean;
   refreshOverview: () => Promise<unknown>;
 }
@@ -29,7 +31,8 @@ export function useAccountOverview(): AccountOverview {
   const liveBasketsQuery = useListLiveBasketsQuery(undefined, options);
   const ordersQuery = useListOrdersInfiniteQuery(undefined, options);
   const prizesQuery = useListPrizesInfiniteQuery(undefined, options);
-  const queries = [customerQuery, liveBasketsQuery, ordersQuery, prizesQuery];
+  const friendsQuery = useListFriendsQuery(undefined, options);
+  const queries = [customerQuery, liveBasketsQuery, ordersQuery, prizesQuery, friendsQuery];
 
   // The tab stays mounted, and staff can record a reservation or adjust points at any time.
   useFocusEffect(
@@ -45,6 +48,7 @@ export function useAccountOverview(): AccountOverview {
     liveBaskets: liveBasketsQuery.currentData?.items ?? [],
     orders: ordersQuery.currentData ? listPageItems(ordersQuery.currentData) : [],
     prizes: prizesQuery.currentData ? listPageItems(prizesQuery.currentData) : [],
+    friends: friendsQuery.currentData?.items ?? [],
     hasError: queries.some((query) => query.isError),
     refreshOverview: () => Promise.all(queries.map((query) => query.refetch())),
   };

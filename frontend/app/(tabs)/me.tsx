@@ -20,7 +20,8 @@ import { selectIsSignedIn } from '@/store/account/sessionSlice';
 export default function AccountScreen(): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const { customer, liveBaskets, orders, prizes, hasError, refreshOverview } = useAccountOverview();
+  const { customer, liveBaskets, orders, prizes, friends, hasError, refreshOverview } =
+    useAccountOverview();
   useScrollToTop(scrollRef);
 
   return (
@@ -37,7 +38,7 @@ export default function AccountScreen(): ReactNode {
         {liveBaskets.map((basket) => (
           <LiveBasketCard key={basket.liveSessionId} basket={basket} />
         ))}
-        <AccountMenu orders={orders} prizes={prizes} />
+        <AccountMenu orders={orders} prizes={prizes} friends={friends} />
         <SettingsMenu />
         <HelpMenu />
         {isSignedIn && <SignOutButton />}

@@ -76,6 +76,18 @@ describe('for a customer', () => {
     expect(screen.queryByText(/Rowan|Your live-sale basket/)).not.toBeOnTheScreen();
   });
 
+  it('counts only incoming friend requests', async () => {
+    const items = ['incoming', 'outgoing', 'accepted'].map((status) => ({
+      customerId: status,
+      displayName: 'Isla',
+      status,
+    }));
+
+    await renderAccount('/me', { 'GET /friends': { items } });
+
+    expect(await screen.findByText('1 request')).toBeOnTheScreen();
+  });
+
   it('shows the deadline of a live basket', async () => {
     await renderAccount('/me', { 'GET /live/baskets': LIVE_BASKETS });
 

@@ -25,8 +25,16 @@ async function deleteRegisteredDevice() {
   await device.store.dispatch(syncStockAlerts());
   await device.store.dispatch(deleteCustomerData());
   await waitFor(() => expect(device.getWishlist()).toMatchObject([{ notifyOnStock: false }]));
-  device.requestRoutes = [];
   return device;
+}
+
+function recordRequestRoutes({ httpClient }) {
+  const routes = [];
+  httpClient.interceptors.request.use((config) => {
+    routes.push(`${config.method.toUpperCase()} ${config.url}`);
+    return config;
+  });
+  return routes;
 }
 
 it('keeps the items on the device, marked as not backed up', async () => {
@@ -48,7 +56,7 @@ it('empties the cached backup summary', async () => {
 
 it('leaves the backup status unchanged if the request fails', async () => {
   const device = await createBackedUpDevice();
-  device.interceptOnce('DELETE /me/data', failWithNetworkError);
+  device.httpClient.defaults.adapter = failWithNetworkError;
 
   await expect(device.store.dispatch(deleteCustomerData())).rejects.toMatchObject({
     code: 'SERVER_UNREACHABLE',
@@ -59,19 +67,21 @@ it('leaves the backup status unchanged if the request fails', async () => {
 
 it('does not register the device again unasked', async () => {
   const device = await deleteRegisteredDevice();
+  const routes = recordRequestRoutes(device);
 
   await device.store.dispatch(syncStockAlerts());
 
-  expect(device.requestRoutes).not.toContainEqual(expect.stringContaining('/devices/'));
+  expect(routes).not.toContainEqual(expect.stringContaining('/devices/'));
 });
 
 it('registers the device again when the same alert is turned back on', async () => {
   const device = await deleteRegisteredDevice();
+  const routes = recordRequestRoutes(device);
 
   await device.store.dispatch(setStockAlert('amethyst', true));
   await device.store.dispatch(syncStockAlerts());
 
-  expect(device.requestRoutes).toContainEqual(expect.stringContaining('PUT /devices/'));
+  expect(routes).toContainEqual(expect.stringContaining('PUT /devices/'));
 });
 
 it('does not bring erased draws back at the next sync', async () => {
