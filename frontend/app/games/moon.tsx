@@ -5,6 +5,7 @@ import { MoonHero } from '@/components/games/moon/MoonHero';
 import { MoonMonthGrid } from '@/components/games/moon/MoonMonthGrid';
 import { MoonShareCard } from '@/components/games/moon/MoonShareCard';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
+import { FullMoonReminderCard } from '@/components/notifications/FullMoonReminderCard';
 import { FolkloreDisclaimer } from '@/components/ui/FolkloreDisclaimer';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
@@ -36,6 +37,7 @@ export default function MoonCalendarScreen(): ReactNode {
         <ShareCardButton variant="secondary">
           <MoonShareCard moonDay={moonDay} />
         </ShareCardButton>
+        <FullMoonReminderCard hasPermissionNotice />
         <FolkloreDisclaimer />
       </ScrollContent>
     </Screen>
