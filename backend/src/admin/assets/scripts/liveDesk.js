@@ -1,5 +1,6 @@
 // Fills the pickers as staff type. Arrow keys change the choice, and Enter moves to the next field.
 
+const DEBOUNCE_DELAY_MS = 100;
 const CONNECTION_ERROR = 'We couldn’t search just now. Press Record claim to see the matches.';
 
 const form = document.querySelector('.reservation-form');
@@ -27,6 +28,9 @@ async function refreshOptions(picker, searchInput) {
   // A match for earlier text must not be submitted while the new matches load.
   for (const radio of optionList.querySelectorAll('input')) radio.checked = false;
   optionList.ariaBusy = 'true';
+  await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
+  if (searchInput.value !== search) return;
+
   const html = await fetchOptionsHtml(picker, search).catch(
     () => `<p class="field-error" role="alert">${CONNECTION_ERROR}</p>`,
   );
