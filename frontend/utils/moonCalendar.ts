@@ -72,7 +72,7 @@ export function formatMoonTitle({ phase, instant }: MoonDay): string {
   return phase === 'full' ? getFullMoonName(instant) : MOON_PHASES[phase].label;
 }
 
-/** "About 34% lit", or for a principal phase "Full moon at about 12:20 pm". */
+/** "About 34% lit", or for a principal phase "Full at about 12:20 pm". */
 export function formatMoonDetail({
   phase,
   isPrincipalPhase,
@@ -80,7 +80,7 @@ export function formatMoonDetail({
   phaseFraction,
 }: MoonDay): string {
   if (isPrincipalPhase) {
-    return `${phase === 'full' ? 'Full moon at' : 'At'} about ${formatTime(instant)}`;
+    return `${phase === 'full' ? 'Full at' : 'At'} about ${formatTime(instant)}`;
   }
   const percentage = Math.round(getIlluminatedFraction(phaseFraction) * 100);
   if (percentage === 0) return 'Almost dark';

@@ -53,7 +53,7 @@ describe('formatMoonTitle', () => {
 
 it.each([
   ['2027-01-11', /^About 1\d% lit$/],
-  ['2027-01-22', /^Full moon at about 12:\d\d pm$/],
+  ['2027-01-22', /^Full at about 12:\d\d pm$/],
   ['2026-06-29', /^Almost full$/],
   ['2026-03-18', /^Almost dark$/],
 ])('describes the moon of %s as %s', (localDate, expectedPattern) => {

@@ -30,11 +30,11 @@ export function MoonHero({ moonDay, today, onSelectDate }: MoonHeroProps): React
   const nextFullMoon = getNextFullMoon(today);
   return (
     <HeroCard hasMotif={false}>
-      <View className="-mx-3 -mt-3 min-h-32 flex-row items-center gap-2 pb-2">
-        <View className="aspect-square w-[45%]">
+      <View className="-mx-3 -mt-3 min-h-32 flex-row items-center gap-1 pb-2">
+        <View className="aspect-square w-[46%] shrink">
           <MoonIllustration phaseFraction={moonDay.phaseFraction} />
         </View>
-        <View aria-live="polite" className="flex-1 gap-0.5">
+        <View aria-live="polite" className="min-w-36 flex-1 gap-0.5">
           <Text variant="overline" color="accent" maxFontSizeMultiplier={1.4}>
             {isSameDay(moonDay.instant, today) ? 'Today' : format(moonDay.instant, 'EEE d MMM')}
           </Text>

@@ -15,7 +15,8 @@ import {
 } from './cardDimensions';
 
 const ASPECT_RATIO = CARD_WIDTH_PIXELS / CARD_HEIGHT_PIXELS;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
+/** Keeps the Share button within the sheet's maximum height on a short screen. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.5;
 const FADE_IN_DURATION_MS = 250;
 
 interface ShareCardPreviewProps {
