@@ -40,13 +40,12 @@ describe('questions', () => {
     });
   });
 
-  it('advances one question on a double tap', async () => {
-    const answerTile = await screen.findByRole('radio', { name: 'Calm' });
+  it('applies a quick second tap to the same question', async () => {
+    await selectAnswers(['Calm']);
 
-    fireEvent.press(answerTile);
-    fireEvent.press(answerTile);
+    fireEvent.press(screen.getByRole('radio', { name: 'Love' }));
 
-    expect(await screen.findByText('Question 2 of 5')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('Love');
   });
 
   it('shows the earlier answer after Back', async () => {

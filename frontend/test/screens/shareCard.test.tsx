@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { PixelRatio, Platform, useColorScheme } from 'react-native';
 import { CrystalShareCard } from '@/components/games/share/CrystalShareCard';
 import { ResultShareCard } from '@/components/games/share/ResultShareCard';
@@ -40,7 +40,7 @@ function failPhotoLoad() {
 async function pressShare() {
   displayShareCardImages();
   await findShareCardPreview();
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Share' }));
 }
 
 let nativeCapture;
@@ -110,7 +110,7 @@ describe('sharing', () => {
 
     await pressShare();
 
-    await waitFor(() => expect(fileSharer.sharePngImage).toHaveBeenCalledWith(CAPTURED_IMAGE_URI));
+    expect(fileSharer.sharePngImage).toHaveBeenCalledWith(CAPTURED_IMAGE_URI);
   });
 
   it('reports a share sheet that fails to open', async () => {

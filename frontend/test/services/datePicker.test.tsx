@@ -5,6 +5,17 @@ import { PastDateField } from '@/components/ui/PastDateField';
 import { NativeDatePicker } from '@/services/NativeDatePicker';
 import { renderComponent } from '@/test/support/renderComponent';
 
+// The Android preset lacks the native modules that the library requires on import.
+jest.mock('@react-native-community/datetimepicker', () => {
+  Object.assign(jest.requireActual('react-native').NativeModules, {
+    RNCDatePicker: {},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+  });
+  return jest.requireActual('@react-native-community/datetimepicker');
+});
+
 // 23:30 UTC on the previous day.
 const SUMMER_NIGHT = new Date(1990, 6, 23, 0, 30);
 
