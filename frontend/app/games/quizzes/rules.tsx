@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useListQuizzesQuery } from '@/api/quizApi';
+import { useGetShopSettingsQuery } from '@/api/shopSettingsApi';
+import { RuleSection } from '@/components/games/quiz/RuleSection';
+import { RetryNotice } from '@/components/live/RetryNotice';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { NavigationBar } from '@/components/ui/NavigationBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useHasWeekClosed } from '@/hooks/useHasWeekClosed';
+import { openWebsiteLink } from '@/store/shopLinks';
+import { listPrizeQuizRules } from '@/utils/prizeQuizRules';
+
+export default function PrizeQuizRulesScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { data: quizList } = useListQuizzesQuery();
+  const { data: shopSettings, isError, refetch } = useGetShopSettingsQuery();
+  const openQuizList = useHasWeekClosed(quizList?.week) ? undefined : quizList;
+  const prizeQuiz = openQuizList?.items.find((quiz) => quiz.kind === 'prize');
+
+  return (
+    <Screen>
+      <NavigationBar title="Prize quiz rules" />
+      <ScrollContent>
+        <ListGroup>
+          {listPrizeQuizRules(prizeQuiz, openQuizList?.week).map((rule) => (
+            <RuleSection key={rule.title} {...rule} />
+          ))}
+          {shopSettings && <RuleSection title="The promoter" text={shopSettings.promoterDetails} />}
+        </ListGroup>
+        {!shopSettings && isError && (
+          <RetryNotice message="We couldn’t load the promoter’s details." onRetry={refetch} />
+        )}
+        <Button
+          label="Contact the shop"
+          variant="secondary"
+          onPress={() => dispatch(openWebsiteLink('contactUrl'))}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { Quiz } from '@/api/generated/endpoints';
+import { ResultShareCard } from '@/components/games/share/ResultShareCard';
+import { ShareCardButton } from '@/components/games/share/ShareCardButton';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import type { QuizScore } from '@/types/quiz';
+import { formatScore, getScoreHeadline } from '@/utils/quiz';
+import { ScoreRing } from './ScoreRing';
+
+interface ScoreActionBarProps {
+  quiz: Pick<Quiz, 'kind' | 'title'>;
+  result: QuizScore;
+  /** Omitted if the quiz cannot be played again. */
+  onRestart?: () => void;
+}
+
+export function ScoreActionBar({ quiz, result, onRestart }: ScoreActionBarProps): ReactNode {
+  const { score, total } = result;
+  const invitation = score === total ? 'Can you match it?' : 'Can you beat it?';
+
+  return (
+    <ActionBar className="flex-row">
+      {onRestart && (
+        <Button label="Play again" variant="secondary" onPress={onRestart} className="flex-auto" />
+      )}
+      <ShareCardButton className="flex-auto">
+        <ResultShareCard
+          artwork={<ScoreRing kind={quiz.kind} score={score} total={total} />}
+          overline={quiz.title}
+          figure={formatScore(result)}
+          caption={`${getScoreHeadline(result)}. ${invitation}`}
+          hasFolklore={quiz.kind === 'meanings'}
+        />
+      </ShareCardButton>
+    </ActionBar>
+  );
+}

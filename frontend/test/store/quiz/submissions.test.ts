@@ -1,0 +1,134 @@
+import { customerDataDeleted } from '@/store/account/accountActions';
+import { selectRecordedActivity } from '@/store/games/activitySlice';
+import { finishQuiz } from '@/store/quiz/quizThunks';
+import { selectSubmission, selectSubmissions } from '@/store/quiz/submissionSlice';
+import { sendSubmissions } from '@/store/quiz/submissionThunks';
+import { FakeResponse } from '@/test/support/fakeApiServer';
+import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
+import { failWritesTo, startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
+import { TEST_WEEK } from '@/test/support/gamesFactory';
+import {
+  buildAttemptResult,
+  buildPracticeQuiz,
+  buildPrizeQuiz,
+  PRIZE_ATTEMPT_ROUTE,
+} from '@/test/support/socialFactories';
+
+let fakeApi;
+let device;
+
+const finishPrizeQuiz = () => device.dispatch(finishQuiz(buildPrizeQuiz(), TEST_WEEK, [2, 3]));
+const listSentAnswers = (route = PRIZE_ATTEMPT_ROUTE) =>
+  fakeApi.getRequests(route).map(({ body }) => body.optionIndexes);
+
+async function finishPrizeQuizOffline() {
+  fakeApi.isReachable = false;
+  await finishPrizeQuiz();
+  fakeApi.isReachable = true;
+}
+
+beforeEach(async () => {
+  fakeApi = await startFakeGamesServer({
+    handlers: { [PRIZE_ATTEMPT_ROUTE]: buildAttemptResult({ score: 1 }) },
+  });
+  device = await startGamesDevice(fakeApi);
+});
+
+it('downloads the quizzes before any quiz screen opens', async () => {
+  await waitUntil(() => expect(fakeApi.getRequests('GET /quizzes')).not.toHaveLength(0));
+});
+
+describe('a guest’s prize answers', () => {
+  it('survive a restart', async () => {
+    await finishPrizeQuiz();
+
+    device = await device.restartApp();
+
+    expect(selectSubmission(device.getState(), 'prize-1').optionIndexes).toEqual([2, 3]);
+  });
+
+  it('use no attempt of a customer who signs in later', async () => {
+    await finishPrizeQuiz();
+
+    await device.signIn('rowan');
+    await device.dispatch(sendSubmissions());
+
+    expect(listSentAnswers()).toEqual([]);
+  });
+
+  it('are deleted once they are two weeks old', async () => {
+    const laterWeek = {
+      startsAt: '2027-01-18T00:00:00.000Z',
+      closesAt: '2027-01-25T00:00:00.000Z',
+    };
+    await finishPrizeQuiz();
+
+    await device.dispatch(finishQuiz(buildPracticeQuiz(), laterWeek, [0]));
+
+    expect(selectSubmissions(device.getState())).toEqual([]);
+  });
+});
+
+describe('a customer’s answers', () => {
+  beforeEach(() => device.signIn('rowan'));
+
+  it('are sent for a practice quiz', async () => {
+    await device.dispatch(finishQuiz(buildPracticeQuiz('photo'), TEST_WEEK, [1]));
+
+    expect(listSentAnswers('POST /quizzes/photo-1/attempts')).toEqual([[1]]);
+  });
+
+  it('are recorded with the server’s score', async () => {
+    await finishPrizeQuiz();
+
+    expect(selectRecordedActivity(device.getState()).quizResults.at(-1).score).toBe(1);
+  });
+
+  it('are sent at the next start after a failure', async () => {
+    await finishPrizeQuizOffline();
+
+    await device.restartApp();
+
+    await waitUntil(() => expect(listSentAnswers()).toEqual([[2, 3]]));
+  });
+
+  it('are sent when they cannot be stored', async () => {
+    await failWritesTo(device.services, 'settings');
+
+    await finishPrizeQuiz();
+
+    expect(listSentAnswers()).toEqual([[2, 3]]);
+  });
+
+  it.each([
+    ['accepted', buildAttemptResult()],
+    ['rejected', new FakeResponse(409, { code: 'QUIZ_CLOSED', message: 'Closed' })],
+  ])('are not sent again once %s', async (_status, response) => {
+    fakeApi.handlers[PRIZE_ATTEMPT_ROUTE] = response;
+    await finishPrizeQuiz();
+
+    await device.dispatch(sendSubmissions());
+
+    expect(listSentAnswers()).toHaveLength(1);
+  });
+
+  it('are not available to another account', async () => {
+    await finishPrizeQuizOffline();
+    await device.signOut();
+
+    await device.signIn('isla');
+    await device.dispatch(sendSubmissions());
+
+    expect(listSentAnswers()).toEqual([]);
+    expect(selectSubmission(device.getState(), 'prize-1')).toBeUndefined();
+  });
+
+  it('are deleted with their data', async () => {
+    await finishPrizeQuizOffline();
+
+    device.dispatch(customerDataDeleted({ customerId: 'rowan' }));
+    await device.dispatch(sendSubmissions());
+
+    expect(listSentAnswers()).toEqual([]);
+  });
+});
