@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { installHtml2canvasWorkarounds } from '../../frontend/dev/html2canvasWorkarounds';
 import { launchApp, test } from '../support/fixtures';
 import { fetchCrystals } from '../support/guide';
 
@@ -18,7 +17,6 @@ test('acceptance check 11: five answers show three distinct crystals, and Share 
   backend,
 }) => {
   const catalogueNames = (await fetchCrystals(backend)).map(({ name }) => name);
-  await page.addInitScript(installHtml2canvasWorkarounds);
   await launchApp(page, '/games/crystal-finder');
 
   for (const questionNumber of [1, 2, 3, 4, 5]) {

@@ -3,5 +3,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
 import { createBrowserServices } from './browserServices';
+import { installHtml2canvasWorkarounds } from './html2canvasWorkarounds';
 
+installHtml2canvasWorkarounds();
 registerRootComponent(createApp(createBrowserServices()));
