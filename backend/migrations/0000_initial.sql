@@ -79,6 +79,8 @@ CREATE TABLE `basket_lines` (
 );
 --> statement-breakpoint
 CREATE INDEX `basket_lines_customer` ON `basket_lines` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `basket_lines_product` ON `basket_lines` (`product_id`);--> statement-breakpoint
+CREATE INDEX `basket_lines_live_session` ON `basket_lines` (`live_session_id`) WHERE live_session_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `basket_lines_live_reservation` ON `basket_lines` (`live_reservation_id`) WHERE live_reservation_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `basket_lines_prize` ON `basket_lines` (`prize_id`) WHERE prize_id is not null;--> statement-breakpoint
 CREATE TABLE `baskets` (
