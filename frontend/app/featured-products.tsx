@@ -33,7 +33,7 @@ export default function FeaturedProductsScreen(): ReactNode {
 
   return (
     <Screen>
-      <NavigationBar title="Featured pieces" actions={<BasketButton />} />
+      <NavigationBar title="Featured" actions={<BasketButton />} />
       <OfflineBanner detail="Showing saved pieces." className="mx-gutter mb-3" />
       {session?.featuredProducts.length ? (
         <FeaturedProductGrid session={session} onRefresh={refetch} />

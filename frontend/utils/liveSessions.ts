@@ -13,6 +13,7 @@ import { formatCount } from './counts';
 import { formatFullDate, formatTime } from './dateFormatting';
 
 const MAX_SESSION_DURATION_MS = 6 * millisecondsInHour;
+const NO_BREAK_SPACE = '\u00A0';
 
 export interface CountdownParts {
   days: number;
@@ -70,6 +71,6 @@ export function formatSessionDuration({ startsAt, endedAt }: LiveSession): strin
 /** "2 January 2027 · 24 pieces" */
 export function describeEndedSession({ startsAt, featuredProductIds }: LiveSession): string {
   const date = formatFullDate(new Date(startsAt));
-  const productCount = featuredProductIds.length;
-  return productCount > 0 ? `${date} · ${formatCount(productCount, 'piece')}` : date;
+  if (featuredProductIds.length === 0) return date;
+  return `${date} · ${formatCount(featuredProductIds.length, 'piece').replace(' ', NO_BREAK_SPACE)}`;
 }

@@ -27,7 +27,7 @@ export function ReminderActions(): ReactNode {
           <Text variant="caption" color="onHeroMuted" aria-live="polite" className="flex-1">
             {isPermissionMissing
               ? 'Your phone is blocking reminders'
-              : `${formatLeadTime(liveReminderMinutes)} before each sale`}
+              : `${formatLeadTime(liveReminderMinutes)} before sales`}
           </Text>
           <TextButton
             label="Change"

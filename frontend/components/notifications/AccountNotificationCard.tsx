@@ -27,7 +27,7 @@ export function AccountNotificationCard(): ReactNode {
       <ListRow
         icon={Gift}
         title="Claims, gifts and friends"
-        subtitle="With a reminder before a claim runs out"
+        subtitle="Includes claim deadlines"
         trailing={renderStatus()}
       />
     </Card>

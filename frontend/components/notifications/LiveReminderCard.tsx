@@ -13,7 +13,7 @@ export function LiveReminderCard(): ReactNode {
       <ListRow
         icon={Radio}
         title="Live sale reminders"
-        subtitle="One before every sale"
+        subtitle="Before every sale"
         trailing={<Switch label="Live sale reminders" {...switchProps} />}
       />
       <LeadTimePicker />
