@@ -1,0 +1,50 @@
+import { listNameReports, resolveNameReport } from '../../services/nameReport.service.ts';
+import { HIDDEN_NAME_REPLACEMENT } from '../../services/publicCustomer.service.ts';
+import { pageQuerySchema } from '../../validators/cursor.validator.ts';
+import type { NameReportResolution } from '../../validators/nameReport.validator.ts';
+import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { parseFilter } from '../forms/listQuery.ts';
+import { submitAction } from '../forms/submitForm.ts';
+import { buildGamesResult, GAMES_PATH } from './gamesResult.ts';
+
+const REPORTS_PATH = `${GAMES_PATH}/reported-names`;
+
+const RESOLUTION_LABELS: Record<NameReportResolution, string> = {
+  hidden: 'Hidden',
+  dismissed: 'Allowed',
+};
+
+function submitResolution(
+  response: AdminResponse,
+  reportId: string,
+  resolution: NameReportResolution,
+): void {
+  submitAction(response, {
+    redirectPath: REPORTS_PATH,
+    save: () => {
+      resolveNameReport(response.locals.context, reportId, resolution);
+      const description = `${resolution === 'hidden' ? 'Hid' : 'Allowed'} a reported name`;
+      return buildGamesResult(`${REPORTS_PATH}?status=${resolution}`, description);
+    },
+  });
+}
+
+export function handleListNameReports(request: AdminRequest, response: AdminResponse): void {
+  const status = parseFilter(request.query.status, RESOLUTION_LABELS) ?? 'open';
+  const cursor = pageQuerySchema.safeParse(request.query).data?.cursor;
+  response.render('games/nameReports', {
+    // Without the cursor, so that a filter link opens its first page.
+    currentUrl: `${REPORTS_PATH}?status=${status}`,
+    page: listNameReports(response.locals.context, status, cursor),
+    filterLabels: RESOLUTION_LABELS,
+    replacementName: HIDDEN_NAME_REPLACEMENT,
+  });
+}
+
+export function handleHideName(request: AdminRequest<'id'>, response: AdminResponse): void {
+  submitResolution(response, request.params.id, 'hidden');
+}
+
+export function handleDismissReport(request: AdminRequest<'id'>, response: AdminResponse): void {
+  submitResolution(response, request.params.id, 'dismissed');
+}

@@ -1,0 +1,66 @@
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../config/context.ts';
+import { customers } from '../models/customer.model.ts';
+import { prizes, type PrizeRow } from '../models/prize.model.ts';
+import { products } from '../models/product.model.ts';
+import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import { rejectUnknownPrize } from './prize.service.ts';
+import { productSummaryColumns } from './productSummary.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
+import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
+
+export type PrizeFilter = 'unassigned' | 'redeemable' | 'redeemed' | 'expired';
+
+export type StaffPrize = PrizeRow & {
+  customerName: string;
+  productTitle: string | null;
+  thumbnailUrl: string | null;
+};
+
+const isOpen = inArray(prizes.status, ['awarded', 'inBasket']);
+const isWinner = eq(customers.id, prizes.customerId);
+const isPrizeProduct = eq(products.id, prizes.productId);
+
+const CONDITIONS_BY_FILTER: Record<PrizeFilter, SQL | undefined> = {
+  unassigned: and(isOpen, isNull(prizes.productId)),
+  redeemable: and(isOpen, isNotNull(prizes.productId)),
+  redeemed: eq(prizes.status, 'redeemed'),
+  expired: eq(prizes.status, 'expired'),
+};
+
+export function getStaffPrize(context: AppContext, prizeId: string): StaffPrize {
+  const row = context.database
+    .select({
+      ...getTableColumns(prizes),
+      customerName: customers.displayName,
+      product: productSummaryColumns,
+    })
+    .from(prizes)
+    .innerJoin(customers, isWinner)
+    .leftJoin(products, isPrizeProduct)
+    .where(eq(prizes.id, prizeId))
+    .get();
+  const { product, ...prize } = row ?? rejectUnknownPrize();
+  const thumbnailUrl = product && findStaffThumbnailUrl(context, product);
+  return { ...prize, productTitle: product?.title ?? null, thumbnailUrl };
+}
+
+/** Lists newest first. */
+export function searchPrizes(
+  context: AppContext,
+  { search, pageNumber }: ListQuery,
+  filter?: PrizeFilter,
+): NumberedPage<StaffPrize> {
+  const searchColumns = [customers.displayName, customers.email, products.title];
+  const isMatch = createSearchCondition(context.database, searchColumns, search);
+  const rows = context.database
+    .select({ id: prizes.id })
+    .from(prizes)
+    .innerJoin(customers, isWinner)
+    .leftJoin(products, isPrizeProduct)
+    .where(and(filter && CONDITIONS_BY_FILTER[filter], isMatch))
+    .orderBy(desc(prizes.awardedAt), prizes.id)
+    .all();
+  const page = sliceNumberedPage(pageNumber, rows);
+  return { ...page, items: page.items.map(({ id }) => getStaffPrize(context, id)) };
+}
