@@ -382,6 +382,7 @@ CREATE TABLE `products` (
 );
 --> statement-breakpoint
 CREATE INDEX `products_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
+CREATE INDEX `products_price` ON `products` (`price_minor`);--> statement-breakpoint
 CREATE INDEX `products_crystal_list` ON `products` (`crystal_id`,`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
 CREATE INDEX `products_delivery_list` ON `products` (`delivery_name`,`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`);--> statement-breakpoint
 CREATE INDEX `products_in_stock_list` ON `products` (`early_access_from`,`id`,`is_published`,`public_from`,`price_minor`) WHERE stock_on_hand > reserved_stock;--> statement-breakpoint
