@@ -48,6 +48,16 @@ describe('a flagged order', () => {
     ]);
   });
 
+  it('requires a choice between collecting and dismissing', async () => {
+    const { orderPage } = await openFlaggedOrder();
+
+    const page = await orderPage.submit('Resolve order', { note: 'Refunded' });
+
+    const actions = page.$('[name=action]').toArray();
+    expect(actions.map(({ attribs }) => attribs.value)).toEqual(['collect', 'dismiss']);
+    expect(page.getFieldError('action')).toBe('Choose one of the options');
+  });
+
   it('is dismissed with a note', async () => {
     const { context, order, orderPage } = await openFlaggedOrder();
 

@@ -63,6 +63,7 @@
   background: var(--surface);
   /* iOS zooms in on a focused field whose text is under 16px. */
   font-size: 1rem;
+  text-overflow: ellipsis;
   outline: none;
 }
 

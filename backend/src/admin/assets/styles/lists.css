@@ -148,3 +148,9 @@
     scrollbar-width: none;
   }
 }
+
+@media (max-width: 359px) {
+  .rows .thumbnail {
+    display: none;
+  }
+}

@@ -99,3 +99,13 @@
     flex-basis: 100%;
   }
 }
+
+@media (max-width: 359px) {
+  .date-tile {
+    display: none;
+  }
+
+  .reservation-code {
+    padding-left: 0;
+  }
+}
