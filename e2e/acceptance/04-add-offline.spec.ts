@@ -7,8 +7,8 @@ test('acceptance check 4: an item added offline is in the grid, and still there 
   context,
   backend,
 }) => {
-  await launchApp(page, '/collection');
   await backend.stop();
+  await launchApp(page, '/collection');
   await context.setOffline(true);
   await expect(page.getByText("You're offline")).toBeVisible();
 

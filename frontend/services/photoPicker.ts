@@ -3,8 +3,12 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const ANDROID_10_API_LEVEL = 29;
 
 /** Each URI is in a cache that the system purges. Cancelling resolves to an empty array. */
 export interface PhotoPicker {
@@ -21,7 +25,13 @@ function getAssetUris({ assets }: ImagePickerResult): string[] {
 }
 
 export const expoPhotoPicker: PhotoPicker = {
-  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  async requestCameraPermission() {
+    if (!(await requestCameraPermissionsAsync()).granted) return false;
+    // Before Android 10, launchCameraAsync also requires the storage permission.
+    const needsStoragePermission =
+      Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL;
+    return !needsStoragePermission || (await requestMediaLibraryPermissionsAsync(true)).granted;
+  },
   takePhoto: async () => getAssetUris(await launchCameraAsync({ mediaTypes: 'images' })),
   async choosePhotos(maxCount) {
     const result = await launchImageLibraryAsync({

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
-import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';

@@ -3,11 +3,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { Tag } from '@/components/ui/Tag';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { OWNERSHIP_LABELS, selectOwnership } from '@/store/collection/ownership';
+import { selectOwnership } from '@/store/collection/ownership';
 
-const TAG_STYLES = {
-  owned: { tone: 'success', icon: Check },
-  wished: { tone: 'accent', icon: Heart },
+const TAG_PROPS = {
+  owned: { label: 'Owned', tone: 'success', icon: Check },
+  wished: { label: 'On your wishlist', tone: 'accent', icon: Heart },
 } as const;
 
 interface OwnershipTagProps {
@@ -19,7 +19,5 @@ interface OwnershipTagProps {
 export function OwnershipTag({ crystalId, className }: OwnershipTagProps): ReactNode {
   const ownership = useAppSelector((state) => selectOwnership(state, crystalId));
   if (!ownership) return null;
-  return (
-    <Tag label={OWNERSHIP_LABELS[ownership]} className={className} {...TAG_STYLES[ownership]} />
-  );
+  return <Tag className={className} {...TAG_PROPS[ownership]} />;
 }

@@ -7,6 +7,7 @@ import { MissingCrystalScreen } from '@/components/guide/detail/MissingCrystalSc
 import { Screen } from '@/components/ui/Screen';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
+import { useRecordCrystalView } from '@/hooks/useRecordCrystalView';
 import { trackUsageEvent } from '@/store/usageEvents';
 
 export default function CrystalDetailScreen(): ReactNode {
@@ -14,6 +15,7 @@ export default function CrystalDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const crystal = useCrystal(id);
 
+  useRecordCrystalView(crystal?.id);
   useEffect(() => {
     if (crystal?.id) dispatch(trackUsageEvent('crystal_viewed'));
   }, [dispatch, crystal?.id]);

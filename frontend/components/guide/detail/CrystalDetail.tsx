@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useReducedMotion,
@@ -8,6 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Crystal } from '@/api/generated/endpoints';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { refreshCatalogueManually } from '@/store/guide/catalogueThunks';
 import { CollapsingHeader, HEADER_HEIGHT } from './CollapsingHeader';
 import { CrystalArticle } from './CrystalArticle';
 import { CrystalHero } from './CrystalHero';
@@ -23,6 +26,8 @@ interface CrystalDetailProps {
 /** Fills the free height of a full-bleed Screen, so an ActionBar can follow it. */
 export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): ReactNode {
   const router = useRouter();
+  const dispatch = useAppDispatch();
+  const refreshProps = usePullToRefresh(() => dispatch(refreshCatalogueManually()));
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -54,7 +59,14 @@ export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): R
         collapseOffset={collapseOffset}
         hasPhoto={crystal.photos.length > 0}
       />
-      <Animated.ScrollView ref={scrollViewRef} onScroll={handleScroll}>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        onScroll={handleScroll}
+        refreshControl={
+          // Without zIndex, the stretched hero would cover the iOS spinner.
+          <RefreshControl {...refreshProps} progressViewOffset={top} style={{ zIndex: 1 }} />
+        }
+      >
         <CrystalHero
           crystal={crystal}
           height={heroHeight}

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { CatalogueGate } from './CatalogueGate';
 import { CrystalSkeleton } from './CrystalSkeleton';
 
 /** Replaces a crystal's screen while the catalogue is loading, has failed to load or lacks its id. */
