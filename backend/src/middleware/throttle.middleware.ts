@@ -5,7 +5,12 @@ import { emailSchema } from '../validators/customer.validator.ts';
 
 const THROTTLE_WINDOW_MS = 15 * 60 * 1000;
 
-/** Refuses a key's requests after `maxFailureCount` error responses in 15 minutes. */
+/** A server error or a throttle's own refusal says nothing about the client's attempt. */
+function isFailedAttempt({ statusCode }: Response): boolean {
+  return statusCode >= 400 && statusCode < 500 && statusCode !== 429;
+}
+
+/** Refuses a key's requests after `maxFailureCount` failed attempts in 15 minutes. */
 export function createFailureThrottle(
   maxFailureCount: number,
   getKey: (request: Request, response: Response) => string,
@@ -15,6 +20,7 @@ export function createFailureThrottle(
     limit: maxFailureCount,
     keyGenerator: getKey,
     skipSuccessfulRequests: true,
+    requestWasSuccessful: (_request, response) => !isFailedAttempt(response),
     handler: (_request, _response, next) =>
       next(new ApiError(429, 'TOO_MANY_ATTEMPTS', 'Too many tries. Please wait 15 minutes.')),
   });

@@ -58,11 +58,20 @@ function findCustomerByEmail(context: AppContext, email: string): CustomerRow | 
   return context.database.select().from(customers).where(eq(customers.email, email)).get();
 }
 
+/**
+ * The website chooses the bcrypt cost, so an unknown email is checked against a real hash.
+ * With any other cost, the response time would reveal that the account does not exist.
+ */
+function findAnyPasswordHash(context: AppContext): string | undefined {
+  return context.database.select().from(customers).limit(1).get()?.passwordHash;
+}
+
 export async function signIn(
   context: AppContext,
   { email, password }: Credentials,
 ): Promise<SignInResult> {
-  const passwordHash = findCustomerByEmail(context, email)?.passwordHash;
+  const passwordHash =
+    findCustomerByEmail(context, email)?.passwordHash ?? findAnyPasswordHash(context);
   const isPasswordCorrect = await verifyPassword(password, passwordHash);
   // A webhook can change the password or delete the account while bcrypt runs.
   const customer = findCustomerByEmail(context, email);

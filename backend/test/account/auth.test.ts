@@ -1,5 +1,5 @@
 import bcrypt from 'bcrypt';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { refreshTokens } from '../../src/models/refreshToken.model.ts';
 import { verifyAccessToken } from '../../src/services/accessToken.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
@@ -45,11 +45,39 @@ describe('sign-in', () => {
     expect(unknownEmailResponse.body).toEqual(wrongPasswordResponse.body);
   });
 
+  it('checks an unknown email at the bcrypt cost of real accounts', async () => {
+    const { signIn } = await startAuthServer(bcrypt.hashSync(PASSWORD, 5));
+    const compareSpy = vi.spyOn(bcrypt, 'compare');
+    onTestFinished(() => compareSpy.mockRestore());
+
+    await signIn('nobody@example.com');
+
+    const [, comparedHash] = compareSpy.mock.lastCall;
+    expect(bcrypt.getRounds(comparedHash)).toBe(5);
+  });
+
   it('throttles an email after 10 failures', async () => {
     const { signIn } = await startAuthServer();
     for (let index = 0; index < 10; index++) await signIn(EMAIL, 'wrong');
 
     expect((await signIn()).status).toBe(429);
+  });
+
+  it('stays throttled after a refused attempt', async () => {
+    const { signIn } = await startAuthServer();
+    for (let index = 0; index < 12; index++) await signIn(EMAIL, 'wrong');
+
+    expect((await signIn()).status).toBe(429);
+  });
+
+  it('does not count server errors as failures', async () => {
+    const { context, signIn } = await startAuthServer();
+    context.logger.level = 'silent';
+    context.database.$client.pragma('query_only = ON');
+    for (let index = 0; index < 10; index++) await signIn().expect(500);
+    context.database.$client.pragma('query_only = OFF');
+
+    expect((await signIn()).status).toBe(200);
   });
 
   it('does not throttle another email at the same address', async () => {
