@@ -30,7 +30,7 @@ import { getVisibleProduct } from './visibleProduct.service.ts';
 const MAX_LINE_COUNT = 100;
 
 /** Applies `change` in one transaction and returns the resulting basket. */
-function updateBasket(
+export function updateBasket(
   context: AppContext,
   customerId: string,
   change: (basket: Basket) => void,

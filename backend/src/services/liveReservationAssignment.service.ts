@@ -4,9 +4,10 @@ import { runTransaction } from '../config/database.ts';
 import { chatHandles } from '../models/chatHandle.model.ts';
 import { liveReservations, type LiveReservationRow } from '../models/liveReservation.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
+import { findOrdinaryLine } from '../utils/basketRules.ts';
 import { insertBasketLine, subtractFromBasket } from './basketStorage.service.ts';
+import { updateBasket } from './basketUpdate.service.ts';
 import { isLiveReservationActive } from './liveReservation.service.ts';
-import { requireProduct } from './product.service.ts';
 
 // Every `chatHandle` parameter is the output of `chatHandleSchema`.
 
@@ -21,12 +22,14 @@ export function addLiveReservationToBasket(
   reservation: LiveReservationRow,
 ): void {
   const { id: liveReservationId, liveSessionId, productId, qty, unitPriceMinor } = reservation;
-  // An ordinary line for the same unique piece would read as sold out and block the checkout.
-  if (requireProduct(context, productId).isOneOfAKind) {
-    subtractFromBasket(context, customerId, reservation);
-  }
   const line = { customerId, productId, qty, unitPriceMinor, liveSessionId, liveReservationId };
-  insertBasketLine(context, line);
+  updateBasket(context, customerId, ({ lines }) => {
+    // An ordinary line whose last units the reservation took would block the checkout.
+    if (findOrdinaryLine(lines, productId)?.isSoldOut) {
+      subtractFromBasket(context, customerId, reservation);
+    }
+    insertBasketLine(context, line);
+  });
 }
 
 /** Saves the handle as the customer's, and returns its waiting reservations, now in their basket. */

@@ -24,6 +24,19 @@ describe('a live reservation', () => {
     });
   });
 
+  it('replaces an ordinary line for the last unit of a product that is not unique', async () => {
+    const { context, customer } = await startShopServer();
+    const product = createProduct(context, { stock: 1, isOneOfAKind: false });
+    await customer.addLine(product);
+
+    createLiveReservation(context, product, { customerId: customer.id });
+
+    expect(await customer.getBasket()).toMatchObject({
+      lines: [{ source: 'live' }],
+      checkoutBlocker: null,
+    });
+  });
+
   it('notifies the customer', async () => {
     const { customer, reservation } = await startWithLiveReservation();
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
+import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { adjustPoints } from '../support/orderFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
@@ -52,6 +53,17 @@ describe('redeeming points', () => {
 
     expect((await customer.setLineQty(line, 1)).body.pointsToRedeem).toBe(300);
     expect((await customer.setLineQty(line, 3)).body.pointsToRedeem).toBe(300);
+  });
+
+  it('does not apply the points of an emptied basket to a new live reservation', async () => {
+    const { context, customer } = await startShopServer({ pointsBalance: 500 });
+    await customer.addLine(createProduct(context));
+    const { body } = await customer.redeemPoints(500);
+    await customer.removeLine(body.lines[0]);
+
+    createLiveReservation(context, createProduct(context), { customerId: customer.id });
+
+    expect((await customer.getBasket()).pointsToRedeem).toBe(0);
   });
 
   it('reduces the points for good when the balance shrinks', async () => {
