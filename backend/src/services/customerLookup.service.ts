@@ -16,6 +16,10 @@ export function rejectUnknownCustomer(): never {
   throw new ApiError(404, 'CUSTOMER_NOT_FOUND', 'We could not find that customer.');
 }
 
+export function findCustomer(context: AppContext, customerId: string): CustomerRow | undefined {
+  return getCustomerQuery(context.database).get({ customerId });
+}
+
 export function requireCustomer(context: AppContext, customerId: string): CustomerRow {
-  return getCustomerQuery(context.database).get({ customerId }) ?? rejectUnknownCustomer();
+  return findCustomer(context, customerId) ?? rejectUnknownCustomer();
 }

@@ -2,11 +2,11 @@ import type { AppContext } from '../config/context.ts';
 import type { ResourceKey } from '../models/webhook.model.ts';
 import type { WebsiteCustomer } from '../validators/customer.validator.ts';
 import type { WebhookEvent } from '../validators/webhook.validator.ts';
+import { findCustomer } from './customerLookup.service.ts';
 import { findOrder } from './order.service.ts';
 import { findProduct } from './product.service.ts';
 import {
   findConflictingCustomerId,
-  findCustomer,
   isCustomerDeleted,
   isCustomerUpsertStale,
 } from './websiteCustomer.service.ts';

@@ -1,17 +1,14 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { runTransaction } from '../config/database.ts';
-import { customers, type CustomerRow } from '../models/customer.model.ts';
+import { customers } from '../models/customer.model.ts';
 import { customerTombstones } from '../models/customerTombstone.model.ts';
 import { generateShortCode } from '../utils/secretToken.ts';
 import type { WebsiteCustomer } from '../validators/customer.validator.ts';
 import { revokeRefreshTokens } from './auth.service.ts';
 import { deleteCustomerData } from './customerData.service.ts';
+import { findCustomer } from './customerLookup.service.ts';
 import { releaseCustomerReservations } from './reservationRelease.service.ts';
-
-export function findCustomer(context: AppContext, customerId: string): CustomerRow | undefined {
-  return context.database.select().from(customers).where(eq(customers.id, customerId)).get();
-}
 
 export function isCustomerDeleted(context: AppContext, customerId: string): boolean {
   const hasId = eq(customerTombstones.customerId, customerId);
