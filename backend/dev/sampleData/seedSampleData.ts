@@ -8,6 +8,7 @@ import { upsertCustomer } from '../../src/services/websiteCustomer.service.ts';
 import { TEST_ACCOUNTS } from '../testAccounts.ts';
 import { TEST_CUSTOMERS } from '../testLogins.ts';
 import { DELIVERY_NOTE } from '../website/pricing.ts';
+import { seedBackOffice } from './backOffice.ts';
 import { seedGames } from './games.ts';
 import { seedLiveSessions } from './liveSessions.ts';
 import { seedOrderHistory } from './orderHistory.ts';
@@ -48,5 +49,6 @@ export function seedSampleData(context: AppContext): void {
     seedPrize(context);
     seedLiveSessions(context);
     seedGames(context);
+    seedBackOffice(context);
   });
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { seedSampleData } from '../../dev/sampleData/seedSampleData.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from '../../dev/testLogins.ts';
 import { products } from '../../src/models/product.model.ts';
+import { listFlaggedOrders } from '../../src/services/orderFlag.service.ts';
 import { releaseExpiredReservations } from '../../src/services/reservationRelease.service.ts';
 import { createTestContext } from '../support/testServer.ts';
 import { startSampleServer } from './support/sampleServer.ts';
@@ -64,6 +65,12 @@ describe('sample data', () => {
     await client.post('/live/codes').send({ code: TEST_LIVE_RESERVATION_CODE });
 
     expect((await client.get('/basket')).body.lines).toMatchObject([{ source: 'live' }]);
+  });
+
+  it('gives staff a flagged order to resolve', async () => {
+    const { context } = await startSampleServer();
+
+    expect(listFlaggedOrders(context)).toHaveLength(1);
   });
 
   it('adds nothing on a second start', async () => {
