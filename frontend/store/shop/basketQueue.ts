@@ -1,10 +1,10 @@
-import { Mutex } from 'async-mutex';
 import { convertToApiError } from '@/api/apiError';
 import { showErrorToast } from '@/services/toast';
 import { selectSession } from '@/store/account/sessionSlice';
-import type { AppThunk, StoreDependencies } from '@/store/types';
+import { createSerialQueue } from '@/store/serialQueue';
+import type { AppThunk } from '@/store/types';
 
-const mutexesByStore = new WeakMap<StoreDependencies, Mutex>();
+const enqueueThunk = createSerialQueue();
 
 /**
  * Runs `task` after every earlier basket task, so that the server receives requests in the order
@@ -14,19 +14,19 @@ const mutexesByStore = new WeakMap<StoreDependencies, Mutex>();
 export function enqueueBasketTask<Result>(
   task: AppThunk<Promise<Result>>,
 ): AppThunk<Promise<Result | null>> {
-  return (dispatch, getState, dependencies) => {
+  return (dispatch, getState) => {
     const sessionId = selectSession(getState())?.id;
     const isSessionCurrent = (): boolean => selectSession(getState())?.id === sessionId;
-    const mutex = mutexesByStore.get(dependencies) ?? new Mutex();
-    mutexesByStore.set(dependencies, mutex);
 
-    return mutex.runExclusive(async () => {
+    async function runTask(): Promise<Result | null> {
       try {
         return isSessionCurrent() ? await dispatch(task) : null;
       } catch (error) {
         if (isSessionCurrent()) showErrorToast(convertToApiError(error).message);
         return null;
       }
-    });
+    }
+
+    return dispatch(enqueueThunk(runTask));
   };
 }
