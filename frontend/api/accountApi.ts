@@ -2,11 +2,10 @@ import { generatedApi } from './generated/endpoints';
 
 /** Send the mutations through the thunks in `store/account`, which order them. */
 export const accountApi = generatedApi.enhanceEndpoints({
-  addTagTypes: ['Customer', 'Friend', 'Leaderboard', 'Quiz'],
+  addTagTypes: ['Customer'],
   endpoints: {
     getCustomer: { providesTags: ['Customer'] },
     updateCustomer: { invalidatesTags: (customer) => (customer ? ['Customer'] : []) },
-    deleteCustomerData: { invalidatesTags: ['Customer', 'Friend', 'Leaderboard', 'Quiz'] },
   },
 });
 

@@ -11,16 +11,18 @@ export interface CachedQuery {
   value: unknown;
 }
 
+export type KeyedQuery = [cacheKey: string, query: CachedQuery];
+
 /** Returns the public entries and those of `accountScope`. */
 export async function readCachedQueries(
   transaction: Transaction,
   accountScope: string,
-): Promise<CachedQuery[]> {
-  const rows = await transaction.getAllAsync<{ entryJson: string }>(
-    'SELECT entry_json AS entryJson FROM cached_queries WHERE scope IN (?, ?)',
+): Promise<KeyedQuery[]> {
+  const rows = await transaction.getAllAsync<{ cacheKey: string; entryJson: string }>(
+    'SELECT cache_key AS cacheKey, entry_json AS entryJson FROM cached_queries WHERE scope IN (?, ?)',
     [PUBLIC_SCOPE, accountScope],
   );
-  return rows.map((row) => JSON.parse(row.entryJson));
+  return rows.map((row) => [row.cacheKey, JSON.parse(row.entryJson)]);
 }
 
 /**

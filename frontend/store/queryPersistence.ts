@@ -1,3 +1,4 @@
+import { isAnyOf, type Action } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 import { generatedApi } from '@/api/generated/endpoints';
 // A loaded entry gets only the tags that its endpoint has at that time.
@@ -7,8 +8,9 @@ import {
   PUBLIC_SCOPE,
   readCachedQueries,
   writeCachedQuery,
-  type CachedQuery,
+  type KeyedQuery,
 } from '@/database/cachedQueryRepository';
+import { customerDataDeleted } from './account/accountActions';
 import { isAccountChange, selectCustomerId } from './account/sessionSlice';
 import {
   isCompatibleQuery,
@@ -16,10 +18,10 @@ import {
   isStorableQuery,
   limitPageCount,
 } from './cachedQueryRules';
+import { selectIsOffline, selectStartupStatus } from './lifecycleSlice';
 import type { AppThunk, RootState, StartListening } from './types';
 
 type QueryEntries = Parameters<typeof generatedApi.util.upsertQueryEntries>[0];
-type KeyedQuery = [cacheKey: string, query: CachedQuery];
 
 function selectAccountScope(state: RootState): string {
   const customerId = selectCustomerId(state);
@@ -34,15 +36,23 @@ function selectStorableQueries(state: RootState): KeyedQuery[] {
   });
 }
 
-/** Must run after the session has loaded, which decides whose entries to read. */
+function selectQueryCount(state: RootState): number {
+  return Object.keys(state.api.queries).length;
+}
+
+/** Loads the stored entries that memory lacks. The session must have loaded, to select their scope. */
 export function loadCachedQueries(): AppThunk {
   return async (dispatch, getState, { database }) => {
-    const queries = await database.runTransaction((transaction) =>
-      readCachedQueries(transaction, selectAccountScope(getState())),
+    const accountScope = selectAccountScope(getState());
+    const storedQueries = await database.runTransaction((transaction) =>
+      readCachedQueries(transaction, accountScope),
     );
-    dispatch(
-      generatedApi.util.upsertQueryEntries(queries.filter(isCompatibleQuery) as QueryEntries),
-    );
+    if (selectAccountScope(getState()) !== accountScope) return;
+    const missingQueries = storedQueries
+      .filter(([cacheKey]) => getState().api.queries[cacheKey]?.data === undefined)
+      .map(([, query]) => query)
+      .filter(isCompatibleQuery);
+    dispatch(generatedApi.util.upsertQueryEntries(missingQueries as QueryEntries));
   };
 }
 
@@ -73,15 +83,27 @@ function clearAccountQueries(): AppThunk {
   };
 }
 
+/** Invalidating a tag removes its unsubscribed entries, which cannot be fetched again offline. */
+function needsStoredQueries(action: Action, state: RootState, previousState: RootState): boolean {
+  if (selectStartupStatus(state) !== 'ready' || !selectIsOffline(state)) return false;
+  if (baseApi.util.resetApiState.match(action)) return false;
+  const wasQueryRemoved = selectQueryCount(state) < selectQueryCount(previousState);
+  return wasQueryRemoved || !selectIsOffline(previousState);
+}
+
 export function registerQueryPersistenceListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAccountChange,
+    matcher: isAnyOf(isAccountChange, customerDataDeleted),
     effect: (_action, { dispatch }) => dispatch(clearAccountQueries()),
+  });
+  startListening({
+    predicate: needsStoredQueries,
+    effect: (_action, { dispatch }) => dispatch(loadCachedQueries()),
   });
   startListening({
     // Entries that appear during start-up were just read from the database.
     predicate: (_action, state, previousState) =>
-      state.lifecycle.startupStatus === 'ready' && state.api.queries !== previousState.api.queries,
+      selectStartupStatus(state) === 'ready' && state.api.queries !== previousState.api.queries,
     effect: (_action, { dispatch, getOriginalState }) =>
       dispatch(storeChangedQueries(getOriginalState())),
   });

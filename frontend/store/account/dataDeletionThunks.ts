@@ -1,5 +1,4 @@
 import { accountApi } from '@/api/accountApi';
-import type { BackupSummary } from '@/api/generated/endpoints';
 import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import { writeRegisteredCrystalIds } from '@/database/deviceRegistrationRepository';
 import { readWishlistItems, writeWishlistItem } from '@/database/wishlistItemRepository';
@@ -12,12 +11,6 @@ import { customerDataDeleted } from './accountActions';
 import { enqueueAccountTask } from './accountQueue';
 import { eraseBirthDate } from './birthDateThunks';
 import { selectCustomerId } from './sessionSlice';
-
-const EMPTY_BACKUP_SUMMARY: BackupSummary = {
-  backedUpAt: null,
-  itemIds: [],
-  wishlistCrystalIds: [],
-};
 
 function requestDeletion(customerId: string): AppThunk {
   return async (dispatch, getState) => {
@@ -42,11 +35,6 @@ export function deleteCustomerData(): AppThunk {
 /** Marks every record as not backed up, unless its backup is in another account. */
 export function resetBackupStatus(customerId: string): AppThunk {
   return async (dispatch, getState, { database }) => {
-    if (selectCustomerId(getState()) === customerId) {
-      dispatch(
-        accountApi.util.updateQueryData('getBackupSummary', undefined, () => EMPTY_BACKUP_SUMMARY),
-      );
-    }
     if (selectBackupCustomerId(getState()) !== customerId) return;
     await database.runTransaction((transaction) =>
       replaceBackupCustomerId(transaction, customerId),

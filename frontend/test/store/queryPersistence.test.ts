@@ -1,5 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
 import { pagedShopApi, shopApi } from '@/api/shopApi';
+import { customerDataDeleted } from '@/store/account/accountActions';
 import { signOut } from '@/store/account/sessionThunks';
+import { connectivityChanged } from '@/store/lifecycleSlice';
+import { refreshShopData } from '@/store/shop/checkoutThunks';
 import { loadStoredState, startApp } from '@/store/startup';
 import { startFakeShopServer } from '@/test/support/fakeShopServer';
 import { storeSession } from '@/test/support/session';
@@ -8,7 +12,7 @@ import { createTestServices } from '@/test/support/testServices';
 import { createTestStore } from '@/test/support/testStore';
 import { stopStore } from '@/test/support/stopStore';
 
-const { getBasket, getHealth, getShopSettings } = shopApi.endpoints;
+const { getBasket, getHealth, getShopSettings, listFriends } = shopApi.endpoints;
 const { listProducts } = pagedShopApi.endpoints;
 
 async function startSignedInDevice(handlers) {
@@ -97,6 +101,28 @@ it('deletes account queries from the database at sign-out', async () => {
   const connection = await services.openSqlConnection();
   const sql = 'SELECT cache_key FROM cached_queries WHERE endpoint_name IN (?, ?)';
   expect(await connection.getAllAsync(sql, ['getBasket', 'listProducts'])).toEqual([]);
+});
+
+it('deletes stored friends when the customer deletes their data', async () => {
+  const { services, store } = await startSignedInDevice({ 'GET /friends': { items: [] } });
+  await store.dispatch(listFriends.initiate()).unwrap();
+
+  store.dispatch(customerDataDeleted({ customerId: 'rowan' }));
+
+  const readCache = await restartApp({ services, store });
+  expect(readCache(listFriends)).toBeUndefined();
+});
+
+it.each([
+  ['before', [refreshShopData(), connectivityChanged({ isOffline: true })]],
+  ['after', [connectivityChanged({ isOffline: true }), refreshShopData()]],
+])('restores a list that was invalidated %s the connection was lost', async (_order, actions) => {
+  const { store } = await startSignedInDevice();
+  await store.dispatch(listProducts.initiate({}, { subscribe: false }));
+
+  for (const action of actions) store.dispatch(action);
+
+  await waitFor(() => expect(listProducts.select({})(store.getState()).data).toBeDefined());
 });
 
 it('keeps public queries at sign-out', async () => {

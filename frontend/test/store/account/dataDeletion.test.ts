@@ -45,13 +45,13 @@ it('keeps the items on the device, marked as not backed up', async () => {
   await waitFor(() => expect(device.getItems()).toMatchObject([{ backedUpAt: null }]));
 });
 
-it('empties the cached backup summary', async () => {
+it('discards the cached backup summary', async () => {
   const { store } = await createBackedUpDevice();
 
   await store.dispatch(deleteCustomerData());
 
   const { data: summary } = accountApi.endpoints.getBackupSummary.select()(store.getState());
-  expect(summary).toMatchObject({ backedUpAt: null, itemIds: [] });
+  expect(summary).toBeUndefined();
 });
 
 it('leaves the backup status unchanged if the request fails', async () => {
