@@ -74,9 +74,7 @@ export const {
   useGetProductQuery,
   useGetLatestDeliveryQuery,
   useGetBasketQuery,
-  useGetOrderQuery,
   useListLiveBasketsQuery,
-  useRedeemLiveReservationCodeMutation,
 } = shopApi;
 
 export const {

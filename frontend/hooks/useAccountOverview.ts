@@ -39,6 +39,7 @@ export function useAccountOverview(): AccountOverview {
     useCallback(() => {
       if (!isSignedIn) return;
       dispatch(accountApi.util.prefetch('getCustomer', undefined, { force: true }));
+      dispatch(accountApi.util.prefetch('getBasket', undefined, { force: true }));
       dispatch(accountApi.util.prefetch('listLiveBaskets', undefined, { force: true }));
     }, [dispatch, isSignedIn]),
   );

@@ -12,14 +12,16 @@ const CANCELLATION_MESSAGES = {
   replaced: 'Another of your orders has taken its place.',
 };
 
-function getCancellationMessage({ paidAt, cancellationReason }: Order): string {
+function getCancellationMessage({ origin, paidAt, cancellationReason }: Order): string {
+  if (origin === 'website') return 'It was cancelled on our website.';
   if (paidAt) return 'Any points and gifts in this order are back in your account.';
   return CANCELLATION_MESSAGES[cancellationReason ?? 'website'];
 }
 
 function getPendingMessage({ expiresAt }: Order): string {
-  const deadline = expiresAt ? ` until ${formatTime(new Date(expiresAt))}` : '';
-  return `We’re holding your order${deadline}. If you’ve paid, it will show here soon.`;
+  // Only an order placed on the website has no deadline.
+  if (expiresAt === null) return 'You can finish paying for it on our website.';
+  return `We’re holding your order until ${formatTime(new Date(expiresAt))}. If you’ve paid, it will show here soon.`;
 }
 
 function getPaidMessage({ isUnderReview, status }: Order): string {

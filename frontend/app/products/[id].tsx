@@ -23,7 +23,12 @@ export default function ProductScreen(): ReactNode {
       <Screen>
         <NavigationBar title="Shop" />
         <ScrollContent>
-          <MissingProductState isUnavailable={isUnavailable} error={error} onRetry={refetch} />
+          <MissingProductState
+            productId={id}
+            isUnavailable={isUnavailable}
+            error={error}
+            onRetry={refetch}
+          />
         </ScrollContent>
       </Screen>
     );

@@ -13,7 +13,7 @@ type ProductListParams = { crystalId?: string; deliveryName?: string; inStock?: 
 export default function ProductListScreen(): ReactNode {
   const { crystalId, deliveryName, inStock } = useLocalSearchParams<ProductListParams>();
   const crystal = useCrystal(crystalId ?? null);
-  const inStockOnly = inStock === 'true' || inStock === '1';
+  const inStockOnly = inStock === 'true';
 
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,7 +19,6 @@ const codeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code tha
 
 export function ReservationCodeForm(): ReactNode {
   const dispatch = useAppDispatch();
-  const router = useRouter();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: '' },
@@ -29,11 +28,12 @@ export function ReservationCodeForm(): ReactNode {
     try {
       await dispatch(redeemReservationCode(code));
       playSuccessHaptic();
-      router.replace('/basket');
     } catch (error) {
       setError('code', { message: convertToApiError(error).message });
     }
   });
+
+  if (formState.isSubmitSuccessful) return <Redirect href="/basket" />;
 
   return (
     <ScrollContent>

@@ -41,6 +41,8 @@ export function SignInForm(): ReactNode {
         label="Email"
         inputMode="email"
         autoComplete="email"
+        // iOS offers saved passwords on a username field, and only contacts on an email field.
+        textContentType="username"
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={254}
@@ -58,7 +60,7 @@ export function SignInForm(): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
         />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <TextButton

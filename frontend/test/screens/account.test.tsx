@@ -1,6 +1,7 @@
 import { renderAccount } from '@/test/support/renderAccount';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
+import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { setDeviceTime } from '@/test/support/deviceClock';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { SERVER_FAILURE } from '@/test/support/fakeShopServer';
@@ -106,6 +107,18 @@ describe('for a customer', () => {
     expect(await screen.findByText('Your live-sale basket')).toBeOnTheScreen();
   });
 
+  it('updates the basket count when the tab regains focus', async () => {
+    const { fakeApi } = await renderAccount('/me');
+    await screen.findByText('Rowan');
+    await pressButton('Orders');
+    await screen.findByText('No orders yet');
+    fakeApi.handlers['GET /basket'] = buildBasket();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Basket, 1 piece' })).toBeOnTheScreen();
+  });
+
   it('removes a live basket at its deadline', async () => {
     await renderAccount('/me', { 'GET /live/baskets': LIVE_BASKETS });
     await screen.findByText('9 h left');
@@ -134,6 +147,19 @@ describe('entering a claim code', () => {
     await submitCode('FERN2345');
 
     expect(await screen.findByText('Fluorite cubes')).toBeOnTheScreen();
+  });
+
+  it('stays on Me if the user went back before the server answered', async () => {
+    const redeemCode = createDeferredHandler();
+    const { fakeApi } = await renderAccount('/me', { 'POST /live/codes': redeemCode });
+    await submitCode('FERN2345');
+    await redeemCode.waitForRequest();
+    await pressButton('Back');
+
+    fakeApi.handlers['GET /live/baskets'] = LIVE_BASKETS;
+    redeemCode.sendResponse(LIVE_BASKETS);
+
+    expect(await screen.findByText('Your live-sale basket')).toBeOnTheScreen();
   });
 
   it('keeps a refused code beside the reason', async () => {

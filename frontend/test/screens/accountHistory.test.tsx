@@ -97,6 +97,39 @@ describe('orders', () => {
     expect(await screen.findByText(/^Your basket has changed/)).toBeOnTheScreen();
   });
 
+  it('does not offer the basket for an unpaid website order', async () => {
+    await renderAccount('/orders/order-1', {
+      'GET /orders/order-1': buildOrder({ origin: 'website', lines: [], expiresAt: null }),
+    });
+
+    await screen.findByText('You can finish paying for it on our website.');
+    expect(screen.queryByRole('button', { name: 'View basket' })).not.toBeOnTheScreen();
+  });
+
+  it('promises no saved basket for a cancelled website order', async () => {
+    await renderAccount('/orders/order-1', {
+      'GET /orders/order-1': buildOrder({ origin: 'website', status: 'cancelled', lines: [] }),
+    });
+
+    expect(await screen.findByText('It was cancelled on our website.')).toBeOnTheScreen();
+  });
+
+  it('updates the list when an open order is paid', async () => {
+    const order = buildOrder();
+    await renderAccount('/orders', {
+      'GET /orders': buildPage([order]),
+      'GET /orders/order-1': order,
+    });
+    await pressButton(/Awaiting payment/);
+    await screen.findByText('Payment still pending');
+
+    order.status = 'paid';
+    await screen.findByText('Being wrapped');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /Paid/ })).toBeOnTheScreen();
+  });
+
   it('reports an order that the account does not have', async () => {
     await renderAccount('/orders/unknown');
 

@@ -1,6 +1,6 @@
 import { pressButton, renderShop } from '@/test/support/renderShop';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildBasket, buildProduct } from '@/test/support/shopFactories';
+import { buildBasket, buildOneLineBasket, buildProduct } from '@/test/support/shopFactories';
 
 function renderProduct(fields) {
   const product = buildProduct(fields);
@@ -43,6 +43,16 @@ it('replaces a listed product that the server has withdrawn', async () => {
   fireEvent.press(await screen.findByText('Amethyst cluster'));
 
   expect(await screen.findByText('This piece isn’t available')).toBeOnTheScreen();
+});
+
+it('says that an unlisted product is held for the customer who reserved it', async () => {
+  await renderShop('/basket', {
+    'GET /basket': buildOneLineBasket({ liveReservationId: 'reservation-1' }),
+  });
+
+  fireEvent.press(await screen.findByRole('link', { name: 'View Amethyst cluster' }));
+
+  expect(await screen.findByText(/^We’re holding this for you/)).toBeOnTheScreen();
 });
 
 it('adds the product with the live session that featured it', async () => {

@@ -1,6 +1,7 @@
 import { renderApp } from '@/test/support/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/store/account/sessionThunks';
+import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse, startFakeApiServer } from '@/test/support/fakeApiServer';
 import { buildSignInResponse, storeSession } from '@/test/support/session';
 import { buildShopSettings } from '@/test/support/shopSettingsFactory';
@@ -29,6 +30,20 @@ it('shows the server’s refusal', async () => {
   await submitSignInForm();
 
   expect(await screen.findByText('No match')).toBeOnTheScreen();
+});
+
+it('ignores the return key while a sign-in is in progress', async () => {
+  const deferredHandler = createDeferredHandler();
+  const handleSignIn = jest.fn(deferredHandler);
+  await renderSignIn({ 'POST /auth/login': handleSignIn });
+  await submitSignInForm();
+  await act(() => deferredHandler.waitForRequest());
+
+  await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+  deferredHandler.sendResponse(buildSignInResponse());
+
+  await screen.findByRole('tab', { name: 'Shop' });
+  expect(handleSignIn).toHaveBeenCalledTimes(1);
 });
 
 it.each([

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { shopApi, useGetOrderQuery } from '@/api/shopApi';
 import { WebsiteLinkRow } from '@/components/account/WebsiteLinkRow';
 import { TotalsTable } from '@/components/shop/TotalsTable';
 import { Card } from '@/components/ui/Card';
@@ -8,24 +7,18 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useOrder } from '@/hooks/useOrder';
 import { MissingOrderState } from './MissingOrderState';
 import { OrderHero } from './OrderHero';
 import { OrderLineRow } from './OrderLineRow';
 import { ResumeCheckoutBar } from './ResumeCheckoutBar';
-
-const PENDING_POLLING_INTERVAL_MS = 10_000;
 
 interface OrderDetailProps {
   orderId: string;
 }
 
 export function OrderDetail({ orderId }: OrderDetailProps): ReactNode {
-  const { currentData: order } = shopApi.endpoints.getOrder.useQueryState({ id: orderId });
-  const pollingInterval = order?.status === 'pending' ? PENDING_POLLING_INTERVAL_MS : 0;
-  const { error, refetch } = useGetOrderQuery(
-    { id: orderId },
-    { pollingInterval, skipPollingIfUnfocused: true },
-  );
+  const { order, error, refetch } = useOrder(orderId);
 
   if (!order) {
     return (
@@ -65,7 +58,9 @@ export function OrderDetail({ orderId }: OrderDetailProps): ReactNode {
           <WebsiteLinkRow linkName="returnsUrl" />
         </ListGroup>
       </ScrollContent>
-      {order.status === 'pending' && <ResumeCheckoutBar orderId={order.id} />}
+      {order.status === 'pending' && order.origin === 'app' && (
+        <ResumeCheckoutBar orderId={order.id} />
+      )}
     </>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Customer } from '@/api/generated/endpoints';
 import { RetryNotice } from '@/components/live/RetryNotice';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectIsOffline } from '@/store/lifecycleSlice';
 import { GuestBanner } from './GuestBanner';
 import { ProfileBanner } from './ProfileBanner';
+import { ProfileSkeleton } from './ProfileSkeleton';
 
 interface AccountBannerProps {
   customer: Customer | undefined;
@@ -24,13 +23,7 @@ export function AccountBanner({ customer, hasError, onRetry }: AccountBannerProp
   if (!customer && hasError) {
     return <RetryNotice message="We couldn’t load your account." onRetry={onRetry} />;
   }
-  if (!customer) {
-    return (
-      <Skeleton>
-        <SkeletonBlock className="h-52 rounded-hero" />
-      </Skeleton>
-    );
-  }
+  if (!customer) return <ProfileSkeleton />;
 
   return (
     <>

@@ -13,14 +13,13 @@ export function GuestBanner(): ReactNode {
   return (
     <HeroCard className="gap-1.5">
       <Text variant="overline" color="accent">
-        Your Fernstone account
+        Your website account
       </Text>
       <Text role="heading" variant="heading" color="onHero" className="pr-16">
         See new pieces before anyone else
       </Text>
-      <Text color="onHeroMuted" className="pr-10">
-        Sign in with your website account to spend points, collect prizes and back up your
-        collection.
+      <Text color="onHeroMuted" className="pr-20">
+        Spend points, collect prizes and back up your collection.
       </Text>
       <View className="mt-3 flex-row flex-wrap gap-2">
         <Button label="Sign in" variant="accent" className="grow" onPress={requireSignIn} />

@@ -46,6 +46,8 @@ export function PointsEntryRow({ entry, isFirst, isLast }: PointsEntryRowProps):
             variant="bodyStrong"
             color={pointsDelta > 0 ? 'success' : 'foreground'}
             hasTabularFigures
+            // The margin equals a linked row's chevron, so the amounts form one column.
+            className={clsx(orderId === null && 'mr-[30px]')}
           >
             {formatPointsDelta(pointsDelta)}
           </Text>

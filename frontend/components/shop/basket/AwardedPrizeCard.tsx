@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Prize } from '@/api/generated/endpoints';
 import { ProductImage } from '@/components/shop/ProductImage';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAddPrize } from '@/hooks/useAddPrize';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsOffline } from '@/store/lifecycleSlice';
-import { addPrizeToBasket } from '@/store/shop/basketThunks';
 import { formatFullDate } from '@/utils/dateFormatting';
 
 interface AwardedPrizeCardProps {
@@ -15,15 +15,8 @@ interface AwardedPrizeCardProps {
 
 /** Renders nothing until staff have assigned the prize a product. */
 export function AwardedPrizeCard({ prize }: AwardedPrizeCardProps): ReactNode {
-  const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
-  const [isAdding, setIsAdding] = useState(false);
-
-  async function addPrize(): Promise<void> {
-    setIsAdding(true);
-    await dispatch(addPrizeToBasket(prize.id));
-    setIsAdding(false);
-  }
+  const { addPrize, isAdding } = useAddPrize(prize.id);
 
   if (!prize.product || !prize.expiresAt) return null;
 

@@ -16,10 +16,12 @@ export function CheckoutButton({ basket }: CheckoutButtonProps): ReactNode {
   const isOffline = useAppSelector(selectIsOffline);
   const hasPendingEdits = useAppSelector(selectHasPendingEdits);
   const { checkOutBasket, isStarting } = useCheckout();
-  const actionLabel = basket.pendingOrder?.matchesBasket ? 'Continue to payment' : 'Checkout';
+  const label = basket.pendingOrder?.matchesBasket
+    ? 'Continue to payment'
+    : `Checkout · ${formatMoney(basket.totalMinor)}`;
   return (
     <Button
-      label={`${actionLabel} · ${formatMoney(basket.totalMinor)}`}
+      label={label}
       icon={Lock}
       isDisabled={isOffline || basket.checkoutBlocker !== null}
       isLoading={isStarting || hasPendingEdits}

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { useCheckoutOrder } from '@/hooks/useCheckoutOrder';
+import { useOrder } from '@/hooks/useOrder';
 import { formatMoney } from '@/utils/money';
 import { CheckoutResultActions } from './CheckoutResultActions';
 import { CheckoutResultHero } from './CheckoutResultHero';
@@ -19,7 +19,7 @@ interface CheckoutResultProps {
 }
 
 export function CheckoutResult({ orderId }: CheckoutResultProps): ReactNode {
-  const { order, error, refetch } = useCheckoutOrder(orderId);
+  const { order, error, refetch } = useOrder(orderId);
 
   if (!order) {
     return (

@@ -9,6 +9,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { describeCheckoutResult } from '@/utils/checkoutResult';
+import { isOrderPaid } from '@/utils/orders';
 
 const STATUS_ICONS = { pending: Hourglass, paid: Check, shipped: Check, cancelled: X };
 
@@ -18,7 +19,7 @@ interface CheckoutResultHeroProps {
 
 export function CheckoutResultHero({ order }: CheckoutResultHeroProps): ReactNode {
   const { title, message } = describeCheckoutResult(order);
-  const isPaid = order.status === 'paid' || order.status === 'shipped';
+  const isPaid = isOrderPaid(order);
   return (
     <HeroCard className="items-center gap-1.5">
       <View className="mb-2 mt-1 rounded-full border border-white/20 p-1.5">

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { Order } from '@/api/generated/endpoints';
 import { shopApi } from '@/api/shopApi';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -9,17 +9,21 @@ const POLLING_INTERVAL_MS = 3000;
 
 const { useQueryState, useQuerySubscription } = shopApi.endpoints.getOrder;
 
-interface CheckoutOrder {
+interface OrderQuery {
   order: Order | undefined;
   error: unknown;
   refetch: () => unknown;
 }
 
-/** Polls a pending order, because the website's webhook can arrive after the user has returned. */
-export function useCheckoutOrder(id: string): CheckoutOrder {
+/**
+ * Polls a pending order, because the website's webhook can arrive after the user has returned.
+ * Once it is paid or cancelled, the basket, points and prizes are refreshed.
+ */
+export function useOrder(id: string): OrderQuery {
   const dispatch = useAppDispatch();
   const { currentData: order, error } = useQueryState({ id });
   const status = order?.status;
+  const previousStatusRef = useRef(status);
   const { refetch } = useQuerySubscription(
     { id },
     {
@@ -29,7 +33,9 @@ export function useCheckoutOrder(id: string): CheckoutOrder {
   );
 
   useEffect(() => {
-    if (status === undefined || status === 'pending') return;
+    const hasSettled = previousStatusRef.current === 'pending' && status !== 'pending';
+    previousStatusRef.current = status;
+    if (!hasSettled) return;
     if (status === 'paid') playSuccessHaptic();
     dispatch(refreshShopData());
   }, [dispatch, status]);
