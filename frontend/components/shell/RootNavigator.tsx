@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useExpiredSessionRedirect } from '@/hooks/useExpiredSessionRedirect';
+import { useInterruptedEditRedirect } from '@/hooks/useInterruptedEditRedirect';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { ConsentSheet } from './ConsentSheet';
 import { ToastHost } from './ToastHost';
@@ -12,6 +13,7 @@ export function RootNavigator(): ReactNode {
   const colors = useThemeColors();
   useAppLifecycle();
   useExpiredSessionRedirect();
+  useInterruptedEditRedirect();
 
   return (
     <>
