@@ -6,6 +6,9 @@ import { productInputSchema } from './product.validator.ts';
 // The stone's trade name, which the guide also allows.
 const TRADE_NAME_PATTERN = /\bgolden[\s-]+healers?\b/gi;
 
+// These are back office pages, so /admin/products/<code> could not open the product.
+const RESERVED_CODES = ['new', 'import', 'deliveries'];
+
 export const LATE_EARLY_ACCESS_MESSAGE = 'Early access must start before the public time';
 
 function rejectHealthClaim(text: string, refinement: z.RefinementCtx): void {
@@ -19,7 +22,8 @@ const { title, description, deliveryName, stock } = productInputSchema.shape;
 export const staffProductShape = {
   code: idSchema
     .trim()
-    .regex(/^[a-z\d][\w ./-]*$/i, 'Use only letters, numbers and dashes, like BRZ-014'),
+    .regex(/^[a-z\d][\w ./-]*$/i, 'Use only letters, numbers and dashes, like BRZ-014')
+    .refine((code) => !RESERVED_CODES.includes(code.toLowerCase()), 'Choose a different code'),
   title: title.superRefine(rejectHealthClaim),
   description: description.unwrap().superRefine(rejectHealthClaim),
   deliveryName: deliveryName.unwrap().unwrap().superRefine(rejectHealthClaim),

@@ -21,6 +21,7 @@ describe('a delivery file', () => {
     ['Windows-1252', Buffer.from(CSV, 'latin1')],
     ['UTF-16 and tabs', Buffer.from(`\ufeff${CSV.replaceAll(',', '\t')}`, 'utf16le')],
     ['big-endian UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le').swap16()],
+    ['invisible characters', Buffer.from(CSV.replace('Géode', '\u200bGéode\0'))],
     ['semicolons', Buffer.from(CSV.replaceAll(',', ';'))],
     ['a title row and blank rows', Buffer.from(`Delivery,,,\n\n${CSV},,,\n`)],
     ['other headings', Buffer.from(CSV.replace(HEADER, '"sku", NAME ,Price (£),qty'))],
@@ -85,6 +86,7 @@ describe('a delivery cell', () => {
     [{ time: '46402' }, 'day, month, year'],
     [{ time: '31/10/2027 01:30' }, 'happens twice'],
     [{ code: '5.06E+12' }, 'shortened this code'],
+    [{ code: 'NEW' }, 'a different code'],
     [{ title: 'Healing wand' }, 'health claim'],
   ])('refuses %o', (cells, expectedMessage) => {
     expect(parseRow(cells).errors).toMatchObject([

@@ -4,7 +4,7 @@ import { splitSearchWords } from '../../../utils/searchText.ts';
 import { priceMinorSchema } from '../../../validators/product.validator.ts';
 import { staffProductShape } from '../../../validators/productStaff.validator.ts';
 import { createIntegerField, createMoneyField, createOptionalField } from '../../forms/fields.ts';
-import { timeCell } from './timeCell.ts';
+import { createTimeCell } from './timeCell.ts';
 
 interface DeliveryColumn {
   heading: string;
@@ -96,20 +96,22 @@ function joinLines(text: string): string {
 }
 
 /** Converts the text of a row's cells, by field, into its values. */
-export const deliveryRowSchema: z.ZodType<DeliveryValues> = z.object({
-  code: z
-    .string()
-    .refine(
-      (code) => !/^\d[\d.,]*E\+\d+$/i.test(code),
-      'The spreadsheet has shortened this code. Format the column as text and type it again',
-    )
-    .pipe(staffProductShape.code),
-  title: z.preprocess(joinLines, staffProductShape.title),
-  priceMinor: z.preprocess(normalizePrice, createMoneyField(priceMinorSchema)),
-  stock: z.preprocess(normalizeQuantity, createIntegerField(staffProductShape.stock)),
-  crystalName: createOptionalField(z.string()),
-  deliveryName: createOptionalField(z.preprocess(joinLines, staffProductShape.deliveryName)),
-  earlyAccessFrom: createOptionalField(timeCell),
-  publicFrom: createOptionalField(timeCell),
-  description: createOptionalField(staffProductShape.description),
-});
+export function createDeliveryRowSchema(): z.ZodType<DeliveryValues> {
+  return z.object({
+    code: z
+      .string()
+      .refine(
+        (code) => !/^\d[\d.,]*E\+\d+$/i.test(code),
+        'The spreadsheet has shortened this code. Format the column as text and type it again',
+      )
+      .pipe(staffProductShape.code),
+    title: z.preprocess(joinLines, staffProductShape.title),
+    priceMinor: z.preprocess(normalizePrice, createMoneyField(priceMinorSchema)),
+    stock: z.preprocess(normalizeQuantity, createIntegerField(staffProductShape.stock)),
+    crystalName: createOptionalField(z.string()),
+    deliveryName: createOptionalField(z.preprocess(joinLines, staffProductShape.deliveryName)),
+    earlyAccessFrom: createOptionalField(createTimeCell()),
+    publicFrom: createOptionalField(createTimeCell()),
+    description: createOptionalField(staffProductShape.description),
+  });
+}

@@ -5,9 +5,9 @@ import type {
 } from '../../../services/deliveryImport.service.ts';
 import { parseForm } from '../../forms/formState.ts';
 import {
+  createDeliveryRowSchema,
   DELIVERY_COLUMNS,
   DELIVERY_FIELDS,
-  deliveryRowSchema,
   findDeliveryField,
 } from './deliveryColumns.ts';
 import { readDeliveryTable, rejectDeliveryFile, type TableRow } from './deliveryTable.ts';
@@ -44,6 +44,7 @@ export function parseDeliveryFile(bytes: Buffer): DeliveryFile {
   const getCell = (cells: string[], field: DeliveryField): string =>
     cells[columnFields.indexOf(field)] ?? '';
 
+  const rowSchema = createDeliveryRowSchema();
   const delivery: ParsedDelivery = { rows: [], errors: [] };
   for (const { rowNumber, cells } of rows) {
     if (cells.length > header.cells.length) {
@@ -51,7 +52,7 @@ export function parseDeliveryFile(bytes: Buffer): DeliveryFile {
       continue;
     }
     const entries = DELIVERY_FIELDS.map((field) => [field, getCell(cells, field)]);
-    const { input, form } = parseForm(deliveryRowSchema, Object.fromEntries(entries));
+    const { input, form } = parseForm(rowSchema, Object.fromEntries(entries));
     if (input) delivery.rows.push({ rowNumber, values: input });
     for (const [field, message] of Object.entries(form.fieldErrors)) {
       delivery.errors.push({ rowNumber, field: field as DeliveryField, message });

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { stripVTControlCharacters } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { ApiError } from '../../../utils/ApiError.ts';
@@ -44,7 +45,8 @@ function rejectTooManyRows(): never {
 
 /** Removes the invisible differences that pasting into a spreadsheet leaves. */
 function normalizeCell(cell: string): string {
-  return cell
+  return stripVTControlCharacters(cell)
+    .replaceAll('\0', '')
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/\r\n?/g, '\n')

@@ -39,11 +39,22 @@ function convertToLocalTime(text: string, refinement: z.RefinementCtx): string {
 
 const shopTimeCell = z.preprocess(convertToLocalTime, createShopTimeField());
 
-/** Outputs a UTC timestamp. A time without a UTC offset is in the shop's time zone. */
-export const timeCell = z.string().transform((text, refinement) => {
+function parseTime(text: string): z.ZodSafeParseResult<string> {
   const hasOffset = /T.+(?:Z|[+-]\d\d:\d\d)$/.test(text);
-  const result = (hasOffset ? timestampInputSchema : shopTimeCell).safeParse(text);
-  if (result.success) return result.data;
-  refinement.addIssue(result.error.issues[0]!.message);
-  return z.NEVER;
-});
+  return (hasOffset ? timestampInputSchema : shopTimeCell).safeParse(text);
+}
+
+/**
+ * Outputs a UTC timestamp. A time without a UTC offset is in the shop's time zone. Each schema caches
+ * its results, because zone lookups are slow and a file repeats the same few times.
+ */
+export function createTimeCell(): z.ZodType<string> {
+  const resultsByText = new Map<string, z.ZodSafeParseResult<string>>();
+  return z.string().transform((text, refinement) => {
+    const result = resultsByText.get(text) ?? parseTime(text);
+    resultsByText.set(text, result);
+    if (result.success) return result.data;
+    refinement.addIssue(result.error.issues[0]!.message);
+    return z.NEVER;
+  });
+}

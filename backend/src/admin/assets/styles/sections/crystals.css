@@ -2,6 +2,10 @@
   field-sizing: content;
 }
 
+.entry-form textarea:not([rows='2']) {
+  min-height: 5lh;
+}
+
 .entry-form input[type='color'] {
   height: var(--control-height);
   padding: 3px 5px;

@@ -44,6 +44,13 @@
   }
 }
 
+/* At this width the cards that they link to are already in view. */
+@media (min-width: 1140px) {
+  .jump-link {
+    display: none;
+  }
+}
+
 /* Status, stock and price share one line, so that a phone shows more rows. */
 @media (max-width: 720px) {
   .product-table .table tr {
