@@ -1,11 +1,12 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as live from './registration/live';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/Services';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharer } from './browserFileSharer';
+import { browserPhotoStore } from './browserPhotoStore';
+import { BrowserPushGateway } from './BrowserPushGateway';
 import { browserTokenStore } from './browserTokenStore';
+import { FakeBackgroundTask } from './FakeBackgroundTask';
+import { FakeWebView } from './FakeWebView';
 
 /** The device services, with a stand-in for each one that cannot run in a browser. */
 export function createBrowserServices(): Services {
@@ -13,11 +14,12 @@ export function createBrowserServices(): Services {
   const deviceServices = createDeviceServices(localStorage.getItem('serverUrl') ?? undefined);
   return {
     ...deviceServices,
-    ...collection.createServices(),
-    ...shop.createServices(),
-    ...live.createServices(),
     tokenStore: browserTokenStore,
     fileSharer: browserFileSharer,
+    photoStore: browserPhotoStore,
+    pushGateway: new BrowserPushGateway(),
+    backgroundTask: new FakeBackgroundTask(),
+    WebView: FakeWebView,
     DatePicker: BrowserDatePicker,
     linkOpener: {
       ...deviceServices.linkOpener,

@@ -1,13 +1,16 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as live from './registration/live';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createApiBaseUrl } from '@/utils/apiBaseUrl';
+import { expoBackgroundTask } from './backgroundTask';
+import { expoCheckoutBrowser } from './checkoutBrowser';
+import { createExpoPushGateway } from './expoPushGateway';
 import { expoFileSharer } from './fileSharer';
 import { expoImageCache } from './imageCache';
 import { expoLinkOpener } from './linkOpener';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativeWebView } from './NativeWebView';
 import { createNetInfoMonitor } from './networkMonitor';
+import { expoPhotoPicker } from './photoPicker';
+import { expoPhotoStore } from './photoStore';
 import type { Services } from './Services';
 import { secureTokenStore } from './tokenStore';
 
@@ -16,14 +19,17 @@ export function createDeviceServices(serverUrl = process.env.EXPO_PUBLIC_API_URL
   return {
     apiBaseUrl,
     openSqlConnection: () => openDatabaseAsync('fernstone.db'),
-    ...collection.createServices(),
-    ...shop.createServices(),
-    ...live.createServices(),
     tokenStore: secureTokenStore,
     networkMonitor: createNetInfoMonitor(`${apiBaseUrl}/health`),
     imageCache: expoImageCache,
     linkOpener: expoLinkOpener,
     fileSharer: expoFileSharer,
+    photoPicker: expoPhotoPicker,
+    photoStore: expoPhotoStore,
+    checkoutBrowser: expoCheckoutBrowser,
+    pushGateway: createExpoPushGateway(),
+    backgroundTask: expoBackgroundTask,
+    WebView: NativeWebView,
     DatePicker: NativeDatePicker,
   };
 }

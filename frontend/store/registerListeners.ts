@@ -1,12 +1,12 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as account from './registration/account';
-import * as live from './registration/live';
-import * as games from './registration/games';
-import * as social from './registration/social';
+import { registerAccountListeners } from './account/accountListeners';
+import { registerPhotoCleanupListener } from './collection/photoThunks';
+import { registerRestoreOfferListener } from './collection/restoreOffer';
 import { registerErrorToastListener } from './errorToasts';
+import { registerGamesListeners } from './games/gamesListeners';
 import { registerGuideListeners } from './guide/guideListeners';
+import { registerNotificationListeners } from './notifications/notificationListeners';
 import { registerQueryPersistenceListeners } from './queryPersistence';
+import { registerQuizListeners } from './quiz/quizListeners';
 import type { StartListening } from './types';
 import { registerUsageListener } from './usageEvents';
 
@@ -16,8 +16,10 @@ export function registerListeners(startListening: StartListening): void {
   registerErrorToastListener(startListening);
   registerUsageListener(startListening);
   registerGuideListeners(startListening);
-  for (const register of [collection, shop, account, live, games, social].flatMap(
-    (feature) => feature.listeners,
-  ))
-    register(startListening);
+  registerPhotoCleanupListener(startListening);
+  registerRestoreOfferListener(startListening);
+  registerAccountListeners(startListening);
+  registerNotificationListeners(startListening);
+  registerGamesListeners(startListening);
+  registerQuizListeners(startListening);
 }

@@ -1,15 +1,20 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as account from './registration/account';
-import * as live from './registration/live';
-import * as games from './registration/games';
-import * as social from './registration/social';
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 import { sessionSlice } from './account/sessionSlice';
+import { backupSlice } from './collection/backupSlice';
+import { collectionSlice } from './collection/collectionSlice';
+import { draftSlice } from './collection/draftSlice';
+import { photoSlice } from './collection/photoSlice';
+import { wishlistSlice } from './collection/wishlistSlice';
+import { activitySlice } from './games/activitySlice';
+import { badgeSlice } from './games/badgeSlice';
+import { journalSlice } from './games/journalSlice';
 import { catalogueSlice } from './guide/catalogueSlice';
 import { lifecycleSlice } from './lifecycleSlice';
+import { permissionSlice } from './notifications/permissionSlice';
+import { submissionSlice } from './quiz/submissionSlice';
 import { settingsSlice } from './settingsSlice';
+import { basketEditsSlice } from './shop/basketEditsSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
@@ -17,10 +22,15 @@ export const rootReducer = combineSlices(
   settingsSlice,
   sessionSlice,
   catalogueSlice,
-  ...collection.slices,
-  ...shop.slices,
-  ...account.slices,
-  ...live.slices,
-  ...games.slices,
-  ...social.slices,
+  collectionSlice,
+  wishlistSlice,
+  photoSlice,
+  draftSlice,
+  backupSlice,
+  basketEditsSlice,
+  permissionSlice,
+  activitySlice,
+  journalSlice,
+  badgeSlice,
+  submissionSlice,
 );

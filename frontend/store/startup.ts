@@ -1,13 +1,14 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as account from './registration/account';
-import * as live from './registration/live';
-import * as games from './registration/games';
-import * as social from './registration/social';
 import { loadSession } from './account/sessionThunks';
+import { recoverDrafts } from './collection/draftThunks';
+import { loadPhotos } from './collection/photoThunks';
+import { loadCollectionRecords } from './collection/recordThunks';
+import { loadGameActivity } from './games/activityThunks';
+import { loadEarnedBadges } from './games/badgeThunks';
+import { loadJournal } from './games/journalThunks';
 import { loadCatalogue } from './guide/catalogueThunks';
 import { appStarted, startupFailed } from './lifecycleSlice';
 import { loadCachedQueries } from './queryPersistence';
+import { loadSubmissions } from './quiz/storageThunks';
 import { loadSettings } from './settingsSlice';
 import type { AppThunk } from './types';
 
@@ -18,10 +19,13 @@ export function loadStoredState(): AppThunk {
     await dispatch(loadSettings());
     await dispatch(loadCachedQueries());
     await dispatch(loadCatalogue());
-    for (const load of [collection, shop, account, live, games, social].flatMap(
-      (feature) => feature.loaders,
-    ))
-      await dispatch(load());
+    await dispatch(loadCollectionRecords());
+    await dispatch(loadPhotos());
+    await dispatch(recoverDrafts());
+    await dispatch(loadGameActivity());
+    await dispatch(loadJournal());
+    await dispatch(loadEarnedBadges());
+    await dispatch(loadSubmissions());
   };
 }
 

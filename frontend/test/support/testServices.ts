@@ -1,10 +1,12 @@
-import * as collection from './registration/collection';
-import * as shop from './registration/shop';
-import * as live from './registration/live';
+import { FakeBackgroundTask } from '@/dev/FakeBackgroundTask';
+import { FakePushGateway } from '@/dev/FakePushGateway';
+import { FakeCheckoutBrowser } from './FakeCheckoutBrowser';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { InMemoryPhotoStore } from './InMemoryPhotoStore';
 import { InMemoryTokenStore } from './InMemoryTokenStore';
 import { createSqlConnection } from './sqlConnection';
+import { StubWebView } from './StubWebView';
 
 /** Returns the services of one freshly installed device. Reuse the result to simulate a restart. */
 export async function createTestServices({ apiBaseUrl }, overrides = {}) {
@@ -12,9 +14,6 @@ export async function createTestServices({ apiBaseUrl }, overrides = {}) {
   return {
     apiBaseUrl,
     openSqlConnection: async () => sqlConnection,
-    ...collection.createServices(),
-    ...shop.createServices(),
-    ...live.createServices(),
     tokenStore: new InMemoryTokenStore(),
     networkMonitor: new FakeNetworkMonitor(),
     imageCache: { prefetchImages: jest.fn(async () => true) },
@@ -27,6 +26,17 @@ export async function createTestServices({ apiBaseUrl }, overrides = {}) {
       sharePngImage: jest.fn(async () => undefined),
       shareCsvText: jest.fn(async () => undefined),
     },
+    photoStore: new InMemoryPhotoStore(),
+    photoPicker: {
+      requestCameraPermission: jest.fn(async () => true),
+      takePhoto: jest.fn(async () => []),
+      choosePhotos: jest.fn(async () => []),
+      getPendingPhotoUris: jest.fn(async () => []),
+    },
+    checkoutBrowser: new FakeCheckoutBrowser(),
+    pushGateway: new FakePushGateway(),
+    backgroundTask: new FakeBackgroundTask(),
+    WebView: StubWebView,
     DatePicker: FakeDatePicker,
     ...overrides,
   };

@@ -1,1 +1,0 @@
-export const persistedEndpoints = { getCustomer: 'account' } as const;

@@ -1,1 +1,0 @@
-export const persistedEndpoints = { getBackupSummary: 'account' } as const;

@@ -1,4 +1,0 @@
-export const persistedEndpoints = {
-  listDailyQuestions: 'public',
-  getCurrentChallenge: 'public',
-} as const;

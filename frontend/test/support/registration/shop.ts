@@ -1,5 +1,0 @@
-import { FakeCheckoutBrowser } from '../FakeCheckoutBrowser';
-
-export function createServices() {
-  return { checkoutBrowser: new FakeCheckoutBrowser() };
-}
