@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProductGridSkeleton } from '@/components/shop/list/ProductGridSkeleton';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { LiveOverview } from '@/hooks/useLiveOverview';
 import { FeaturedSection } from './FeaturedSection';
 import { NoSessionHero } from './NoSessionHero';
 import { ReservationCard } from './ReservationCard';
-import { RetryNotice } from './RetryNotice';
 import { SessionHero } from './SessionHero';
 import { UpcomingSection } from './UpcomingSection';
 

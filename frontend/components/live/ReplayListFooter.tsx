@@ -2,8 +2,8 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactNode } from 'react';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import type { ReplayList } from '@/hooks/useReplayList';
-import { RetryNotice } from './RetryNotice';
 
 interface ReplayListFooterProps {
   list: ReplayList;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Customer } from '@/api/generated/endpoints';
-import { RetryNotice } from '@/components/live/RetryNotice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectIsOffline } from '@/store/lifecycleSlice';

@@ -1,9 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useGetCustomerQuery } from '@/api/accountApi';
-import { RetryNotice } from '@/components/live/RetryNotice';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { Text } from '@/components/ui/Text';
