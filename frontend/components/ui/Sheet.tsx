@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { ToastHost } from '@/components/shell/ToastHost';
 import { CARD_GAP, RADII, SCREEN_PADDING } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { Text } from './Text';
@@ -35,16 +36,24 @@ export function Sheet({
   const colors = useThemeColors();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const [closeCount, setCloseCount] = useState(0);
+  const reportClose = useEffectEvent(() => onClose?.());
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.show();
     else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
   }, [isOpen]);
 
+  // ActionSheet calls its onClose while its modal is still mounted. This effect runs after that.
+  useEffect(() => {
+    if (closeCount > 0) reportClose();
+  }, [closeCount]);
+
   return (
     <ActionSheet
       ref={sheetRef}
-      onClose={() => onClose?.()}
+      onClose={() => setCloseCount((count) => count + 1)}
+      ExtraOverlayComponent={<ToastHost />}
       closable={isDismissible}
       gestureEnabled={isDismissible}
       drawUnderStatusBar={false}
