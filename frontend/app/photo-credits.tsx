@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PhotoCreditList } from '@/components/guide/credits/PhotoCreditList';
-import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';

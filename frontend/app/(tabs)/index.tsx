@@ -2,24 +2,18 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DailyCardPrompt } from '@/components/games/daily/DailyCardPrompt';
 import { GamesButton } from '@/components/games/hub/GamesButton';
-import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { CrystalBrowser } from '@/components/guide/list/CrystalBrowser';
-import { FirstLaunchOfflineState } from '@/components/guide/list/FirstLaunchOfflineState';
 import { GuideSkeleton } from '@/components/guide/list/GuideSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { useAppSelector } from '@/hooks/useAppStore';
 import { useCataloguePolling } from '@/hooks/useCataloguePolling';
 import { useKeyboardTop } from '@/hooks/useKeyboardTop';
-import { selectIsCatalogueLoaded } from '@/store/guide/catalogueSlice';
-import { selectIsOffline } from '@/store/lifecycleSlice';
 
 /** With less height than this above the keyboard, the title would leave under two result rows. */
 const MIN_HEIGHT_FOR_TITLE = 360;
 
 export default function GuideScreen(): ReactNode {
-  const isCatalogueLoaded = useAppSelector(selectIsCatalogueLoaded);
-  const isOffline = useAppSelector(selectIsOffline);
   const keyboardTop = useKeyboardTop();
   const isKeyboardHidden = keyboardTop === Infinity;
   const isTitleVisible = keyboardTop >= MIN_HEIGHT_FOR_TITLE;
@@ -30,14 +24,9 @@ export default function GuideScreen(): ReactNode {
       {isTitleVisible && (
         <TitleBar overline="Fernstone" title="Crystal guide" actions={<GamesButton />} />
       )}
-      {isOffline && !isCatalogueLoaded ? (
-        <FirstLaunchOfflineState />
-      ) : (
-        <CatalogueGate skeleton={<GuideSkeleton />}>
-          {isKeyboardHidden && <DailyCardPrompt />}
-          <CrystalBrowser />
-        </CatalogueGate>
-      )}
+      <CatalogueGate skeleton={<GuideSkeleton />}>
+        <CrystalBrowser banner={isKeyboardHidden && <DailyCardPrompt />} />
+      </CatalogueGate>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { FinderResults } from '@/components/games/finder/FinderResults';
 import { FinderSkeleton } from '@/components/games/finder/FinderSkeleton';
 import { QuestionProgress } from '@/components/games/finder/QuestionProgress';
 import { QuestionStep } from '@/components/games/finder/QuestionStep';
-import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { Screen } from '@/components/ui/Screen';
 import { FINDER_QUESTIONS } from '@/constants/finder/questions';
 import { useFinderProgress } from '@/hooks/useFinderProgress';

@@ -5,7 +5,7 @@ import { SignCrystalsSection } from '@/components/games/zodiac/SignCrystalsSecti
 import { StarSignHero } from '@/components/games/zodiac/StarSignHero';
 import { StarSignShareCard } from '@/components/games/zodiac/StarSignShareCard';
 import { StarSignSkeleton } from '@/components/games/zodiac/StarSignSkeleton';
-import { CatalogueGate } from '@/components/guide/detail/CatalogueGate';
+import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { FolkloreDisclaimer } from '@/components/ui/FolkloreDisclaimer';
 import { NavigationBar } from '@/components/ui/NavigationBar';

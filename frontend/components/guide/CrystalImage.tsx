@@ -15,16 +15,17 @@ interface CrystalImageProps {
   className?: string;
 }
 
-/** The first photo of `crystal`, or its illustration if there is none or it fails to load. */
+/** The first photo of `crystal`. It falls back to the prefetched thumbnail, then the illustration. */
 export function CrystalImage({ crystal, size, className }: CrystalImageProps): ReactNode {
-  // A URL rather than a flag, because a recycled list row keeps its state for the next crystal.
-  const [failedUrl, setFailedUrl] = useState<string>();
+  // URLs rather than a flag, because a recycled list row keeps its state for the next crystal.
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
   const photo = crystal.photos.at(0);
-  const photoUrl = size === 'thumbnail' ? photo?.thumbnailUrl : photo?.url;
+  const candidateUrls = size === 'full' ? [photo?.url, photo?.thumbnailUrl] : [photo?.thumbnailUrl];
+  const photoUrl = candidateUrls.find((url) => url && !failedUrls.includes(url));
 
   return (
     <View aria-hidden className={clsx('overflow-hidden bg-surface-muted', className)}>
-      {photoUrl && photoUrl !== failedUrl ? (
+      {photoUrl ? (
         <Image
           testID="crystal-photo"
           source={photoUrl}
@@ -32,7 +33,9 @@ export function CrystalImage({ crystal, size, className }: CrystalImageProps): R
           cachePolicy="memory-disk"
           transition={FADE_IN_DURATION_MS}
           contentFit="cover"
-          onError={() => setFailedUrl(photoUrl)}
+          onError={() =>
+            setFailedUrls([...failedUrls.filter((url) => candidateUrls.includes(url)), photoUrl])
+          }
           style={StyleSheet.absoluteFill}
         />
       ) : (

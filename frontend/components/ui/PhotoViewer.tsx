@@ -38,6 +38,7 @@ export function PhotoViewer({ title, photos, initialIndex, onClose }: PhotoViewe
 
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

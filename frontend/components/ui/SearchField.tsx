@@ -26,11 +26,13 @@ export function SearchField({
   return (
     <View
       className={clsx(
-        'flex-row items-center rounded-control border border-border bg-surface pl-3.5',
+        'flex-row items-center rounded-control border border-border bg-surface',
         className,
       )}
     >
-      <Icon icon={Search} size={18} color="foregroundMuted" />
+      <View className="pointer-events-none absolute left-3.5">
+        <Icon icon={Search} size={18} color="foregroundMuted" />
+      </View>
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -41,15 +43,17 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-w-0 flex-1 rounded-control px-2.5"
+        className={clsx('min-w-0 flex-1 rounded-control pl-11', value === '' ? 'pr-2' : 'pr-11')}
       />
       {value !== '' && (
-        <IconButton
-          icon={X}
-          label="Clear search"
-          variant="plain"
-          onPress={() => onChangeText('')}
-        />
+        <View className="absolute right-0">
+          <IconButton
+            icon={X}
+            label="Clear search"
+            variant="plain"
+            onPress={() => onChangeText('')}
+          />
+        </View>
       )}
     </View>
   );

@@ -1,6 +1,9 @@
 import { renderApp } from '@/test/support/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { CrystalDetail } from '@/components/guide/detail/CrystalDetail';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
+import { selectRecordedActivity } from '@/store/games/activitySlice';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { FakeResponse, startFakeApiServer } from '@/test/support/fakeApiServer';
 import { renderWithCatalogue } from '@/test/support/renderWithCatalogue';
@@ -126,4 +129,26 @@ it('records a view without the crystal id after opt-in', async () => {
     const events = fakeApi.getRequests('POST /events').map(({ body }) => body);
     expect(events).toContainEqual({ name: 'crystal_viewed' });
   });
+});
+
+it('shows a staff edit after a pull to refresh', async () => {
+  const { fakeApi } = await renderDetail({ summary: 'The original summary.' });
+  await screen.findByText('The original summary.');
+  fakeApi.handlers['GET /crystals'] = {
+    items: [buildCrystal({ name: 'Amethyst', summary: 'The edited summary.' })],
+  };
+
+  fireEvent(screen.UNSAFE_getByType(CrystalDetail).findByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('The edited summary.')).toBeOnTheScreen();
+});
+
+it('counts the view towards badges and the weekly challenge', async () => {
+  const { store } = await renderDetail();
+
+  await waitFor(() =>
+    expect(selectRecordedActivity(store.getState()).crystalViews).toMatchObject([
+      { crystalId: 'amethyst' },
+    ]),
+  );
 });

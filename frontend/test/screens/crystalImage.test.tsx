@@ -41,6 +41,14 @@ describe('CrystalImage', () => {
     expect(queryIllustration()).toBeOnTheScreen();
   });
 
+  it('shows the thumbnail when the full photo fails to load', () => {
+    render(<CrystalImage crystal={photographedCrystal} size="full" />);
+
+    failPhotoLoad();
+
+    expect(queryPhoto()).toHaveProp('source', [{ uri: photo.thumbnailUrl }]);
+  });
+
   it('loads the next photo when a row with a failed photo is recycled', () => {
     const nextPhoto = buildCrystalPhoto({ thumbnailUrl: 'http://localhost/media/citrine.webp' });
     render(<CrystalImage crystal={photographedCrystal} size="thumbnail" />);

@@ -85,6 +85,16 @@ describe('viewer', () => {
     await waitFor(() => expect(screen.queryByText(ZOOM_HINT)).not.toBeOnTheScreen());
   });
 
+  it('opens again after it was closed on the same photo', async () => {
+    const { photoButton } = await renderCarousel();
+    fireEvent.press(photoButton);
+    fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+    fireEvent.press(photoButton);
+
+    expect(await screen.findByText(ZOOM_HINT)).toBeOnTheScreen();
+  });
+
   it('leaves the carousel on the photo that was last viewed', async () => {
     const { photoButton } = await renderCarousel();
     fireEvent.press(photoButton);

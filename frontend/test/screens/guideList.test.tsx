@@ -123,3 +123,12 @@ describe('letter index', () => {
     expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen();
   });
 });
+
+it('gives the space of the daily card prompt to search results', async () => {
+  await renderGuide([AMETHYST, PYRITE]);
+  const prompt = await screen.findByText('Today’s card is waiting');
+
+  typeQuery('ame');
+
+  expect(prompt).not.toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { renderApp } from '@/test/support/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
+import { catalogueLoaded } from '@/store/guide/catalogueSlice';
 import { selectSettings } from '@/store/settingsSlice';
 import { startFakeApiServer } from '@/test/support/fakeApiServer';
 import { createTestServices } from '@/test/support/testServices';
@@ -62,4 +63,17 @@ it('offers a retry when the database cannot be opened', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByRole('tab', { name: 'Guide' })).toBeOnTheScreen();
+});
+
+it('recovers from a render error when the user tries again', async () => {
+  const store = await renderApp(await createTestServices(await startFakeApiServer()));
+  await screen.findByRole('tab', { name: 'Guide' });
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  act(() => void store.dispatch(catalogueLoaded({ crystals: [{ id: 'invalid' }], etag: null })));
+  await screen.findByText('Something went wrong');
+
+  act(() => void store.dispatch(catalogueLoaded({ crystals: [], etag: null })));
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
 });

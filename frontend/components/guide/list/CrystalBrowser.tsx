@@ -13,8 +13,13 @@ import { CrystalList } from './CrystalList';
 import { NoMatchesState } from './NoMatchesState';
 import { ResultCount } from './ResultCount';
 
+interface CrystalBrowserProps {
+  /** Shown above the search field, until a query or filter needs the space. */
+  banner: ReactNode;
+}
+
 /** The search field, the filters and the list that they narrow. */
-export function CrystalBrowser(): ReactNode {
+export function CrystalBrowser({ banner }: CrystalBrowserProps): ReactNode {
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<CrystalFilter[]>([]);
@@ -34,6 +39,7 @@ export function CrystalBrowser(): ReactNode {
 
   return (
     <>
+      {query === '' && filters.length === 0 && banner}
       <View className="flex-row items-center gap-2 px-gutter pb-2">
         <SearchField
           label="Search crystals"
