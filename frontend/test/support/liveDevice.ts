@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createDatabase } from '@/database/Database';
 import { insertInstallationId } from '@/database/installationRepository';
 import { writeSettings } from '@/database/settingsRepository';
@@ -10,7 +9,6 @@ import { buildLiveSession, createTimestamp } from './liveFactories';
 import { storeSession } from './session';
 import { buildBasket, buildPage } from './shopFactories';
 import { buildShopSettings } from './shopSettingsFactory';
-import { createSqlConnection } from './sqlConnection';
 import { createTestServices } from './testServices';
 import { createTestStore } from './testStore';
 
@@ -36,16 +34,6 @@ function startLiveServer(serverState) {
   });
 }
 
-/** A simulated restart leaves the earlier store running, so their transactions must not overlap. */
-async function createSharedConnection() {
-  const connection = await createSqlConnection();
-  const mutex = new Mutex();
-  return {
-    ...connection,
-    withTransactionAsync: (task) => mutex.runExclusive(() => connection.withTransactionAsync(task)),
-  };
-}
-
 /** Returns an installed device whose clock reads noon, and a server that serves `serverState`. */
 export async function createLiveDevice({
   settings = {},
@@ -64,8 +52,7 @@ export async function createLiveDevice({
     ...serverOverrides,
   };
   const fakeApi = await startLiveServer(serverState);
-  const connection = await createSharedConnection();
-  const services = await createTestServices(fakeApi, { openSqlConnection: async () => connection });
+  const services = await createTestServices(fakeApi);
   await createDatabase(services.openSqlConnection).runTransaction(async (transaction) => {
     await insertInstallationId(transaction, INSTALLATION_ID);
     await writeSettings(transaction, settings);

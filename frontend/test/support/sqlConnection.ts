@@ -1,8 +1,23 @@
+import { Mutex } from 'async-mutex';
 import initSqlJs from 'sql.js';
 
 /** Returns an in-memory SQLite database with expo-sqlite's interface. */
 export async function createSqlConnection() {
   const database = new (await initSqlJs()).Database();
+  // A simulated restart leaves the earlier store running, so their transactions must not overlap.
+  const mutex = new Mutex();
+
+  async function runTransaction(task) {
+    database.exec('BEGIN');
+    try {
+      await task();
+      database.exec('COMMIT');
+    } catch (error) {
+      database.exec('ROLLBACK');
+      throw error;
+    }
+  }
+
   return {
     async execAsync(sql) {
       database.exec(sql);
@@ -16,15 +31,6 @@ export async function createSqlConnection() {
       database.each(sql, params, (row) => rows.push(row));
       return rows;
     },
-    async withTransactionAsync(task) {
-      database.exec('BEGIN');
-      try {
-        await task();
-        database.exec('COMMIT');
-      } catch (error) {
-        database.exec('ROLLBACK');
-        throw error;
-      }
-    },
+    withTransactionAsync: (task) => mutex.runExclusive(() => runTransaction(task)),
   };
 }
