@@ -13,7 +13,7 @@ test('acceptance check 3: a local notification arrives 30 minutes before the sta
   await installSharedClock(page, () => session);
   await launchApp(page, '/live');
   await Promise.all([
-    page.waitForEvent('console', (message) => message.text().includes(`${session.id}" scheduled`)),
+    page.waitForEvent('console', (message) => message.text().includes(`liveSession:${session.id}`)),
     page.getByRole('switch', { name: 'Remind me' }).click(),
   ]);
   await page.getByRole('tab', { name: 'Me', exact: true }).click();

@@ -14,7 +14,7 @@ export class FakePushGateway implements PushGateway {
   /** The user's answer to the system prompt. */
   isPromptAccepted = true;
   readonly calls: RecordedCall[] = [];
-  readonly deliveredNotifications: Reminder[] = [];
+  deliveredNotifications: Reminder[] = [];
 
   private readonly remindersById = new Map<string, Reminder>();
   private readonly receiveHandlers = new Set<(notification: Reminder) => void>();
@@ -54,6 +54,11 @@ export class FakePushGateway implements PushGateway {
   async cancelLocal(id: string): Promise<void> {
     this.calls.push({ method: 'cancelLocal', args: [id] });
     this.remindersById.delete(id);
+  }
+
+  async dismissPresented(): Promise<void> {
+    this.calls.push({ method: 'dismissPresented', args: [] });
+    this.deliveredNotifications = [];
   }
 
   async listScheduled(): Promise<Reminder[]> {

@@ -14,14 +14,6 @@ interface NotificationPermission {
 /**
  * Gates a switch on the system's notification permission. After a refusal the root navigator
  * opens a sheet that offers Settings, so the caller only has to leave its switch off.
- *
- * @example
- * const { requestPermission } = useNotificationPermission();
- *
- * async function handleChange(isOn: boolean): Promise<void> {
- *   if (isOn && !(await requestPermission())) return;
- *   await dispatch(updateSettings({ liveReminders: isOn }));
- * }
  */
 export function useNotificationPermission(): NotificationPermission {
   const dispatch = useAppDispatch();

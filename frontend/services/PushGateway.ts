@@ -15,6 +15,8 @@ export interface PushGateway {
   /** Shows a notification immediately. */
   presentLocal(id: string, title: string, details: NotificationDetails): Promise<void>;
   cancelLocal(id: string): Promise<void>;
+  /** Removes every notification that the system is still displaying. */
+  dismissPresented(): Promise<void>;
   /** Lists the notifications that have not fired, which includes any that the system deferred. */
   listScheduled(): Promise<Reminder[]>;
   /** Reports each notification that fires in the foreground. Returns an unsubscribe function. */

@@ -4,6 +4,7 @@ import {
   addNotificationResponseReceivedListener,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -64,6 +65,7 @@ export function createExpoPushGateway(): PushGateway {
   return {
     registerDevice: sendDeviceRegistration,
     cancelLocal: cancelScheduledNotificationAsync,
+    dismissPresented: dismissAllNotificationsAsync,
     listScheduled: async () => (await getAllScheduledNotificationsAsync()).map(parseRequest),
     hasPermission: async () => isPermissionGranted(await getPermissionsAsync()),
 

@@ -13,11 +13,14 @@ export interface NotificationDetails extends NotificationTarget {
   body: string;
 }
 
-export interface Reminder extends NotificationDetails {
+export interface LocalNotification extends NotificationDetails {
   id: string;
+  title: string;
+}
+
+export interface Reminder extends LocalNotification {
   /** When it fires, by the device's clock. */
   date: Date;
-  title: string;
 }
 
 /** The start of a live session, or the deadline of the customer's reservations from one. */

@@ -23,3 +23,12 @@ export function createDeadlineEvent(basket: LiveBasket): LiveEvent {
     occursAt: basket.expiresAt,
   };
 }
+
+export function hasNewReservation(baskets: LiveBasket[], previousBaskets: LiveBasket[]): boolean {
+  const previousIds = previousBaskets.flatMap(({ lines }) =>
+    lines.map((line) => line.liveReservationId),
+  );
+  return baskets.some(({ lines }) =>
+    lines.some((line) => !previousIds.includes(line.liveReservationId)),
+  );
+}

@@ -3,7 +3,8 @@ import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
-import type { LiveEvent, Reminder } from '@/types/notification';
+import type { LiveSession } from '@/api/generated/endpoints';
+import type { LiveEvent, LocalNotification, Reminder } from '@/types/notification';
 import type { Settings } from '@/types/settings';
 import { formatCount } from './counts';
 import { formatTime } from './dateFormatting';
@@ -70,7 +71,8 @@ function createLiveReminder(
   { settings, firedIds, clockOffsetMs, now }: ReminderInputs,
 ): Reminder | null {
   const { kind, liveSessionId, occursAt } = event;
-  const id = `${kind}:${liveSessionId}`;
+  // The id includes the time, so an event that moves after its reminder has fired gets another.
+  const id = `${kind}:${liveSessionId}:${occursAt}`;
   // Whole minutes, so that jitter in the estimate does not move the reminder.
   const offsetMinutes = Math.round(clockOffsetMs / millisecondsInMinute);
   const leadMinutes =
@@ -93,4 +95,25 @@ export function listExpectedReminders(inputs: ReminderInputs): Reminder[] {
   return [...liveReminders, ...fullMoonReminders]
     .sort((first, second) => first.date.getTime() - second.date.getTime())
     .slice(0, MAX_REMINDER_COUNT);
+}
+
+/**
+ * Returns an alert for each session that is on although none of its reminders has fired, because
+ * it started early or was announced after the previous sync.
+ */
+export function listOnNowAlerts(
+  sessions: LiveSession[],
+  firedIds: Set<string>,
+  serverNowMs: number,
+): LocalNotification[] {
+  return sessions
+    .filter(({ startsAt }) => Date.parse(startsAt) <= serverNowMs)
+    .filter(({ id }) => ![...firedIds].some((firedId) => firedId.startsWith(`liveSession:${id}:`)))
+    .map(({ id, title }) => ({
+      id: `liveSession:${id}:onNow`,
+      kind: 'liveSession',
+      targetId: id,
+      title: 'A live sale is on now',
+      body: title,
+    }));
 }

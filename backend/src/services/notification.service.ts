@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
-import { desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { devices } from '../models/device.model.ts';
+import { liveReservations } from '../models/liveReservation.model.ts';
 import { customerNotifications } from '../models/notification.model.ts';
 import type {
   NotificationContent,
@@ -15,14 +16,36 @@ const NOTIFICATION_RETENTION_DAYS = 30;
 
 const getNotificationsQuery = memoizeByDatabase((database) => {
   const { id, kind, targetId, title, body, createdAt, customerId } = customerNotifications;
+  // "You claimed…" is false once the reservation is purchased, removed or expired.
+  const isCurrent = or(
+    isNull(liveReservations.id),
+    inArray(liveReservations.status, ['active', 'cancelled']),
+  );
   return database
     .select({ id, kind, targetId, title, body, createdAt })
     .from(customerNotifications)
-    .where(eq(customerId, sql.placeholder('customerId')))
+    .leftJoin(liveReservations, eq(liveReservations.id, targetId))
+    .where(and(eq(customerId, sql.placeholder('customerId')), isCurrent))
     .orderBy(desc(createdAt))
     .limit(MAX_LISTED_NOTIFICATION_COUNT)
     .prepare();
 });
+
+function deleteTargetNotifications(
+  context: AppContext,
+  customerId: string,
+  targetId: string,
+): void {
+  context.database
+    .delete(customerNotifications)
+    .where(
+      and(
+        eq(customerNotifications.customerId, customerId),
+        eq(customerNotifications.targetId, targetId),
+      ),
+    )
+    .run();
+}
 
 /** Call it in the transaction that makes the change, so that both are stored or neither is. */
 export function queueCustomerNotification(
@@ -30,6 +53,10 @@ export function queueCustomerNotification(
   customerId: string,
   content: NotificationContent,
 ): void {
+  // A reservation's cancellation replaces its confirmation.
+  if (content.kind === 'liveReservation') {
+    deleteTargetNotifications(context, customerId, content.targetId);
+  }
   context.database
     .insert(customerNotifications)
     .values({ ...content, id: randomUUID(), customerId, createdAt: context.getNow().toISOString() })

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { isAxiosError } from 'axios';
 import isEqual from 'fast-deep-equal';
 import {
@@ -6,10 +5,11 @@ import {
   writeRegisteredCrystalIds,
 } from '@/database/deviceRegistrationRepository';
 import { selectStockAlertCrystalIds } from '@/store/collection/wishlistSlice';
+import { createSerialQueue } from '@/store/serialQueue';
 import type { AppThunk } from '@/store/types';
 
 // Each request replaces the whole list, so they must reach the server in order.
-const registrationMutex = new Mutex();
+const enqueueRegistration = createSerialQueue();
 
 /** Marks the server's subscriptions as unknown, so that the next sync sends them. */
 export function invalidateDeviceRegistration(): AppThunk {
@@ -22,23 +22,22 @@ export function invalidateDeviceRegistration(): AppThunk {
  * an alert on. Resolves to whether the server has the current list.
  */
 export function syncDeviceRegistration(installationId: string): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, { database, httpClient, pushGateway }) =>
-    registrationMutex.runExclusive(async () => {
-      const registeredIds = await database.runTransaction(readRegisteredCrystalIds);
-      const crystalIds = [...selectStockAlertCrystalIds(getState())].sort();
-      if (isEqual(crystalIds, registeredIds)) return true;
+  return enqueueRegistration(async (dispatch, getState, { database, httpClient, pushGateway }) => {
+    const registeredIds = await database.runTransaction(readRegisteredCrystalIds);
+    const crystalIds = [...selectStockAlertCrystalIds(getState())].sort();
+    if (isEqual(crystalIds, registeredIds)) return true;
 
-      // The server may apply a request whose response is lost.
-      await dispatch(invalidateDeviceRegistration());
-      try {
-        await pushGateway.registerDevice(httpClient, { installationId, crystalIds });
-      } catch (error) {
-        if (isAxiosError(error)) return false;
-        throw error;
-      }
-      await database.runTransaction((transaction) =>
-        writeRegisteredCrystalIds(transaction, crystalIds),
-      );
-      return true;
-    });
+    // The server may apply a request whose response is lost.
+    await dispatch(invalidateDeviceRegistration());
+    try {
+      await pushGateway.registerDevice(httpClient, { installationId, crystalIds });
+    } catch (error) {
+      if (isAxiosError(error)) return false;
+      throw error;
+    }
+    await database.runTransaction((transaction) =>
+      writeRegisteredCrystalIds(transaction, crystalIds),
+    );
+    return true;
+  });
 }

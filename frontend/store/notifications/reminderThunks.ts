@@ -1,16 +1,16 @@
-import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 import { readLiveEvents, replaceLiveEvents } from '@/database/liveEventRepository';
 import { deleteLogEntry, readFiredIds, writeLogEntry } from '@/database/notificationLogRepository';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectClockOffsetMs } from '@/store/live/serverClock';
+import { createSerialQueue } from '@/store/serialQueue';
 import { selectSettings } from '@/store/settingsSlice';
 import type { AppThunk } from '@/store/types';
 import type { LiveEvent, Reminder } from '@/types/notification';
 import { listExpectedReminders } from '@/utils/reminders';
 
 // An earlier run must not schedule a reminder that a later run has already ruled out.
-const reconcileMutex = new Mutex();
+const enqueueScheduling = createSerialQueue();
 
 function computeExpectedReminders(): AppThunk<Promise<Reminder[]>> {
   return async (_dispatch, getState, { database }) => {
@@ -46,32 +46,30 @@ function cancelReminder(id: string): AppThunk {
 
 /** Makes the device's pending notifications match the expected reminders. It sends no request. */
 export function reconcileReminders(): AppThunk {
-  return (dispatch, _getState, { pushGateway }) =>
-    reconcileMutex.runExclusive(async () => {
-      const expectedReminders = await dispatch(computeExpectedReminders());
-      const scheduledReminders = await pushGateway.listScheduled();
-      const expectedIds = new Set(expectedReminders.map(({ id }) => id));
+  return enqueueScheduling(async (dispatch, _getState, { pushGateway }) => {
+    const expectedReminders = await dispatch(computeExpectedReminders());
+    const scheduledReminders = await pushGateway.listScheduled();
+    const expectedIds = new Set(expectedReminders.map(({ id }) => id));
 
-      for (const { id } of scheduledReminders) {
-        if (!expectedIds.has(id)) await dispatch(cancelReminder(id));
-      }
-      if (!(await pushGateway.hasPermission())) return;
-      for (const reminder of expectedReminders) {
-        const isScheduled = scheduledReminders.some((scheduled) => isEqual(scheduled, reminder));
-        if (!isScheduled && reminder.date > new Date()) await dispatch(scheduleReminder(reminder));
-      }
-    });
+    for (const { id } of scheduledReminders) {
+      if (!expectedIds.has(id)) await dispatch(cancelReminder(id));
+    }
+    if (!(await pushGateway.hasPermission())) return;
+    for (const reminder of expectedReminders) {
+      const isScheduled = scheduledReminders.some((scheduled) => isEqual(scheduled, reminder));
+      if (!isScheduled && reminder.date > new Date()) await dispatch(scheduleReminder(reminder));
+    }
+  });
 }
 
 /** A force stop on Android clears the app's alarms, but their reminders are still listed. */
 export function rescheduleListedReminders(): AppThunk {
-  return (dispatch, _getState, { pushGateway }) =>
-    reconcileMutex.runExclusive(async () => {
-      if (!(await pushGateway.hasPermission())) return;
-      for (const reminder of await pushGateway.listScheduled()) {
-        await dispatch(scheduleReminder(reminder));
-      }
-    });
+  return enqueueScheduling(async (dispatch, _getState, { pushGateway }) => {
+    if (!(await pushGateway.hasPermission())) return;
+    for (const reminder of await pushGateway.listScheduled()) {
+      await dispatch(scheduleReminder(reminder));
+    }
+  });
 }
 
 /**

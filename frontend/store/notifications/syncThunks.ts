@@ -1,30 +1,18 @@
 import { subDays } from 'date-fns/subDays';
-import { extendedLiveApi, liveApi } from '@/api/liveApi';
 import { deleteLogEntriesBefore } from '@/database/notificationLogRepository';
 import { loadSession } from '@/store/account/sessionThunks';
 import { loadCollectionRecords } from '@/store/collection/recordThunks';
 import { selectStartupStatus } from '@/store/lifecycleSlice';
 import { loadCachedQueries } from '@/store/queryPersistence';
-import { loadSettings, selectSettings } from '@/store/settingsSlice';
+import { loadSettings } from '@/store/settingsSlice';
 import type { AppThunk } from '@/store/types';
+import { syncLiveReservations, syncLiveSessions } from './liveThunks';
 import { checkNotificationPermission } from './permissionSlice';
-import { FETCH_ONCE } from './queryOptions';
 import { syncCustomerNotifications, syncStockAlerts } from './queueThunks';
 import { reconcileReminders } from './reminderThunks';
 
 /** Longer than the server keeps any notification. */
 const LOG_RETENTION_DAYS = 120;
-
-function fetchLiveSchedule(): AppThunk {
-  return async (dispatch, getState) => {
-    if (!selectSettings(getState()).liveReminders) return;
-    await Promise.all([
-      dispatch(liveApi.endpoints.listUpcomingLiveSessions.initiate(undefined, FETCH_ONCE)),
-      // For the clock offset.
-      dispatch(extendedLiveApi.endpoints.getNextLiveSession.initiate(undefined, FETCH_ONCE)),
-    ]);
-  };
-}
 
 /** Brings the reminders and both queues up to date. A failed request leaves its part unchanged. */
 export function syncNotifications(): AppThunk {
@@ -35,13 +23,12 @@ export function syncNotifications(): AppThunk {
     if (!isPermissionGranted) return dispatch(syncStockAlerts());
 
     await Promise.all([
-      dispatch(fetchLiveSchedule()),
+      dispatch(syncLiveSessions()),
+      dispatch(syncLiveReservations()),
       dispatch(syncCustomerNotifications()),
       dispatch(syncStockAlerts()),
       backgroundTask.scheduleRuns(),
     ]);
-    // A listener stores each response, and a background run must not end before it is applied.
-    await dispatch(reconcileReminders());
     await database.runTransaction((transaction) =>
       deleteLogEntriesBefore(transaction, subDays(new Date(), LOG_RETENTION_DAYS)),
     );

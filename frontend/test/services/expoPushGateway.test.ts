@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -81,6 +82,12 @@ it('cancels a reminder by its id', async () => {
   await gateway.cancelLocal('id-1');
 
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('id-1');
+});
+
+it('dismisses the notifications that are on display', async () => {
+  await gateway.dismissPresented();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 it('creates channels before the permission prompt, on Android only', async () => {

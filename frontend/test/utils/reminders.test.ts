@@ -31,7 +31,7 @@ function listTimes(inputs) {
 
 describe('a live session', () => {
   const liveEvents = [SESSION_AT_7_PM];
-  const firedIds = ['liveSession:session-1'];
+  const firedIds = listReminders({ liveEvents }).map(({ id }) => id);
 
   it('has a reminder at its start minus the lead time', () => {
     expect(listTimes({ liveEvents })).toEqual([createTimestamp('18:30')]);
@@ -75,6 +75,21 @@ describe('a live session', () => {
     expect(times).toEqual([createTimestamp('20:30')]);
   });
 
+  it.each(['18:50', '19:10'])(
+    'has a reminder at the start when it moves to %s after the first one fired',
+    (clockTime) => {
+      const movedEvent = { ...SESSION_AT_7_PM, occursAt: createTimestamp(clockTime) };
+
+      const times = listTimes({
+        liveEvents: [movedEvent],
+        firedIds,
+        now: createTimestamp('18:45'),
+      });
+
+      expect(times).toEqual([movedEvent.occursAt]);
+    },
+  );
+
   it('has an earlier reminder on a device whose clock is slow', () => {
     expect(listTimes({ liveEvents, clockOffsetMs: 10 * 60_000 })).toEqual([
       createTimestamp('18:20'),
@@ -93,6 +108,16 @@ describe('a live reservation', () => {
     expect(listReminders(inputs)).toMatchObject([
       { title: 'Your claim is held until 9 pm', body: 'Check out to keep Fluorite cubes.' },
     ]);
+  });
+
+  it('has another reminder when its deadline is extended after the first one fired', () => {
+    const times = listTimes({
+      liveEvents: [{ ...DEADLINE_AT_9_PM, occursAt: createTimestamp('22:00') }],
+      firedIds: listReminders(inputs).map(({ id }) => id),
+      now: createTimestamp('20:30'),
+    });
+
+    expect(times).toEqual([createTimestamp('21:45')]);
   });
 
   it('has a reminder 15 minutes before a deadline that is under two hours away', () => {
