@@ -29,7 +29,7 @@ CREATE TABLE `backup_items` (
 	FOREIGN KEY (`customer_id`) REFERENCES `backups`(`customer_id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `backup_items_deleted` ON `backup_items` (`customer_id`,`deleted_at`,`id`);--> statement-breakpoint
+CREATE INDEX `backup_items_deleted` ON `backup_items` (`customer_id`,`deleted_at`,`id`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `backup_wishlist_items` (
 	`customer_id` text NOT NULL,
 	`crystal_id` text NOT NULL,

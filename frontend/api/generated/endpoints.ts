@@ -632,8 +632,14 @@ export type BackupPage = {
 };
 export type BackupSummary = {
   backedUpAt: string | null;
-  itemIds: string[];
-  wishlistCrystalIds: string[];
+  /** The updatedAt of each item, by id. */
+  itemVersions: {
+    [key: string]: string;
+  };
+  /** The updatedAt of each entry, by crystalId. */
+  wishlistVersions: {
+    [key: string]: string;
+  };
 };
 export type BackupMergeResult = {
   items: BackupItem[];
