@@ -39,6 +39,10 @@ export const basketLines = sqliteTable(
   },
   (table) => [
     index('basket_lines_customer').on(table.customerId),
+    index('basket_lines_product').on(table.productId),
+    index('basket_lines_live_session')
+      .on(table.liveSessionId)
+      .where(sql`live_session_id is not null`),
     uniqueIndex('basket_lines_live_reservation')
       .on(table.liveReservationId)
       .where(sql`live_reservation_id is not null`),

@@ -41,6 +41,7 @@ export const products = sqliteTable(
     ] as const;
     return [
       index('products_list').on(...listColumns),
+      index('products_price').on(table.priceMinor),
       index('products_crystal_list').on(table.crystalId, ...listColumns),
       index('products_delivery_list').on(table.deliveryName, ...listColumns),
       index('products_in_stock_list')

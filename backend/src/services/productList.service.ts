@@ -19,6 +19,10 @@ import {
 
 const PAGE_SIZE = 24;
 const NEW_PRODUCT_DAYS = 14;
+/** Sorting up to this many matches is faster than scanning the list for them. */
+const MAX_SORTED_ROW_COUNT = 200;
+
+const isBelowPriceLimit = lt(products.priceMinor, sql.placeholder('priceBelowMinor'));
 
 const CONDITIONS_BY_FILTER = {
   searchPrefix: and(
@@ -30,7 +34,9 @@ const CONDITIONS_BY_FILTER = {
   crystalIds: sql`${products.crystalId} in
     (select value from json_each(${sql.placeholder('crystalIds')}))`,
   deliveryName: eq(products.deliveryName, sql.placeholder('deliveryName')),
-  priceBelowMinor: lt(products.priceMinor, sql.placeholder('priceBelowMinor')),
+  priceBelowMinor: isBelowPriceLimit,
+  // Matches the same rows as `priceBelowMinor`, but makes SQLite start from the price index.
+  usePriceIndex: sql`${products}.rowid in (select rowid from ${products} where ${isBelowPriceLimit})`,
   inStockOnly: gt(products.stockOnHand, products.reservedStock),
 };
 
@@ -76,6 +82,22 @@ function getListQuery(database: Database, filterNames: FilterName[]): ListQuery 
   return query;
 }
 
+const getPriceSampleQuery = memoizeByDatabase((database) =>
+  database
+    .select({ priceMinor: products.priceMinor })
+    .from(products)
+    .orderBy(products.priceMinor)
+    .limit(1)
+    .offset(MAX_SORTED_ROW_COUNT)
+    .prepare(),
+);
+
+/** Returns whether at most `MAX_SORTED_ROW_COUNT` products cost less than `priceBelowMinor`. */
+function isPriceLimitSelective(context: AppContext, priceBelowMinor: number): boolean {
+  const sample = getPriceSampleQuery(context.database).get();
+  return !sample || priceBelowMinor <= sample.priceMinor;
+}
+
 function getFilterValues(context: AppContext, query: ProductQuery): Record<FilterName, unknown> {
   const search = query.search ? parseProductSearch(context, query.search) : null;
   return {
@@ -84,6 +106,7 @@ function getFilterValues(context: AppContext, query: ProductQuery): Record<Filte
     crystalIds: query.crystalId && JSON.stringify(query.crystalId),
     deliveryName: query.deliveryName,
     priceBelowMinor: query.priceBelowMinor,
+    usePriceIndex: query.priceBelowMinor && isPriceLimitSelective(context, query.priceBelowMinor),
     inStockOnly: query.inStockOnly,
   };
 }

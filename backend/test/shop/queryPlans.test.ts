@@ -28,7 +28,7 @@ function isTableScan(step) {
 describe('query plans', () => {
   it.each([
     [{}, 'products_list'],
-    [{ newOnly: true, priceBelowMinor: 2000 }, 'products_list'],
+    [{ newOnly: true }, 'products_list'],
     [{ inStockOnly: true }, 'products_in_stock_list'],
     [{ crystalId: ['amethyst', 'pyrite'] }, 'products_crystal_list'],
     [{ crystalId: ['amethyst'], inStockOnly: true }, 'products_crystal_list'],
@@ -40,6 +40,30 @@ describe('query plans', () => {
     const steps = listPlanSteps(context, () => listProducts(context, null, query));
 
     expect(steps).toContainEqual(expect.stringContaining(expectedIndex));
+  });
+
+  it.each([
+    ['none', 1000, 'INTEGER PRIMARY KEY'],
+    ['all', 1001, 'products_list'],
+  ])(
+    'list products when %s of 201 cost below %i through %s',
+    (_share, priceBelowMinor, expectedIndex) => {
+      const context = createTestContext();
+      for (let index = 0; index < 201; index++) createProduct(context, { priceMinor: 1000 });
+
+      const steps = listPlanSteps(context, () => listProducts(context, null, { priceBelowMinor }));
+
+      expect(steps).toContainEqual(expect.stringContaining(expectedIndex));
+    },
+  );
+
+  it.each(['product_id', 'live_session_id'])('find basket lines by %s without a scan', (column) => {
+    const context = createTestContext();
+    const statement = `select * from basket_lines where ${column} = 'id'`;
+
+    const steps = listPlanSteps(context, () => context.database.$client.prepare(statement));
+
+    expect(steps).toEqual([expect.stringContaining('USING INDEX')]);
   });
 
   it('scan no table from basket to refund', () => {
