@@ -1,15 +1,4 @@
-import type { Habit } from '@/api/generated/endpoints';
-import type { IllustratedCrystal } from '@/utils/illustration/types';
-
-/** `id` seeds the drawing and selects its variant; it need not exist in the catalogue. */
-function createSpecimen(
-  id: string,
-  habit: Habit,
-  primary: string,
-  secondary: string,
-): IllustratedCrystal {
-  return { id, habit, lustre: 'vitreous', illustrationColours: { primary, secondary } };
-}
+import { createSpecimen } from '@/utils/illustration/specimen';
 
 /** The pictures for the answers that choose a colour or a shape. */
 export const CRYSTAL_ARTWORK = {
