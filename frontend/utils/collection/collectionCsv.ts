@@ -7,10 +7,14 @@ const COLUMN_NAMES = ['Name', 'Crystal', 'Acquired', 'Price paid (£)', 'Photos'
 const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/;
 /** Text such as "007" or "3/4", which a spreadsheet would turn into a number or a date. */
 const NUMERIC_TEXT_PATTERN = /^[£(.]?\d[\d\s.,:/%)e-]*$/i;
+const MONTH_PATTERN =
+  /\b(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)(r?uary|ch|il|e|y|ust|ober|ember)?\b/i;
 
 // Papa Parse's escapeFormulae option applies to every column, so it would mark dates and prices too.
 function escapeUserText(text: string): string {
-  return FORMULA_PATTERN.test(text) || NUMERIC_TEXT_PATTERN.test(text) ? `'${text}` : text;
+  // A spreadsheet reads a month's name as its number, which makes "May 2026" a date.
+  const isNumeric = /\d/.test(text) && NUMERIC_TEXT_PATTERN.test(text.replace(MONTH_PATTERN, '1'));
+  return FORMULA_PATTERN.test(text) || isNumeric ? `'${text}` : text;
 }
 
 export function createCollectionCsv(entries: CollectionEntry[]): string {

@@ -43,8 +43,14 @@ it.each([
   '=1+1\nsecond line',
   '007',
   '3/4',
+  'May 2026',
+  '3 September 2025',
 ])('marks %j as text', (notes) => {
   expect(exportRow({ notes }).Notes).toBe(`'${notes}`);
+});
+
+it.each(['Marcasite 2', 'May', 'Bought in May 2026'])('leaves %j unmarked', (notes) => {
+  expect(exportRow({ notes }).Notes).toBe(notes);
 });
 
 it('marks a name that is a formula as text', () => {
