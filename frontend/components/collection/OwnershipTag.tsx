@@ -8,6 +8,8 @@ import { selectOwnership } from '@/store/collection/ownership';
 const TAG_PROPS = {
   owned: { label: 'Owned', tone: 'success', icon: Check },
   wished: { label: 'On your wishlist', tone: 'accent', icon: Heart },
+  // With an icon, it would wrap on a product card at 320 points.
+  ownedAndWished: { label: 'Owned · Wishlist', tone: 'success' },
 } as const;
 
 interface OwnershipTagProps {

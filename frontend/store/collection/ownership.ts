@@ -2,11 +2,11 @@ import type { RootState } from '@/store/types';
 import { selectOwnedCrystalIds } from './collectionSlice';
 import { selectIsCrystalWished } from './wishlistSlice';
 
-type Ownership = 'owned' | 'wished';
+type Ownership = 'owned' | 'wished' | 'ownedAndWished';
 
-/** `wished` takes precedence, because someone who owns a crystal can still want another. */
 export function selectOwnership(state: RootState, crystalId: string | null): Ownership | null {
   if (crystalId === null) return null;
-  if (selectIsCrystalWished(state, crystalId)) return 'wished';
-  return selectOwnedCrystalIds(state).has(crystalId) ? 'owned' : null;
+  const isOwned = selectOwnedCrystalIds(state).has(crystalId);
+  if (selectIsCrystalWished(state, crystalId)) return isOwned ? 'ownedAndWished' : 'wished';
+  return isOwned ? 'owned' : null;
 }

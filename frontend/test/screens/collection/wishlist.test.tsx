@@ -6,6 +6,7 @@ import { buildPage, buildProduct } from '@/test/support/shopFactories';
 const location = '/collection?tab=wishlist';
 const SWITCH_NAME = 'Tell me when Amethyst comes in';
 
+const addAmethystItem = (device) => device.addItem({ crystalId: 'amethyst' });
 const addAmethystToWishlist = (device) => device.store.dispatch(addToWishlist('amethyst'));
 
 function listAmethystProducts({ query }) {
@@ -105,8 +106,12 @@ describe('stock alert', () => {
 });
 
 it.each([
-  ['Owned', (device) => device.addItem({ crystalId: 'amethyst' })],
+  ['Owned', addAmethystItem],
   ['On your wishlist', addAmethystToWishlist],
+  [
+    'Owned · Wishlist',
+    (device) => Promise.all([addAmethystItem(device), addAmethystToWishlist(device)]),
+  ],
 ])('marks a guide row as "%s"', async (expectedLabel, prepareDevice) => {
   await renderCollection({ location: '/', prepareDevice });
 
