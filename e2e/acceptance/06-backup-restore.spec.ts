@@ -34,7 +34,7 @@ test('acceptance check 6: three items come back with their photos after a reinst
   await launchApp(newPage, '/sign-in');
   await submitSignIn(newPage, TEST_CUSTOMERS.isla);
   await newPage.getByRole('tab', { name: 'Collection' }).click();
-  await newPage.getByRole('button', { name: 'Restore', exact: true }).click();
+  await newPage.getByRole('button', { name: 'Restore now' }).click();
 
   for (const { name, photoWidth } of ITEMS) {
     await expect.poll(() => getPhotoWidth(newPage, name)).toBe(photoWidth);

@@ -29,7 +29,7 @@ export const backupItems = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.customerId, table.id] }),
-    index('backup_items_deleted').on(table.customerId, table.deletedAt, table.id),
+    index('backup_items_deleted').on(table.customerId, table.deletedAt, table.id, table.updatedAt),
   ],
 );
 

@@ -8,7 +8,7 @@ import type {
   BackupPage,
   BackupSummary,
 } from '../validators/backup.validator.ts';
-import { listItemIds, listItems, saveItems } from './backupItem.service.ts';
+import { getItemVersions, listItems, saveItems } from './backupItem.service.ts';
 import { deleteCustomerPhotos } from './backupPhoto.service.ts';
 import { listWishlistItems, saveWishlistItems } from './backupWishlist.service.ts';
 
@@ -53,10 +53,12 @@ export function getBackupSummary(context: AppContext, customerId: string): Backu
     .get();
   return {
     backedUpAt: backup?.backedUpAt ?? null,
-    itemIds: listItemIds(context, customerId),
-    wishlistCrystalIds: listWishlistItems(context, customerId)
-      .filter(({ deletedAt }) => deletedAt === null)
-      .map(({ crystalId }) => crystalId),
+    itemVersions: getItemVersions(context, customerId),
+    wishlistVersions: Object.fromEntries(
+      listWishlistItems(context, customerId)
+        .filter(({ deletedAt }) => deletedAt === null)
+        .map(({ crystalId, updatedAt }) => [crystalId, updatedAt]),
+    ),
   };
 }
 

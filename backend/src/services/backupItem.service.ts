@@ -102,12 +102,12 @@ export function listItems(context: AppContext, customerId: string, cursor = ''):
   };
 }
 
-/** Omits tombstones. */
-export function listItemIds(context: AppContext, customerId: string): string[] {
-  return context.database
-    .select({ id: backupItems.id })
+/** Returns the `updatedAt` of each item by id, omitting tombstones. */
+export function getItemVersions(context: AppContext, customerId: string): Record<string, string> {
+  const rows = context.database
+    .select({ id: backupItems.id, updatedAt: backupItems.updatedAt })
     .from(backupItems)
     .where(and(eq(customerIdColumn, customerId), isNull(backupItems.deletedAt)))
-    .all()
-    .map(({ id }) => id);
+    .all();
+  return Object.fromEntries(rows.map(({ id, updatedAt }) => [id, updatedAt]));
 }

@@ -95,11 +95,13 @@ export const backupPageSchema = backupContentSchema
   .meta({ id: 'BackupPage' });
 export type BackupPage = z.infer<typeof backupPageSchema>;
 
+const versionsSchema = z.record(z.string(), z.string());
+
 export const backupSummarySchema = z
   .object({
     backedUpAt: z.iso.datetime().nullable(),
-    itemIds: z.array(z.string()),
-    wishlistCrystalIds: z.array(z.string()),
+    itemVersions: versionsSchema.describe('The updatedAt of each item, by id.'),
+    wishlistVersions: versionsSchema.describe('The updatedAt of each entry, by crystalId.'),
   })
   .meta({ id: 'BackupSummary' });
 export type BackupSummary = z.infer<typeof backupSummarySchema>;

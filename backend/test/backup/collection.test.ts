@@ -106,7 +106,11 @@ describe('PUT /backup/collection', () => {
     const response = await client.sendChanges({ items }).expect(409);
 
     expect(response.body.code).toBe('PHOTO_MISSING');
-    expect(await client.getSummary()).toMatchObject({ backedUpAt: null, itemIds: [] });
+    expect(await client.getSummary()).toEqual({
+      backedUpAt: null,
+      itemVersions: {},
+      wishlistVersions: {},
+    });
   });
 
   it.each([
@@ -145,21 +149,21 @@ describe('GET /backup', () => {
 });
 
 describe('GET /backup/summary', () => {
-  it('lists what a restore would add, without tombstones', async () => {
+  it('lists the version of each record, without tombstones', async () => {
     const { client } = await startBackupServer();
     const item = buildItem();
     await client.sendChanges({
       items: [item, buildItem({ deletedAt: TEST_START_TIME })],
       wishlist: [
-        buildWishlistItem({ crystalId: 'larimar' }),
+        buildWishlistItem({ crystalId: 'larimar', updatedAt: TEST_START_TIME }),
         buildWishlistItem({ crystalId: 'jet', deletedAt: TEST_START_TIME }),
       ],
     });
 
     expect(await client.getSummary()).toEqual({
       backedUpAt: TEST_START_TIME,
-      itemIds: [item.id],
-      wishlistCrystalIds: ['larimar'],
+      itemVersions: { [item.id]: item.updatedAt },
+      wishlistVersions: { larimar: TEST_START_TIME },
     });
   });
 });

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AccountChangeSheet } from '@/components/collection/backup/AccountChangeSheet';
+import { BackupHost } from '@/components/collection/backup/BackupHost';
 import { CollectionMenuButton } from '@/components/collection/CollectionMenuButton';
 import { CrystalPicker } from '@/components/collection/CrystalPicker';
 import { CollectionGrid } from '@/components/collection/grid/CollectionGrid';
@@ -74,7 +74,7 @@ export default function CollectionScreen(): ReactNode {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      <AccountChangeSheet />
+      <BackupHost />
     </Screen>
   );
 }

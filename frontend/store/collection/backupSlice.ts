@@ -17,13 +17,20 @@ export type Transfer =
   | { kind: TransferKind; status: 'running'; progress: TransferProgress }
   | { kind: TransferKind; status: 'failed'; errorMessage: string };
 
+/** How many of the backup's records the device lacked at sign-in. */
+export interface RestoreOffer {
+  itemCount: number;
+  wishlistCount: number;
+}
+
 interface BackupState {
   /** The customer whose backup this device last used. It outlives a sign-out. */
   customerId: string | null;
   transfer: Transfer | null;
+  restoreOffer: RestoreOffer | null;
 }
 
-const initialState: BackupState = { customerId: null, transfer: null };
+const initialState: BackupState = { customerId: null, transfer: null, restoreOffer: null };
 
 export const backupSlice = createSlice({
   name: 'backup',
@@ -32,8 +39,12 @@ export const backupSlice = createSlice({
     backupAccountLoaded(state, action: PayloadAction<string | null>) {
       state.customerId = action.payload;
     },
+    restoreOfferChanged(state, action: PayloadAction<RestoreOffer | null>) {
+      state.restoreOffer = action.payload;
+    },
     transferChanged(state, action: PayloadAction<Transfer | null>) {
       state.transfer = action.payload;
+      state.restoreOffer = null;
     },
     transferProgressed(state, action: PayloadAction<TransferProgress>) {
       if (state.transfer?.status === 'running') state.transfer.progress = action.payload;
@@ -41,17 +52,26 @@ export const backupSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addMatcher(isAccountChange, (state) => {
+      state.restoreOffer = null;
       // A running transfer clears itself once it has stopped.
       if (state.transfer?.status !== 'running') state.transfer = null;
     }),
   selectors: {
     selectBackupCustomerId: (state) => state.customerId,
+    selectRestoreOffer: (state) => state.restoreOffer,
     selectTransfer: (state) => state.transfer,
+    selectIsTransferRunning: (state) => state.transfer?.status === 'running',
   },
 });
 
-export const { backupAccountLoaded, transferChanged, transferProgressed } = backupSlice.actions;
-export const { selectBackupCustomerId, selectTransfer } = backupSlice.selectors;
+export const { backupAccountLoaded, restoreOfferChanged, transferChanged, transferProgressed } =
+  backupSlice.actions;
+export const {
+  selectBackupCustomerId,
+  selectRestoreOffer,
+  selectTransfer,
+  selectIsTransferRunning,
+} = backupSlice.selectors;
 
 export const selectCollectionRecords = createSelector(
   [selectCollectionItemsWithTombstones, selectWishlistItemsWithTombstones],

@@ -12,16 +12,29 @@ import { mergeServerRecords } from './recordThunks';
 
 const BATCH_SIZE = 50;
 const REFUSAL_STATUSES = [400, 409, 413];
-const QUOTA_ERROR_CODES = ['BACKUP_STORAGE_FULL', 'BACKUP_LIMIT_EXCEEDED'];
+const LIMIT_ERROR_CODE = 'BACKUP_LIMIT_EXCEEDED';
+const QUOTA_ERROR_CODES = ['BACKUP_STORAGE_FULL', LIMIT_ERROR_CODE];
 const PHOTO_ERROR_CODES = ['PHOTO_MISSING', 'INVALID_IMAGE'];
 
 interface BackupRun {
   client: BackupClient;
+  /** The items that the backup held when this run began. */
+  existingItemIds: Set<string>;
   progress: TransferProgress;
   /** Why the server refused each item that it refused. The backup continues without them. */
   refusalsByItemId: Map<string, ApiError>;
   /** Set once the account has no room for photos, after which no upload is attempted. */
   quotaRefusal: ApiError | null;
+  /** Set once the account has no room for items, after which no new item is attempted. */
+  isItemLimitReached: boolean;
+}
+
+function isNewItem(run: BackupRun, item: CollectionItem): boolean {
+  return !run.existingItemIds.has(item.id);
+}
+
+function isOverItemLimit(run: BackupRun, item: CollectionItem): boolean {
+  return run.isItemLimitReached && isNewItem(run, item);
 }
 
 /** Resolves to the error if the server refused the request's content. Other failures reject. */
@@ -46,16 +59,24 @@ function sendRecords(client: BackupClient, { items, wishlist }: CollectionRecord
   };
 }
 
+function sendItem(run: BackupRun, item: CollectionItem): AppThunk {
+  return async (dispatch) => {
+    if (isOverItemLimit(run, item)) return;
+    const records = { items: [item], wishlist: [] };
+    const refusal = await catchRefusal(dispatch(sendRecords(run.client, records)));
+    if (!refusal) return;
+    run.refusalsByItemId.set(item.id, refusal);
+    if (refusal.code === LIMIT_ERROR_CODE && isNewItem(run, item)) run.isItemLimitReached = true;
+  };
+}
+
 /** The server stores all of a batch or none, so a refused batch is sent again item by item. */
 function sendItems(run: BackupRun, items: CollectionItem[]): AppThunk {
   return async (dispatch) => {
     if (items.length === 0) return;
     const refusal = await catchRefusal(dispatch(sendRecords(run.client, { items, wishlist: [] })));
     if (!refusal) return;
-    for (const item of items) {
-      if (items.length === 1) run.refusalsByItemId.set(item.id, refusal);
-      else await dispatch(sendItems(run, [item]));
-    }
+    for (const item of items) await dispatch(sendItem(run, item));
   };
 }
 
@@ -119,12 +140,20 @@ export function backUpRecords(
     const tombstones = items.filter((item) => item.deletedAt !== null);
     const changedItems = items.filter((item) => item.deletedAt === null);
     const progress = { completedCount: 0, totalCount: changedItems.length };
-    const run: BackupRun = { client, progress, refusalsByItemId: new Map(), quotaRefusal: null };
+    const run: BackupRun = {
+      client,
+      existingItemIds: new Set(Object.keys(summary.itemVersions)),
+      progress,
+      refusalsByItemId: new Map(),
+      quotaRefusal: null,
+      isItemLimitReached: false,
+    };
     dispatch(transferProgressed(progress));
 
     // Deletions go first, because they make room in an account that is at its limit.
     for (const batch of splitIntoBatches([...tombstones, ...changedItems], BATCH_SIZE)) {
-      await dispatch(backUpBatch(run, batch));
+      const acceptableItems = batch.filter((item) => !isOverItemLimit(run, item));
+      await dispatch(backUpBatch(run, acceptableItems));
     }
     // Sent even if empty, so that the server records the time of this backup.
     await dispatch(sendRecords(client, { items: [], wishlist }));

@@ -1,19 +1,32 @@
+import isEqual from 'fast-deep-equal';
 import { readCollectionItem, writeCollectionItem } from '@/database/collectionItemRepository';
 import { deleteItemDraft } from '@/database/itemDraftRepository';
 import { showErrorToast } from '@/services/toast';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
-import type { ItemFields } from '@/types/collection';
+import type { CollectionItem, ItemFields } from '@/types/collection';
 import { createCollectionCsv } from '@/utils/collection/collectionCsv';
 import { sortEntries } from '@/utils/collection/collectionSearch';
 import {
   createItemTombstone,
   createItemVersion,
+  getItemFields,
   rebaseItemEdit,
 } from '@/utils/collection/itemChanges';
 import { formatLocalDate } from '@/utils/localDate';
 import { collectionItemsStored, selectCollectionEntries } from './collectionSlice';
 import { draftClosed } from './draftSlice';
+
+/** An edit that changes nothing keeps its `updatedAt`, so it cannot override another device's. */
+function applyItemEdit(
+  storedItem: CollectionItem,
+  initialFields: ItemFields,
+  editedFields: ItemFields,
+): CollectionItem {
+  const fields = rebaseItemEdit(initialFields, editedFields, storedItem);
+  if (isEqual(fields, getItemFields(storedItem))) return storedItem;
+  return createItemVersion(storedItem.id, fields, storedItem, new Date());
+}
 
 /** Creates or edits an item. Rejects, having changed nothing, if the write fails. */
 export function saveCollectionItem(
@@ -24,11 +37,10 @@ export function saveCollectionItem(
   return async (dispatch, _getState, { database }) => {
     const savedItem = await database.runTransaction(async (transaction) => {
       const storedItem = await readCollectionItem(transaction, id);
-      const fields =
+      const item =
         storedItem?.deletedAt === null
-          ? rebaseItemEdit(initialFields, editedFields, storedItem)
-          : editedFields;
-      const item = createItemVersion(id, fields, storedItem, new Date());
+          ? applyItemEdit(storedItem, initialFields, editedFields)
+          : createItemVersion(id, editedFields, storedItem, new Date());
       await writeCollectionItem(transaction, item);
       await deleteItemDraft(transaction, id);
       return item;

@@ -1,16 +1,17 @@
-import { addListener, removeListener } from '@reduxjs/toolkit';
+import { addListener, isAnyOf, removeListener } from '@reduxjs/toolkit';
 import { convertToApiError } from '@/api/apiError';
 import { createBackupClient, type BackupClient } from '@/api/backupClient';
 import { generatedApi, type BackupSummary } from '@/api/generated/endpoints';
 import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showErrorToast, showSuccessToast } from '@/services/toast';
+import { customerDataDeleted } from '@/store/account/accountActions';
 import { isAccountChange, selectCustomerId } from '@/store/account/sessionSlice';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
 import type { TransferKind } from '@/types/collection';
 import { describeStorageError } from '@/utils/collection/storageError';
-import { selectBackupCustomerId, selectTransfer, transferChanged } from './backupSlice';
+import { selectBackupCustomerId, selectIsTransferRunning, transferChanged } from './backupSlice';
 import { backUpRecords } from './backupThunks';
 import { loadCollectionRecords } from './recordThunks';
 import { restoreRecords } from './restoreThunks';
@@ -81,11 +82,17 @@ function reportOutcome(kind: TransferKind, errorMessage: string | null): AppThun
   };
 }
 
-/** Stops at a sign-in or sign-out, so that no request reaches an account other than `customerId`. */
+/**
+ * Stops at a sign-in or sign-out, so that no request reaches an account other than `customerId`,
+ * and when the customer erases their data, so that none is uploaded again.
+ */
 function runTransfer(kind: TransferKind, customerId: string): AppThunk {
   return async (dispatch, _getState, { httpClient }) => {
     const abortController = new AbortController();
-    const accountListener = { matcher: isAccountChange, effect: () => abortController.abort() };
+    const accountListener = {
+      matcher: isAnyOf(isAccountChange, customerDataDeleted),
+      effect: () => abortController.abort(),
+    };
     const client = createBackupClient(httpClient, abortController.signal);
 
     dispatch(
@@ -107,7 +114,7 @@ function runTransfer(kind: TransferKind, customerId: string): AppThunk {
 export function startTransfer(kind: TransferKind, { isAccountConfirmed = false } = {}): AppThunk {
   return async (dispatch, getState) => {
     const customerId = selectCustomerId(getState());
-    if (customerId === null || selectTransfer(getState())?.status === 'running') return;
+    if (customerId === null || selectIsTransferRunning(getState())) return;
     const isSameAccount = (selectBackupCustomerId(getState()) ?? customerId) === customerId;
     if (isSameAccount || isAccountConfirmed) await dispatch(runTransfer(kind, customerId));
     else dispatch(transferChanged({ kind, status: 'awaitingConfirmation' }));

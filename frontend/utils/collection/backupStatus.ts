@@ -13,23 +13,38 @@ export interface CollectionRecords {
 
 type CollectionRecord = CollectionItem | WishlistItem;
 
-/** Compares records with the keys that a backup lists, which exclude its tombstones. */
+interface RecordComparison<Version> {
+  pendingRecords: Version[];
+  unsavedCount: number;
+  restorableCount: number;
+  outdatedCount: number;
+}
+
+/** `backupVersions` has the `updatedAt` of each record in the backup by key, without tombstones. */
 function compareWithBackup<Version extends CollectionRecord>(
   records: Version[],
   getKey: (record: Version) => string,
-  backupKeys: string[] | undefined,
-): { pendingRecords: Version[]; unsavedCount: number; restorableCount: number } {
-  const backupKeySet = new Set(backupKeys);
-  const isInBackup = (record: Version): boolean => backupKeySet.has(getKey(record));
-  const wasErased = (record: Version): boolean =>
-    backupKeys !== undefined && !record.deletedAt && !isInBackup(record);
-  const pendingRecords = records.filter((record) => !record.backedUpAt || wasErased(record));
+  backupVersions: Record<string, string> | undefined,
+): RecordComparison<Version> {
+  const updatedAtByKey = new Map(Object.entries(backupVersions ?? {}));
+  const getBackupUpdatedAt = (record: Version): string => updatedAtByKey.get(getKey(record)) ?? '';
+  const isInBackup = (record: Version): boolean => updatedAtByKey.has(getKey(record));
+  const isOutdated = (record: Version): boolean => record.updatedAt < getBackupUpdatedAt(record);
+  // `backedUpAt` is wrong once the backup is erased, or the server returns to an older snapshot.
+  const isNewerThanBackup = (record: Version): boolean =>
+    backupVersions !== undefined &&
+    !record.deletedAt &&
+    record.updatedAt > getBackupUpdatedAt(record);
+  const pendingRecords = records.filter(
+    (record) => !record.backedUpAt || isNewerThanBackup(record),
+  );
   // If the backup lists a record whose deletion it has received, another device brought it back.
   const knownRecords = records.filter((record) => !(record.deletedAt && record.backedUpAt));
   return {
     pendingRecords,
     unsavedCount: pendingRecords.filter((record) => !record.deletedAt || isInBackup(record)).length,
-    restorableCount: backupKeySet.size - knownRecords.filter(isInBackup).length,
+    restorableCount: updatedAtByKey.size - knownRecords.filter(isInBackup).length,
+    outdatedCount: knownRecords.filter(isOutdated).length,
   };
 }
 
@@ -40,6 +55,8 @@ export interface BackupComparison {
   unsavedCount: number;
   restorableItemCount: number;
   restorableWishlistCount: number;
+  /** Counts the device's records of which the backup has a newer version. */
+  outdatedCount: number;
 }
 
 /** Without a `summary`, as for a guest, it relies on each record's `backedUpAt`. */
@@ -47,17 +64,18 @@ export function compareRecordsWithBackup(
   records: CollectionRecords,
   summary: BackupSummary | undefined,
 ): BackupComparison {
-  const items = compareWithBackup(records.items, (item) => item.id, summary?.itemIds);
+  const items = compareWithBackup(records.items, (item) => item.id, summary?.itemVersions);
   const wishlist = compareWithBackup(
     records.wishlist,
     (item) => item.crystalId,
-    summary?.wishlistCrystalIds,
+    summary?.wishlistVersions,
   );
   return {
     pendingRecords: { items: items.pendingRecords, wishlist: wishlist.pendingRecords },
     unsavedCount: items.unsavedCount + wishlist.unsavedCount,
     restorableItemCount: items.restorableCount,
     restorableWishlistCount: wishlist.restorableCount,
+    outdatedCount: items.outdatedCount + wishlist.outdatedCount,
   };
 }
 

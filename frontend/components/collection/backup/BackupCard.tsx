@@ -13,10 +13,12 @@ import { TransferFailureRow } from './TransferFailureRow';
 import { TransferProgressRow } from './TransferProgressRow';
 
 function describeRestorableContent(overview: BackupOverview): string | null {
-  const { restorableItemCount, undownloadedPhotoCount, restorableWishlistCount } = overview;
+  const { restorableItemCount, undownloadedPhotoCount, restorableWishlistCount, outdatedCount } =
+    overview;
   if (restorableItemCount > 0) return formatCount(restorableItemCount, 'piece');
   if (undownloadedPhotoCount > 0) return formatCount(undownloadedPhotoCount, 'photo');
   if (restorableWishlistCount > 0) return formatCount(restorableWishlistCount, 'wish', 'wishes');
+  if (outdatedCount > 0) return formatCount(outdatedCount, 'edit');
   return null;
 }
 

@@ -15,7 +15,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { useBackupOverview } from '@/hooks/useBackupOverview';
+import { useStartTransfer } from '@/hooks/useStartTransfer';
 import type { CollectionEntry } from '@/utils/collection/collectionEntries';
 import { formatCount } from '@/utils/counts';
 import { formatFullDate } from '@/utils/dateFormatting';
@@ -33,6 +35,7 @@ export function ItemArticle({
   undownloadedPhotoCount,
 }: ItemArticleProps): ReactNode {
   const router = useRouter();
+  const startTransfer = useStartTransfer();
   const isBackedUp = !useBackupOverview().pendingRecords.items.includes(item);
   return (
     <View className="gap-3 rounded-t-hero bg-background p-gutter">
@@ -55,6 +58,7 @@ export function ItemArticle({
         <Notice
           icon={CloudDownload}
           message={`${formatCount(undownloadedPhotoCount, 'photo')} still to restore from your backup.`}
+          action={<TextButton label="Restore" onPress={() => startTransfer('restore')} />}
         />
       )}
       {crystal?.hazards.map((hazard) => (

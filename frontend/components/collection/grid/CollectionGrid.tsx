@@ -48,7 +48,7 @@ export function CollectionGrid(): ReactNode {
         <View className="gap-3 px-1.5 pb-1.5">
           <View className="flex-row items-center gap-2">
             <SearchField
-              label="Search names and notes"
+              label="Search your crystals"
               value={query}
               onChangeText={setQuery}
               className="flex-1"

@@ -3,11 +3,14 @@ import {
   pressButton,
   renderCollection,
 } from '@/test/support/collection/renderCollection';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { buildCollectionItem, getPhotoIds } from '@/test/support/collection/collectionFactory';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { buildCustomer, buildSignInResponse } from '@/test/support/session';
 import { submitSignInForm } from '@/test/support/signInForm';
+
+jest.mock('expo-keep-awake');
 
 async function signInWithItem(device) {
   await device.signIn(buildCustomer());
@@ -46,6 +49,21 @@ describe('backup', () => {
     await pressButton('Back up now');
 
     expect(await screen.findByText(/^1 of 1 piece/)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on once it starts', async () => {
+    useKeepAwake.mockClear();
+    await renderCollection({
+      prepareDevice: signInWithItem,
+      handlers: { 'PUT /backup/collection': createDeferredHandler() },
+    });
+    await screen.findByText('1 not backed up');
+    expect(useKeepAwake).not.toHaveBeenCalled();
+
+    await pressButton('Back up now');
+    await screen.findByText(/^1 of 1 piece/);
+
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('can be retried after it fails', async () => {
@@ -90,6 +108,20 @@ describe('restore', () => {
     expect(await screen.findByText('Geode')).toBeOnTheScreen();
   });
 
+  it('is offered when another device has edited an item', async () => {
+    const items = [buildCollectionItem({ createdAt: '2020-05-01T09:00:00.000Z' })];
+    await renderCollection({
+      handlers: createBackupHandlers(items),
+      async prepareDevice(device) {
+        await device.signIn(buildCustomer());
+        await device.runRestore();
+        items[0].updatedAt = '2020-05-02T09:00:00.000Z';
+      },
+    });
+
+    expect(await screen.findByText('1 edit in your backup')).toBeOnTheScreen();
+  });
+
   it('is offered after a sign-in when the backup has items that the device lacks', async () => {
     await renderCollection({
       handlers: createBackupHandlers([buildCollectionItem({ customName: 'Old find' })]),
@@ -103,16 +135,33 @@ describe('restore', () => {
 
     expect(await screen.findByText('Old find')).toBeOnTheScreen();
   });
+});
 
-  it('is offered again when an earlier one left a photo undownloaded', async () => {
-    await renderCollection({
-      handlers: createBackupHandlers([buildCollectionItem({ photoIds: getPhotoIds('front') })]),
+describe('after a restore that left a photo undownloaded', () => {
+  const item = buildCollectionItem({ photoIds: getPhotoIds('front') });
+
+  function renderPartlyRestored(location) {
+    return renderCollection({
+      location,
+      handlers: createBackupHandlers([item]),
       async prepareDevice(device) {
         await device.signIn(buildCustomer());
         await device.runRestore();
       },
     });
+  }
+
+  it('offers another above the grid', async () => {
+    await renderPartlyRestored('/collection');
 
     expect(await screen.findByText('1 photo in your backup')).toBeOnTheScreen();
+  });
+
+  it('starts another from the item', async () => {
+    const { fakeApi } = await renderPartlyRestored(`/collection/${item.id}`);
+
+    await pressButton('Restore');
+
+    await waitFor(() => expect(fakeApi.getRequests('GET /backup')).toHaveLength(2));
   });
 });

@@ -31,14 +31,14 @@ describe('grid', () => {
   it('narrows to the items that match a search', async () => {
     await renderItems(items);
 
-    fireEvent.changeText(await screen.findByLabelText('Search names and notes'), 'whitby');
+    fireEvent.changeText(await screen.findByLabelText('Search your crystals'), 'whitby');
 
     expect(listNames()).toEqual(['Large geode']);
   });
 
   it('offers to clear a search that matches nothing', async () => {
     await renderItems(items);
-    fireEvent.changeText(await screen.findByLabelText('Search names and notes'), 'opal');
+    fireEvent.changeText(await screen.findByLabelText('Search your crystals'), 'opal');
 
     await pressButton('Show everything');
 

@@ -67,7 +67,7 @@ it.each([
   expect(await savePhotoIds(app)).toEqual(getPhotoIds(...expectedLabels));
 });
 
-it('recovers the form and its photo after the app is killed with the camera open', async () => {
+it('reopens the form with its photo after the app is killed with the camera open', async () => {
   const id = randomUUID();
   const location = `/collection/edit?id=${id}`;
   const app = await renderCollection({
@@ -81,7 +81,7 @@ it('recovers the form and its photo after the app is killed with the camera open
   await waitFor(() => expect(photoPicker.takePhoto).toHaveBeenCalled());
   photoPicker.getPendingPhotoUris.mockResolvedValueOnce([createPhotoUri('front')]);
 
-  await app.restartApp(location);
+  await app.restartApp('/');
   await pressButton('Save');
   await screen.findByText('Changes saved');
 

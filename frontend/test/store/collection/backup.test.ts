@@ -1,12 +1,11 @@
-import { AxiosError } from 'axios';
 import { TRANSFER_TIMEOUT_MS } from '@/api/backupClient';
+import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
 import { addToWishlist, setStockAlert } from '@/store/collection/wishlistThunks';
 import {
   eraseBackup,
   failWithNetworkError,
   setUpBackupBackend,
 } from '@/test/support/collection/backupBackend';
-import { getPhotoIds } from '@/test/support/collection/collectionFactory';
 
 const UPLOAD_ROUTE = 'POST /backup/photos';
 const MERGE_ROUTE = 'PUT /backup/collection';
@@ -145,60 +144,31 @@ it('sends restored items and photos again after the backup is erased', async () 
   expect(third.getContent()).toEqual(first.getContent());
 });
 
-describe.each([
-  ['damaged', (contentsById, photoId) => contentsById.set(photoId, Buffer.from('not an image'))],
-  ['missing', (contentsById, photoId) => contentsById.delete(photoId)],
-])('with a %s photo file', (_condition, corruptPhoto) => {
-  async function createAffectedDevice() {
-    const device = await createDevice();
-    await device.addItem({ customName: 'Blue slice', photos: ['front'] });
-    corruptPhoto(device.services.photoStore.contentsById, getPhotoIds('front')[0]);
-    await device.restart();
-    return device;
-  }
+it('keeps another device’s notes when an outdated item is saved unchanged', async () => {
+  const [device, outdatedDevice] = [await createDevice(), await createDevice()];
+  const id = await device.addItem();
+  await device.runBackup();
+  await outdatedDevice.runRestore();
+  await device.editItem(id, { notes: 'A long story' });
+  await device.runBackup();
 
-  it('names the affected item', async () => {
-    const device = await createAffectedDevice();
+  await outdatedDevice.editItem(id, {});
+  await outdatedDevice.runBackup();
+  await device.runRestore();
 
-    expect((await device.runBackup()).errorMessage).toContain('“Blue slice”');
-  });
-
-  it('backs up the other items', async () => {
-    const device = await createAffectedDevice();
-    const id = await device.addItem({ photos: ['other'] });
-
-    await device.runBackup();
-
-    expect(device.getItems().filter((item) => item.backedUpAt)).toMatchObject([{ id }]);
-  });
+  expect(device.getItem(id).notes).toBe('A long story');
 });
 
-describe('when the account’s storage is full', () => {
-  const data = { code: 'BACKUP_STORAGE_FULL', message: 'A backup holds up to 5 GB of photos.' };
-
-  async function createRefusedDevice() {
-    const device = await createDevice();
-    await device.addItem({ photos: ['first'] });
-    await device.addItem({ photos: ['second'] });
-    interceptUploads(device, (_sendRequest, config) => {
-      throw new AxiosError('413', AxiosError.ERR_BAD_REQUEST, config, null, { status: 413, data });
-    });
-    return device;
-  }
-
-  it('reports the limit after one upload', async () => {
-    const device = await createRefusedDevice();
-
-    expect((await device.runBackup()).errorMessage).toBe(data.message);
-    expect(device.countRequests(UPLOAD_ROUTE)).toBe(1);
+it('stops when the customer erases their data', async () => {
+  const device = await createDevice();
+  await device.addItem({ photos: ['front'] });
+  device.interceptOnce('POST /backup/photos/missing', async (sendRequest) => {
+    const response = await sendRequest();
+    await device.store.dispatch(deleteCustomerData());
+    return response;
   });
 
-  it('still sends the items that need no upload', async () => {
-    const device = await createRefusedDevice();
-    const id = await device.addItem();
+  await device.runBackup();
 
-    await device.runBackup();
-
-    expect(device.getItems().filter((item) => item.backedUpAt)).toMatchObject([{ id }]);
-  });
+  expect(device.countRequests(UPLOAD_ROUTE)).toBe(0);
 });

@@ -6,17 +6,16 @@ import { startFakeApiServer } from '../fakeApiServer';
 import { buildSignInResponse } from '../session';
 import { createTestDevice, waitForQueuedWrites } from './TestDevice';
 
-const EMPTY_BACKUP_SUMMARY = { backedUpAt: null, itemIds: [], wishlistCrystalIds: [] };
-
 /** Handlers for an account whose backup holds `items`, and which stores whatever it receives. */
 export function createBackupHandlers(items = []) {
   const backedUpAt = '2020-05-03T12:00:00.000Z';
   return {
     'GET /backup': () => ({ items, wishlist: [], nextCursor: null }),
-    'GET /backup/summary': () =>
-      items.length === 0
-        ? EMPTY_BACKUP_SUMMARY
-        : { ...EMPTY_BACKUP_SUMMARY, backedUpAt, itemIds: items.map((item) => item.id) },
+    'GET /backup/summary': () => ({
+      backedUpAt: items.length > 0 ? backedUpAt : null,
+      itemVersions: Object.fromEntries(items.map((item) => [item.id, item.updatedAt])),
+      wishlistVersions: {},
+    }),
     'PUT /backup/collection': ({ body }) => {
       items.push(...body.items);
       return { ...body, backedUpAt };
@@ -46,6 +45,7 @@ export async function renderCollection({
   return {
     fakeApi,
     services,
+    getState: () => store.getState(),
     getItems: () => selectCollectionItems(store.getState()),
     async restartApp(nextLocation = '/collection') {
       await cleanupAsync();

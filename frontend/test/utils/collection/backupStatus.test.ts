@@ -4,13 +4,30 @@ import { compareRecordsWithBackup, formatLastBackup } from '@/utils/collection/b
 const TIMESTAMP = '2026-05-01T09:00:00.000Z';
 
 function compareItem(status, { isInBackup }) {
-  const item = { ...buildCollectionItem(), ...status };
-  const summary = { itemIds: isInBackup ? [item.id] : [], wishlistCrystalIds: [] };
+  const item = { ...buildCollectionItem({ createdAt: TIMESTAMP }), ...status };
+  const summary = {
+    itemVersions: isInBackup ? { [item.id]: TIMESTAMP } : {},
+    wishlistVersions: {},
+  };
   return compareRecordsWithBackup({ items: [item], wishlist: [] }, summary);
 }
 
 it('counts a backed-up item as unsaved once the backup lacks it', () => {
   expect(compareItem({ backedUpAt: TIMESTAMP }, { isInBackup: false }).unsavedCount).toBe(1);
+});
+
+it('counts a backed-up item as unsaved once the backup has an older version', () => {
+  const status = { backedUpAt: TIMESTAMP, updatedAt: '2026-06-01T09:00:00.000Z' };
+
+  expect(compareItem(status, { isInBackup: true }).unsavedCount).toBe(1);
+});
+
+it('counts nothing for an item whose version the backup has', () => {
+  expect(compareItem({ backedUpAt: TIMESTAMP }, { isInBackup: true })).toMatchObject({
+    unsavedCount: 0,
+    restorableItemCount: 0,
+    outdatedCount: 0,
+  });
 });
 
 it('counts a deletion that the backup has not received as unsaved, not as restorable', () => {
