@@ -73,7 +73,7 @@ export function declineGuestDraws(): SaveThunk {
   return saveJournalChange(markGuestDrawsDeclined);
 }
 
-/** Deletes the device's copy of the current journal, including draws that were never uploaded. */
-export function eraseJournal(): SaveThunk {
-  return saveJournalChange(deleteDraws);
+/** Deletes the device's copy of a customer's journal, including draws that were never uploaded. */
+export function eraseJournal(customerId: string): SaveThunk {
+  return saveJournalChange((transaction) => deleteDraws(transaction, `customer:${customerId}`));
 }

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { gamesApi } from '@/api/gamesApi';
+import { customerDataDeleted } from '@/store/account/accountActions';
 import { isAccountChange } from '@/store/account/sessionSlice';
 import { catalogueRefreshSucceeded } from '@/store/guide/catalogueSlice';
 import { appStarted, isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
@@ -44,8 +44,8 @@ export function registerGamesListeners(startListening: StartListening): void {
     },
   });
   startListening({
-    matcher: gamesApi.endpoints.deleteCustomerData.matchFulfilled,
-    effect: (_action, { dispatch }) => void dispatch(eraseJournal()),
+    actionCreator: customerDataDeleted,
+    effect: ({ payload }, { dispatch }) => void dispatch(eraseJournal(payload.customerId)),
   });
   startListening({
     predicate: hasProgressChanged,

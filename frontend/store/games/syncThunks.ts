@@ -1,9 +1,9 @@
-import { Mutex } from 'async-mutex';
 import { convertToApiError, type ApiError } from '@/api/apiError';
 import { gamesApi } from '@/api/gamesApi';
 import type { DailyDraw } from '@/api/generated/endpoints';
 import { replaceSyncedDraws, replaceUploadedDraws } from '@/database/dailyDrawRepository';
-import type { AppThunk, RootState, StoreDependencies } from '@/store/types';
+import { createSerialQueue } from '@/store/serialQueue';
+import type { AppThunk, RootState } from '@/store/types';
 import type { JournalDraw, JournalOwnerId } from '@/types/journal';
 import { splitIntoBatches } from '@/utils/batches';
 import { listUploadableDraws } from '@/utils/dailyDraw';
@@ -20,7 +20,7 @@ import { updateJournal } from './journalThunks';
 const UPLOAD_BATCH_SIZE = 100;
 
 const { endpoints } = gamesApi;
-const mutexesByStore = new WeakMap<StoreDependencies, Mutex>();
+const enqueueSync = createSerialQueue();
 
 /** Resolves to the server's reason for refusing a draw, or to null if it accepted all of them. */
 type UploadThunk = AppThunk<Promise<ApiError | null>>;
@@ -117,9 +117,5 @@ function runSync(): AppThunk {
 
 /** Uploads and then downloads the customer's draws, after any earlier sync. It never rejects. */
 export function syncJournal(): AppThunk {
-  return (dispatch, _getState, dependencies) => {
-    const mutex = mutexesByStore.get(dependencies) ?? new Mutex();
-    mutexesByStore.set(dependencies, mutex);
-    return mutex.runExclusive(() => dispatch(runSync()));
-  };
+  return enqueueSync(runSync());
 }

@@ -1,4 +1,4 @@
-import { generatedApi } from '@/api/generated/endpoints';
+import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
 import {
   selectJournalSyncError,
   selectPrizeDeferredUntil,
@@ -17,16 +17,12 @@ const PAST_DATE = '2025-06-01';
 let backend;
 beforeAll(async () => (backend = await startBackendProcess()));
 afterAll(() => backend.dispose());
-beforeEach(async () => deleteCustomerData(await startSignedInDevice()));
+beforeEach(async () => (await startSignedInDevice()).dispatch(deleteCustomerData()));
 
 async function startSignedInDevice() {
   const device = await startGamesDevice(backend);
   await device.signIn('rowan');
   return device;
-}
-
-function deleteCustomerData(device) {
-  return device.dispatch(generatedApi.endpoints.deleteCustomerData.initiate()).unwrap();
 }
 
 const getHttpClient = (device) =>
@@ -153,7 +149,7 @@ it('erases the journal from both phones after “Delete my data”', async () =>
   await firstDevice.syncJournal();
   const secondDevice = await startSignedInDevice();
 
-  await deleteCustomerData(firstDevice);
+  await firstDevice.dispatch(deleteCustomerData());
   await secondDevice.syncJournal();
 
   await waitUntil(() =>
