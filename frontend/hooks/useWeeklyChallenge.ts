@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
 import { useGetCurrentChallengeQuery } from '@/api/gamesApi';
 import type { Challenge } from '@/api/generated/endpoints';
 import { selectGameActivity } from '@/store/games/activitySelectors';
 import { selectIsChallengeCompleted } from '@/store/games/activitySlice';
 import { formatDaysLeft, measureChallenge } from '@/utils/challenge';
 import { useAppSelector } from './useAppStore';
-import { useHasWeekClosed } from './useHasWeekClosed';
 import { useToday } from './useToday';
+import { useWeekExpiry } from './useWeekExpiry';
 
 export interface ChallengeProgress {
   challenge: Challenge;
@@ -29,14 +28,10 @@ export function useWeeklyChallenge(): WeeklyChallenge {
   const today = useToday();
   const { data: challenge, error, refetch } = useGetCurrentChallengeQuery();
   const activity = useAppSelector(selectGameActivity);
-  const hasClosed = useHasWeekClosed(challenge?.week);
+  const hasClosed = useWeekExpiry(challenge?.week, refetch);
   const isComplete = useAppSelector(
     (state) => challenge !== undefined && selectIsChallengeCompleted(state, challenge.week.weekKey),
   );
-
-  useEffect(() => {
-    if (hasClosed) void refetch();
-  }, [hasClosed, refetch]);
 
   if (!challenge) return { error, refetch };
   const count = isComplete ? challenge.goal.targetCount : measureChallenge(challenge, activity);

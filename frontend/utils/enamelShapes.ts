@@ -114,7 +114,7 @@ export function createMoonPhaseLayers(phaseFraction: number, radius: number): En
   return [
     createFillLayer(discPath, GOLD.light),
     ...transformLayers(`scale(${radius / 50}) translate(-50 -50)`, [
-      createFillLayer(createShadowPath(phaseFraction), INK),
+      { d: createShadowPath(phaseFraction), fill: INK, strokeWidth: 3 },
     ]),
     { d: discPath, strokeWidth: 0.7 },
   ];

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
 import type { Crystal, Leaderboard, QuizList } from '@/api/generated/endpoints';
 import { ZODIAC_LABELS } from '@/constants/crystalLabels';
 import type { QuizResult } from '@/types/gameActivity';
 import { formatCount } from './counts';
+import { formatRank } from './leaderboard';
 import { formatLocalDate, parseLocalDate } from './localDate';
 import { getNextFullMoon } from './moonPhase';
 import { getZodiacSign, listBirthstones } from './zodiac';
@@ -30,8 +30,7 @@ export function formatLeaderboardStatus(
   if (!entry) return 'You and your friends';
   if (leaderboard?.items.length === 1) return 'Invite a friend';
   if (entry.points === 0) return 'No points yet';
-  // English ordinals are the same in every region, and date-fns already bundles this locale.
-  return `${enUS.localize.ordinalNumber(entry.rank)} among friends`;
+  return `${formatRank(entry.rank)} among friends`;
 }
 
 export function formatMoonStatus(today: string): string {

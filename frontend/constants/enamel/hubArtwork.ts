@@ -5,7 +5,6 @@ import {
   createCrystalLayers,
   createFillLayer,
   createGemLayers,
-  createMoonPhaseLayers,
   createPolygonPath,
   createSparkleLayer,
   createSunburstPath,
@@ -60,17 +59,6 @@ export const HUB_ARTWORK = {
     ],
   },
 } satisfies Record<string, EnamelArtwork>;
-
-/** `phaseFraction` is 0 at new moon and 0.5 at full moon. */
-export function createMoonArtwork(phaseFraction: number): EnamelArtwork {
-  return {
-    background: BACKGROUNDS.sapphire,
-    layers: [
-      createFillLayer(createEllipsePath(0, 0, 34), IVORY, 0.08),
-      ...createMoonPhaseLayers(phaseFraction, 28),
-    ],
-  };
-}
 
 export function createSignArtwork(sign: ZodiacSign): EnamelArtwork {
   return {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BadgeArtwork } from '@/components/games/badges/BadgeArtwork';
 import { BadgeDescription } from '@/components/games/badges/BadgeDescription';
 import { BadgeProgress } from '@/components/games/badges/BadgeProgress';
+import { BadgeSection } from '@/components/games/badges/BadgeSection';
 import { BadgeShareCard } from '@/components/games/badges/BadgeShareCard';
 import { BadgeShowcase } from '@/components/games/badges/BadgeShowcase';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
@@ -17,15 +18,16 @@ import { isBadgeEarned } from '@/utils/badges';
 
 export default function BadgeScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const badge = useAppSelector(selectBadges).find((candidate) => candidate.id === id);
+  const badges = useAppSelector(selectBadges);
+  const badge = badges.find((candidate) => candidate.id === id);
 
   if (!badge) return <Redirect href="/games/badges" />;
 
   return (
     <Screen>
       <NavigationBar title="Badge" />
-      <ScrollContent>
-        <View className="grow justify-center gap-4 pb-4">
+      <ScrollContent key={badge.id}>
+        <View className="gap-3 pb-2">
           {isBadgeEarned(badge) ? (
             <BadgeShowcase badge={badge} />
           ) : (
@@ -36,6 +38,10 @@ export default function BadgeScreen(): ReactNode {
             <BadgeProgress badge={badge} />
           </View>
         </View>
+        <BadgeSection
+          title="More like this"
+          badges={badges.filter((other) => other !== badge && other.category === badge.category)}
+        />
       </ScrollContent>
       {isBadgeEarned(badge) && (
         <ActionBar>

@@ -8,7 +8,7 @@ import { convertToLineArt } from '@/utils/enamelShapes';
 import { EnamelLayers } from './EnamelLayers';
 import { EnamelPin } from './EnamelPin';
 
-const LINE_ALPHA_HEX = '99';
+const LINE_ALPHA_HEX = 'AA';
 
 interface BadgeArtworkProps {
   badge: Badge;
@@ -29,7 +29,7 @@ export function BadgeArtwork({ badge, className }: BadgeArtworkProps): ReactNode
     );
   }
 
-  const lineColor = colors.foregroundMuted + LINE_ALPHA_HEX;
+  const lineColor = colors.accentForeground + LINE_ALPHA_HEX;
   return (
     <View className={className}>
       <Svg aria-hidden width="100%" height="100%" viewBox="-60 -60 120 120">

@@ -19,7 +19,7 @@ export function BadgeSummary({ badges }: BadgeSummaryProps): ReactNode {
     <>
       <HeroCard className="pr-24">
         <Text variant="overline" color="accent">
-          Your cabinet
+          Collector badges
         </Text>
         <Text variant="heading" color="onHero">
           {formatEarnedCount(badges)}

@@ -15,6 +15,7 @@ import { refreshDailyCard } from '@/store/games/refreshThunks';
 import { CardFace } from './CardFace';
 import { DrawActionBar } from './DrawActionBar';
 import { FlipCard } from './FlipCard';
+import { JournalLink } from './JournalLink';
 import { JournalNotices } from './JournalNotices';
 import { QuestionCard } from './QuestionCard';
 import { StreakCard } from './StreakCard';
@@ -48,6 +49,7 @@ export function DailyCardContent(): ReactNode {
         {draw && <QuestionCard draw={draw} />}
         <StreakCard />
         <NewBadgeLink />
+        <JournalLink />
         <FolkloreDisclaimer />
       </ScrollContent>
       {crystal && <DrawActionBar date={today} crystal={crystal} streakDayCount={streak.dayCount} />}

@@ -39,7 +39,7 @@ export function EmptyJournalState(): ReactNode {
       title="A fresh page"
       message="Every card you draw is kept here, with anything you write about it."
     >
-      <Button label="Draw today’s card" onPress={() => router.dismissTo('/games/daily-card')} />
+      <Button label="Draw today’s card" onPress={() => router.replace('/games/daily-card')} />
     </EmptyState>
   );
 }

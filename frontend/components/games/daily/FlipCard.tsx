@@ -15,10 +15,10 @@ import { FannedCard } from './FannedCard';
 const FLIP_TIMING = { duration: 900, easing: Easing.inOut(Easing.cubic) };
 const SHADOW_STYLE = { borderRadius: RADII.card, boxShadow: FLOATING_SHADOW };
 
-/** A side is hidden past 90 degrees, and grows as it turns so that it seems to lift. */
+/** A side is hidden past 90 degrees, and shrinks as it turns so that its near edge stays in view. */
 function getSideStyle(angle: number): Pick<ViewStyle, 'opacity' | 'transform'> {
   'worklet';
-  const scale = 1 + 0.06 * Math.abs(Math.sin((angle * Math.PI) / 180));
+  const scale = 1 - 0.03 * Math.abs(Math.sin((angle * Math.PI) / 180));
   return {
     opacity: Math.abs(angle) < 90 ? 1 : 0,
     transform: [{ perspective: 2000 }, { rotateY: `${angle}deg` }, { scale }],

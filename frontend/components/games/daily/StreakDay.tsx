@@ -11,18 +11,23 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
 import { selectDrawByDate } from '@/store/games/journalSlice';
 import { parseLocalDate } from '@/utils/localDate';
-import type { PrizeCycleDay } from '@/utils/streak';
+import { PRIZE_CYCLE_DAY_COUNT, type PrizeCycleDay } from '@/utils/streak';
+
+const MAX_FONT_SCALE = 1.1;
 
 interface StreakDayProps {
   day: PrizeCycleDay;
   isToday: boolean;
-  isPrizeDay: boolean;
+  /** From 1 to 7. */
+  dayNumber: number;
 }
 
 /** One circle of the seven-day row. A drawn day shows its crystal. */
-export function StreakDay({ day, isToday, isPrizeDay }: StreakDayProps): ReactNode {
+export function StreakDay({ day, isToday, dayNumber }: StreakDayProps): ReactNode {
   const draw = useAppSelector((state) => selectDrawByDate(state, day.date));
   const crystal = useCrystal(day.isDrawn && draw ? draw.crystalId : null);
+  const isPrizeDay = dayNumber === PRIZE_CYCLE_DAY_COUNT;
+  const textColor = isToday ? 'accent' : 'onHeroMuted';
 
   return (
     <View className="max-w-12 flex-1 items-center gap-1.5">
@@ -42,13 +47,18 @@ export function StreakDay({ day, isToday, isPrizeDay }: StreakDayProps): ReactNo
           />
         )}
         {isPrizeDay && !day.isDrawn && <Icon icon={Gift} size={16} color="accent" />}
+        {!isPrizeDay && !day.isDrawn && (
+          <Text variant="captionMedium" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {dayNumber}
+          </Text>
+        )}
         {day.isDrawn && (
           <View className="absolute -bottom-1 -right-1 rounded-full bg-accent p-0.5">
             <Icon icon={isPrizeDay ? Gift : Check} size={11} color="onAccent" />
           </View>
         )}
       </View>
-      <Text variant="label" color={isToday ? 'accent' : 'onHeroMuted'} maxFontSizeMultiplier={1.1}>
+      <Text variant="label" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {format(parseLocalDate(day.date), 'EEE')}
       </Text>
     </View>

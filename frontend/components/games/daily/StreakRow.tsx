@@ -17,13 +17,8 @@ export function StreakRow(): ReactNode {
       aria-label={`${drawnDayCount} of ${days.length} days towards a free gift`}
       className="flex-row justify-between gap-1.5"
     >
-      {days.map((day) => (
-        <StreakDay
-          key={day.date}
-          day={day}
-          isToday={day.date === today}
-          isPrizeDay={day === days.at(-1)}
-        />
+      {days.map((day, index) => (
+        <StreakDay key={day.date} day={day} isToday={day.date === today} dayNumber={index + 1} />
       ))}
     </View>
   );

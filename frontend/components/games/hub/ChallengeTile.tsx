@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -39,7 +38,6 @@ export function ChallengeTile(): ReactNode {
             : 'New every Monday'}
         </Text>
       </View>
-      <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CardBack } from '@/components/games/daily/CardBack';
 import { StreakRow } from '@/components/games/daily/StreakRow';
 import { CrystalImage } from '@/components/guide/CrystalImage';
@@ -12,9 +12,12 @@ import { useDailyCard } from '@/hooks/useDailyCard';
 import { formatPrizeProgress, formatStreakTitle } from '@/utils/streakFormatting';
 
 const CARD_RADIUS = 8;
+/** On a narrower screen, the large title would wrap. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 export function DailyCardHero(): ReactNode {
   const router = useRouter();
+  const { width } = useWindowDimensions();
   const { today, draw, streak } = useDailyCard();
   const crystal = useCrystal(draw?.crystalId ?? null);
 
@@ -25,7 +28,11 @@ export function DailyCardHero(): ReactNode {
           <Text variant="overline" color="accent">
             Daily card
           </Text>
-          <Text role="heading" variant="heading" color="onHero">
+          <Text
+            role="heading"
+            variant={width >= MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'section'}
+            color="onHero"
+          >
             {formatStreakTitle(streak)}
           </Text>
           <Text variant="caption" color="onHeroMuted">

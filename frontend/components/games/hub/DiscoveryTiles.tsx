@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MoonIllustration } from '@/components/games/moon/MoonIllustration';
 import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
-import { createMoonArtwork, createSignArtwork, HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
+import { createSignArtwork, HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
 import { BACKGROUNDS } from '@/constants/enamel/palette';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
@@ -14,6 +15,7 @@ import { getMoonDay } from '@/utils/moonCalendar';
 import { getZodiacSign } from '@/utils/zodiac';
 import { HubTile } from './HubTile';
 
+const NIGHT_SKY_ARTWORK = { background: BACKGROUNDS.sapphire, layers: [] };
 const JOURNAL_ARTWORK = { ...DAILY_CARD_ARTWORK.quill, background: BACKGROUNDS.emerald };
 
 export function DiscoveryTiles(): ReactNode {
@@ -34,8 +36,10 @@ export function DiscoveryTiles(): ReactNode {
         title="Moon calendar"
         status={formatMoonStatus(today)}
         href="/games/moon"
-        artwork={createMoonArtwork(getMoonDay(parseLocalDate(today)).phaseFraction)}
-      />
+        artwork={NIGHT_SKY_ARTWORK}
+      >
+        <MoonIllustration phaseFraction={getMoonDay(parseLocalDate(today)).phaseFraction} />
+      </HubTile>
       <HubTile
         title="Star sign"
         status={formatStarSignStatus(birthDate, crystals)}

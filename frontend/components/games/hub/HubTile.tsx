@@ -17,9 +17,11 @@ interface HubTileProps {
   status: string;
   href: Href;
   artwork: EnamelArtwork;
+  /** Replaces the layers of `artwork`. */
+  children?: ReactNode;
 }
 
-export function HubTile({ title, status, href, artwork }: HubTileProps): ReactNode {
+export function HubTile({ title, status, href, artwork, children }: HubTileProps): ReactNode {
   const router = useRouter();
   const { fontScale } = useWindowDimensions();
 
@@ -38,9 +40,11 @@ export function HubTile({ title, status, href, artwork }: HubTileProps): ReactNo
         />
         <StarField />
         <View className="flex-1">
-          <Svg aria-hidden width="100%" height="100%" viewBox="-40 -40 80 80">
-            <EnamelLayers layers={artwork.layers} />
-          </Svg>
+          {children ?? (
+            <Svg aria-hidden width="100%" height="100%" viewBox="-40 -40 80 80">
+              <EnamelLayers layers={artwork.layers} />
+            </Svg>
+          )}
         </View>
       </View>
       <View className="py-2.5 pl-3 pr-1.5">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { generatedApi } from '@/api/generated/endpoints';
+import { useGetLeaderboardQuery } from '@/api/friendsApi';
+import { useListQuizzesQuery } from '@/api/quizApi';
 import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useHasWeekClosed } from '@/hooks/useHasWeekClosed';
@@ -8,8 +9,6 @@ import { selectCustomerId } from '@/store/account/sessionSlice';
 import { selectRecordedActivity } from '@/store/games/activitySlice';
 import { formatLeaderboardStatus, formatQuizStatus } from '@/utils/hubStatus';
 import { HubTile } from './HubTile';
-
-const { useListQuizzesQuery, useGetLeaderboardQuery } = generatedApi;
 
 export function WeeklyTiles(): ReactNode {
   const customerId = useAppSelector(selectCustomerId);

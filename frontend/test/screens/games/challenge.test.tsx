@@ -1,6 +1,5 @@
 import { pressButton, renderGames } from '@/test/support/renderGames';
-import { act, screen } from '@testing-library/react-native';
-import { recordCrystalView } from '@/store/games/activityThunks';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { setDeviceTime } from '@/test/support/deviceClock';
 import {
@@ -53,10 +52,11 @@ it('suggests only the crystals that count', async () => {
   expect(screen.queryByRole('link', { name: 'Ruby' })).not.toBeOnTheScreen();
 });
 
-it('counts a crystal view', async () => {
-  const { store } = await renderChallenge(VIEW_GOAL);
+it('counts a guide entry that is opened', async () => {
+  await renderChallenge(VIEW_GOAL);
 
-  await act(() => store.dispatch(recordCrystalView('jade')));
+  fireEvent.press(await screen.findByRole('link', { name: 'Jade' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('1 of 5 read')).toBeOnTheScreen();
 });

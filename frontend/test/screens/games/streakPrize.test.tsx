@@ -1,5 +1,6 @@
 import { pressButton, renderGames } from '@/test/support/renderGames';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { insertJournalAccount } from '@/database/journalAccountRepository';
 import { buildStreakDraws, TEST_TODAY, TEST_YESTERDAY } from '@/test/support/gamesFactory';
 import { buildOneLineBasket, buildPage, buildPrize } from '@/test/support/shopFactories';
 import { submitSignInForm } from '@/test/support/signInForm';
@@ -48,6 +49,19 @@ it('lets a guest sign in to claim the prize', async () => {
   await submitSignInForm();
 
   expect(await screen.findByRole('button', { name: 'Add to basket' })).toBeOnTheScreen();
+});
+
+it('asks before it claims a guest’s streak on a shared phone', async () => {
+  const { services } = await renderGames('/games/daily-card', {
+    guestDraws: buildStreakDraws(TEST_TODAY, 7),
+  });
+  await insertJournalAccount(await services.openSqlConnection(), 'customer:isla');
+  await pressButton('Sign in to claim');
+  await submitSignInForm();
+
+  await pressButton('Add to my journal');
+
+  expect(await screen.findByText('7 days in a row')).toBeOnTheScreen();
 });
 
 it('does not prompt a guest before the seventh draw', async () => {
