@@ -54,6 +54,8 @@ export function Sheet({
       ref={sheetRef}
       onClose={() => setCloseCount((count) => count + 1)}
       ExtraOverlayComponent={<ToastHost />}
+      // Android would draw an elevated sheet over the toast.
+      disableElevation
       closable={isDismissible}
       gestureEnabled={isDismissible}
       drawUnderStatusBar={false}
