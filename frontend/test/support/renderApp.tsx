@@ -4,19 +4,11 @@ import { ExpoRoot } from 'expo-router';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { selectStartupStatus } from '@/store/lifecycleSlice';
 import { updateSettings } from '@/store/settingsSlice';
+import { leaveActEnvironment } from './actEnvironment';
 import { registerCleanup } from './cleanup';
 import { createTestStore } from './testStore';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-/**
- * The preset tells React that every update happens inside act(). A running app also updates on real
- * HTTP responses and timers, which no test can wrap, so its tests wait with findBy and waitFor.
- */
-function leaveActEnvironment() {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  registerCleanup(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = true));
-}
 
 /** Launches the whole app at `location`. By default the consent sheet has already been declined. */
 export async function renderApp(

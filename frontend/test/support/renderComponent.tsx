@@ -1,6 +1,7 @@
 import { configure, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { leaveActEnvironment } from './actEnvironment';
 import { startFakeApiServer } from './fakeApiServer';
 import { createTestServices } from './testServices';
 import { createTestStore } from './testStore';
@@ -14,6 +15,7 @@ const SAFE_AREA_METRICS = {
 
 /** Renders `element` inside the app's providers, without the router, and returns the services. */
 export async function renderComponent(element, serviceOverrides) {
+  leaveActEnvironment();
   const services = await createTestServices(await startFakeApiServer(), serviceOverrides);
   const store = createTestStore(services);
   render(element, {
