@@ -10,7 +10,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import type { LiveSession } from '@/api/generated/endpoints';
 import { formatCount } from './counts';
-import { formatFullDate, formatTime } from './dateFormatting';
+import { formatTime } from './dateFormatting';
 
 const MAX_SESSION_DURATION_MS = 6 * millisecondsInHour;
 const NO_BREAK_SPACE = '\u00A0';
@@ -68,9 +68,9 @@ export function formatSessionDuration({ startsAt, endedAt }: LiveSession): strin
   return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-/** "2 January 2027 · 24 pieces" */
+/** "2 Jan 2027 · 24 pieces" */
 export function describeEndedSession({ startsAt, featuredProductIds }: LiveSession): string {
-  const date = formatFullDate(new Date(startsAt));
+  const date = format(startsAt, 'd MMM yyyy');
   if (featuredProductIds.length === 0) return date;
   return `${date} · ${formatCount(featuredProductIds.length, 'piece').replace(' ', NO_BREAK_SPACE)}`;
 }

@@ -24,7 +24,7 @@ export function ReplayRow({ replay }: ReplayRowProps): ReactNode {
       onPress={() => router.navigate({ pathname: '/replays/[id]', params: { id: replay.id } })}
       className="flex-row items-center gap-3.5 px-gutter pt-3 active:opacity-70"
     >
-      <View className="h-20 w-32 items-center justify-center overflow-hidden rounded-xl">
+      <View className="h-20 w-28 items-center justify-center overflow-hidden rounded-xl">
         <ProductImage product={replay.coverProduct} className="absolute inset-0" />
         <View className="absolute inset-0 bg-black/20" />
         <View className="h-8 w-8 items-center justify-center rounded-full bg-white/90 pl-0.5">

@@ -1,11 +1,12 @@
 import {
   describeCountdown,
+  describeEndedSession,
   formatRelativeTime,
   formatSessionDuration,
   getSecondsUntilStart,
   splitCountdown,
 } from '@/utils/liveSessions';
-import { buildLiveSession, createTimestamp } from '../support/liveFactories';
+import { buildLiveSession, buildReplay, createTimestamp } from '../support/liveFactories';
 
 it('splits seconds into days, hours, minutes and seconds', () => {
   expect(splitCountdown(93_784)).toEqual({ days: 1, hours: 2, minutes: 3, seconds: 4 });
@@ -47,4 +48,10 @@ it.each([
   const session = buildLiveSession({ endedAt: createTimestamp(endTime) });
 
   expect(formatSessionDuration(session)).toBe(expectedText);
+});
+
+it('describes an ended session by its short date and product count', () => {
+  const session = buildReplay({ featuredProductIds: ['geode', 'slice'] });
+
+  expect(describeEndedSession(session)).toBe('2 Jan 2027 · 2\u00A0pieces');
 });
