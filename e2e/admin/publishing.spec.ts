@@ -18,7 +18,7 @@ test('an imported delivery appears early for a customer and not for a guest', as
     'Code;Title;Price;Stock;Crystal;Delivery;Early access from;Public from',
     `URU-1;Uruguay geode;£42,50;1;Amethyst;Uruguay;${new Date().toISOString()};01/01/2099 19:00`,
   ].join('\r\n');
-  const file = { name: 'uruguay.csv', mimeType: 'text/csv', buffer: Buffer.from(csv, 'latin1') };
+  const file = { name: 'uruguay.csv', mimeType: 'text/csv', buffer: Buffer.from(`\ufeff${csv}`) };
   await signInAsStaff(page, backend, '/admin/products/import');
   await page.getByLabel('CSV file').setInputFiles(file);
   await page.getByRole('button', { name: 'Preview' }).click();

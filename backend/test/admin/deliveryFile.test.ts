@@ -18,9 +18,6 @@ describe('a delivery file', () => {
   it.each([
     ['UTF-8', Buffer.from(CSV)],
     ['a byte-order mark', Buffer.from(`\ufeff${CSV}`)],
-    ['Windows-1252', Buffer.from(CSV, 'latin1')],
-    ['UTF-16 and tabs', Buffer.from(`\ufeff${CSV.replaceAll(',', '\t')}`, 'utf16le')],
-    ['big-endian UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le').swap16()],
     ['invisible characters', Buffer.from(CSV.replace('Géode', '\u200bGéode\0'))],
     ['semicolons', Buffer.from(CSV.replaceAll(',', ';'))],
     ['a title row and blank rows', Buffer.from(`Delivery,,,\n\n${CSV},,,\n`)],
@@ -30,6 +27,13 @@ describe('a delivery file', () => {
       errors: [],
       rows: [{ values: { code: 'A1', title: 'Géode', priceMinor: 1250, stock: 3 } }],
     });
+  });
+
+  it.each([
+    ['Windows-1252', Buffer.from(CSV, 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le')],
+  ])('is refused in %s, with the cause and the fix', (_name, bytes) => {
+    expect(() => parseDeliveryFile(bytes)).toThrow(/isn’t saved as UTF-8.+save it as “CSV UTF-8”/);
   });
 
   it('numbers rows as a spreadsheet does', () => {

@@ -57,7 +57,7 @@ describe('the import preview', () => {
 
     const page = await previewFile(browser, 'PK\u0003\u0004');
 
-    expect(page.getFieldError('file')).toContain('save the file as CSV');
+    expect(page.getFieldError('file')).toContain('save the file as “CSV UTF-8”');
   });
 
   it('accepts the template', async () => {

@@ -1,6 +1,4 @@
-import { isUtf8 } from 'node:buffer';
 import { stripVTControlCharacters } from 'node:util';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { ApiError } from '../../../utils/ApiError.ts';
 import { formatNumber } from '../../rendering/filters.ts';
@@ -33,7 +31,7 @@ export function rejectDeliveryFile(message: string): never {
 
 function rejectMissingHeader(): never {
   rejectDeliveryFile(
-    'We could not find the headings Code, Title, Price and Stock. Add them above your pieces, and save the file as CSV.',
+    'We could not find the headings Code, Title, Price and Stock. Add them above your pieces, and save the file as “CSV UTF-8”.',
   );
 }
 
@@ -41,6 +39,16 @@ function rejectTooManyRows(): never {
   rejectDeliveryFile(
     `This file has more than ${formatNumber(MAX_DELIVERY_ROW_COUNT)} rows. Split it into smaller files.`,
   );
+}
+
+function decodeText(bytes: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    rejectDeliveryFile(
+      'This file isn’t saved as UTF-8 text, so we can’t read signs such as £. In your spreadsheet, save it as “CSV UTF-8” and choose it again.',
+    );
+  }
 }
 
 /** Removes the invisible differences that pasting into a spreadsheet leaves. */
@@ -91,8 +99,7 @@ function parseRows(text: string): TableRow[] {
 
 /** Reads the header and the rows below it. Throws an ApiError if the whole file is unusable. */
 export function readDeliveryTable(bytes: Buffer): DeliveryTable {
-  // A byte-order mark overrides the encoding argument. Excel's plain "CSV" is Windows-1252.
-  const allRows = parseRows(legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252'));
+  const allRows = parseRows(decodeText(bytes));
   const header = selectHeader(allRows.slice(0, HEADER_SEARCH_ROW_COUNT));
   const rows = allRows.filter(
     ({ rowNumber, cells }) => rowNumber > header.rowNumber && cells.join() !== header.cells.join(),
