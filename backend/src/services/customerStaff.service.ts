@@ -11,6 +11,7 @@ import {
   linkChatHandle,
   unlinkChatHandle,
 } from './liveReservationAssignment.service.ts';
+import { queueReservationNotification } from './liveReservationStaff.service.ts';
 import { appendPointsEntry, type NewPointsEntry } from './points.service.ts';
 import { createSearchCondition } from './staffSearch.service.ts';
 
@@ -64,7 +65,7 @@ export function adjustCustomerPoints(
   appendPointsEntry(context, { ...entry, kind: 'staffAdjustment' });
 }
 
-/** Returns the number of waiting reservations that moved to the customer's basket. */
+/** Notifies the customer of each reservation that moves to their basket, and returns the count. */
 export function addCustomerChatHandle(
   context: AppContext,
   customerId: string,
@@ -76,7 +77,9 @@ export function addCustomerChatHandle(
     const message = `That handle belongs to ${displayName}. Unlink it on their page first.`;
     throw new ApiError(409, 'CHAT_HANDLE_IN_USE', message);
   }
-  return linkChatHandle(context, customerId, chatHandle).length;
+  const reservations = linkChatHandle(context, customerId, chatHandle);
+  for (const row of reservations) queueReservationNotification(context, customerId, row);
+  return reservations.length;
 }
 
 export function removeCustomerChatHandle(

@@ -83,7 +83,7 @@ function insertReservation(
     .get();
 }
 
-function notifyCustomer(
+export function queueReservationNotification(
   context: AppContext,
   customerId: string,
   { id, productId, qty, unitPriceMinor, expiresAt }: LiveReservationRow,
@@ -119,7 +119,7 @@ export function recordLiveReservation(
       const earlierReservations = chatHandle ? linkChatHandle(context, customerId, chatHandle) : [];
       addLiveReservationToBasket(context, customerId, reservation);
       for (const row of [...earlierReservations, reservation]) {
-        notifyCustomer(context, customerId, row);
+        queueReservationNotification(context, customerId, row);
       }
     }
     return reservation;

@@ -4,11 +4,12 @@ import {
   findChatHandleOwnerId,
   linkChatHandle,
 } from '../../src/services/liveReservationAssignment.service.ts';
+import { listCustomerNotifications } from '../../src/services/notification.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { adjustPoints } from '../support/orderFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
-import { startAdminServer } from './support/adminServer.ts';
+import { listAuditDescriptions, startAdminServer } from './support/adminServer.ts';
 
 /** The customer has 100 points. */
 async function openCustomer() {
@@ -17,6 +18,7 @@ async function openCustomer() {
   adjustPoints(server.context, customer, 100);
   return {
     ...server,
+    customer,
     customerPage: await (await server.browser.open('/admin/customers')).followLink('Rowan'),
     getPointsBalance: () => requireCustomer(server.context, customer.id).pointsBalance,
   };
@@ -118,8 +120,31 @@ describe('a customer’s chat handle', () => {
 
     const page = await customerPage.submit('Link handle', { chatHandle: '@Moss' });
 
-    expect(page.message).toBe('Linked @moss. 1 claim moved to their basket.');
+    expect(page.message).toBe('Linked @moss and moved 1 claim to their basket.');
     expect(page.getRows('Claims held')).toHaveLength(1);
+  });
+
+  it('notifies the customer of each reservation that it brings', async () => {
+    const { context, customer, customerPage } = await openCustomer();
+    const product = createProduct(context, { title: 'Geode' });
+    createLiveReservation(context, product, { chatHandle: 'moss' });
+
+    await customerPage.submit('Link handle', { chatHandle: 'moss' });
+
+    expect(listCustomerNotifications(context, customer.id)).toMatchObject([
+      { title: 'You claimed Geode' },
+    ]);
+  });
+
+  it('is audited with the number of reservations that it brings', async () => {
+    const { context, customerPage } = await openCustomer();
+    createLiveReservation(context, createProduct(context), { chatHandle: 'moss' });
+
+    await customerPage.submit('Link handle', { chatHandle: 'moss' });
+
+    expect(listAuditDescriptions(context)).toEqual([
+      'Linked a chat handle and moved 1 claim to their basket',
+    ]);
   });
 
   it('cannot be taken from another customer', async () => {

@@ -95,12 +95,13 @@ function handleLinkChatHandle(request: AdminRequest<'id'>, response: AdminRespon
     save: ({ chatHandle }) => {
       const movedCount = addCustomerChatHandle(context, customerId, chatHandle);
       const basketNote = movedCount
-        ? ` ${formatCount(movedCount, 'claim')} moved to their basket.`
+        ? ` and moved ${formatCount(movedCount, 'claim')} to their basket`
         : '';
+      const description = `Linked a chat handle${basketNote}`;
       return {
         redirectPath: getCustomerPath(customerId),
-        message: `Linked @${chatHandle}.${basketNote}`,
-        audit: { category: 'liveReservation', description: 'Linked a chat handle', customerId },
+        message: `Linked @${chatHandle}${basketNote}.`,
+        audit: { category: 'liveReservation', description, customerId },
       };
     },
     fieldsByErrorCode: { CHAT_HANDLE_IN_USE: 'chatHandle' },
