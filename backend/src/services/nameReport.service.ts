@@ -1,29 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { memoizeByDatabase } from '../config/database.ts';
 import { nameReports, type NameReportRow } from '../models/nameReport.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
-import type { Page } from '../validators/common.validator.ts';
-import type { Cursor } from '../validators/cursor.validator.ts';
+import {
+  DEFAULT_LIST_QUERY,
+  sliceNumberedPage,
+  type ListQuery,
+  type NumberedPage,
+} from '../utils/numberedPage.ts';
 import type { NameReportResolution, NameReportStatus } from '../validators/nameReport.validator.ts';
 import { findBlockedCustomer } from './customerBlock.service.ts';
 import { requireFriend } from './friend.service.ts';
 import { HIDDEN_NAME_REPLACEMENT } from './publicCustomer.service.ts';
-
-const PAGE_SIZE = 50;
-
-const getPageQuery = memoizeByDatabase((database) => {
-  const { id, status, createdAt } = nameReports;
-  return database
-    .select()
-    .from(nameReports)
-    .where(and(eq(status, sql.placeholder('status')), createCursorCondition(createdAt, id)))
-    .orderBy(desc(createdAt), desc(id))
-    .limit(PAGE_SIZE + 1)
-    .prepare();
-});
+import { createSearchCondition } from './staffSearch.service.ts';
 
 /** Reports the name of a friend, requester or blocked customer. A repeat changes nothing. */
 export function reportCustomerName(
@@ -53,13 +43,16 @@ export function reportCustomerName(
 export function listNameReports(
   context: AppContext,
   status: NameReportStatus,
-  cursor: Cursor = FIRST_PAGE_CURSOR,
-): Page<NameReportRow> {
-  return createPage(getPageQuery(context.database).all({ status, ...cursor }), {
-    pageSize: PAGE_SIZE,
-    getSortKey: (row) => [row.createdAt, row.id],
-    serializeRow: (row) => row,
-  });
+  { search, pageNumber }: ListQuery = DEFAULT_LIST_QUERY,
+): NumberedPage<NameReportRow> {
+  const isMatch = createSearchCondition(context.database, [nameReports.displayName], search);
+  const reports = context.database
+    .select()
+    .from(nameReports)
+    .where(and(eq(nameReports.status, status), isMatch))
+    .orderBy(desc(nameReports.createdAt), desc(nameReports.id))
+    .all();
+  return sliceNumberedPage(pageNumber, reports);
 }
 
 /** Resolves every report of the same customer and name. Dismissing a hidden name shows it again. */

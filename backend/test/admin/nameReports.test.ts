@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { nameReports } from '../../src/models/nameReport.model.ts';
 import { createCustomer } from '../support/customerFactory.ts';
@@ -6,7 +7,7 @@ import { startGamesAdminServer } from './support/gamesAdminServer.ts';
 
 function createNameReport(context, displayName) {
   const { id: reportedCustomerId, createdAt } = createCustomer(context, { displayName });
-  const report = { id: 'report', reportedCustomerId, displayName, status: 'open', createdAt };
+  const report = { id: randomUUID(), reportedCustomerId, displayName, status: 'open', createdAt };
   context.database.insert(nameReports).values(report).run();
 }
 
@@ -22,6 +23,16 @@ it.each([
   expect((await page.followLink(filterLabel)).getRows('Reported names')).toEqual([
     expect.stringContaining('Rude Name'),
   ]);
+});
+
+it('searches reported names', async () => {
+  const { context, browser } = await startGamesAdminServer();
+  createNameReport(context, 'Rude Name');
+  createNameReport(context, 'Spam Link');
+
+  const page = await browser.open('/admin/games/reported-names?search=spam');
+
+  expect(page.getRows('Reported names')).toEqual([expect.stringContaining('Spam Link')]);
 });
 
 it('escapes a reported name', async () => {

@@ -221,3 +221,14 @@ it('reschedules every product of a delivery', async () => {
 
   expect((await guestClient.get('/products')).body.items).toMatchObject([{ id }]);
 });
+
+it('searches within a delivery', async () => {
+  const { context, browser } = await startAdminServer();
+  createProduct(context, { title: 'Agate', deliveryName: 'Brazil' });
+  createProduct(context, { title: 'Beryl', deliveryName: 'Brazil' });
+
+  const page = await browser.open('/admin/products/deliveries/Brazil?search=beryl');
+
+  expect(page.getFieldValue('search')).toBe('beryl');
+  expect(page.getRows('Pieces')).toEqual([expect.stringContaining('Beryl')]);
+});

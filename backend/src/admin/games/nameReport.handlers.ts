@@ -1,9 +1,8 @@
 import { listNameReports, resolveNameReport } from '../../services/nameReport.service.ts';
 import { HIDDEN_NAME_REPLACEMENT } from '../../services/publicCustomer.service.ts';
-import { pageQuerySchema } from '../../validators/cursor.validator.ts';
 import type { NameReportResolution } from '../../validators/nameReport.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
-import { parseFilter } from '../forms/listQuery.ts';
+import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 import { submitAction } from '../forms/submitForm.ts';
 import { buildGamesResult, GAMES_PATH } from './gamesResult.ts';
 
@@ -31,11 +30,8 @@ function submitResolution(
 
 export function handleListNameReports(request: AdminRequest, response: AdminResponse): void {
   const status = parseFilter(request.query.status, RESOLUTION_LABELS) ?? 'open';
-  const cursor = pageQuerySchema.safeParse(request.query).data?.cursor;
   response.render('games/nameReports', {
-    // Without the cursor, so that a filter link opens its first page.
-    currentUrl: `${REPORTS_PATH}?status=${status}`,
-    page: listNameReports(response.locals.context, status, cursor),
+    page: listNameReports(response.locals.context, status, parseListQuery(request)),
     filterLabels: RESOLUTION_LABELS,
     replacementName: HIDDEN_NAME_REPLACEMENT,
   });
