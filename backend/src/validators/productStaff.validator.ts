@@ -11,7 +11,7 @@ const RESERVED_CODES = ['new', 'import', 'deliveries'];
 
 export const LATE_EARLY_ACCESS_MESSAGE = 'Early access must start before the public time';
 
-function rejectHealthClaim(text: string, refinement: z.RefinementCtx): void {
+export function rejectHealthClaim(text: string, refinement: z.RefinementCtx): void {
   const phrase = findHealthClaim(text.replace(TRADE_NAME_PATTERN, ''));
   if (phrase) refinement.addIssue(`“${phrase}” reads as a health claim. Please reword it.`);
 }

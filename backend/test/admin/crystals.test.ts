@@ -170,3 +170,11 @@ describe('guide photos', () => {
     expect(listPhotoTitles(context)).toEqual(expectedTitles);
   });
 });
+
+it('refuses a health claim in a photo’s title', async () => {
+  const { submitPage } = await startGuideServer();
+
+  const page = await submitPage('amethyst/photos', 'Add photo', { title: 'Healing amethyst' });
+
+  expect(page.getFieldError('title')).toContain('“Healing” reads as a health claim');
+});

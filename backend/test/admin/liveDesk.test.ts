@@ -69,6 +69,15 @@ describe('finding a customer at the live desk', () => {
 });
 
 describe('recording a live reservation', () => {
+  it('refuses a health claim in the title of a new product', async () => {
+    const { findMatches } = await openDesk();
+    const matchesPage = await findMatches('zoe', 'Healing wand');
+
+    const page = await matchesPage.submit('Record claim', { unitPriceMinor: '12' });
+
+    expect(page.getFieldError('productSearch')).toContain('“Healing” reads as a health claim');
+  });
+
   it('adds the product to the basket at its shop price', async () => {
     const { findMatches, listBasketLines } = await openDesk();
 

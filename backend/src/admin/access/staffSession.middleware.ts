@@ -32,7 +32,9 @@ export function requireSignedInStaff(
   const staff = findSignedInStaff(response.locals.context, request);
   if (!staff) {
     const query =
-      request.method === 'GET' ? `?next=${encodeURIComponent(request.originalUrl)}` : '';
+      request.method === 'GET'
+        ? `?next=${encodeURIComponent(request.originalUrl)}`
+        : '?unsaved=true';
     return response.redirect(303, SIGN_IN_PATH + query);
   }
   response.locals.staff = staff;

@@ -7,6 +7,7 @@ import {
 } from '../../services/crystalStaff.service.ts';
 import type { CrystalContent } from '../../validators/crystal.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { createEditForm } from '../forms/editForm.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 import { submitForm } from '../forms/submitForm.ts';
@@ -74,7 +75,7 @@ export function handleAddCrystal(request: AdminRequest, response: AdminResponse)
 
 export function handleShowCrystal(request: AdminRequest<'id'>, response: AdminResponse): void {
   const crystal = requireCrystal(response.locals.context, request.params.id);
-  renderEntry(response, createForm(formatCrystalValues(crystal)), crystal);
+  renderEntry(response, createEditForm(formatCrystalValues(crystal)), crystal);
 }
 
 export function handleEditCrystal(
@@ -86,6 +87,7 @@ export function handleEditCrystal(
   const targetPath = getCrystalPath(crystal.id);
   return submitForm(request, response, {
     schema: createCrystalFormSchema(crystal),
+    storedValues: formatCrystalValues(crystal),
     save: (content) => {
       saveCrystal(context, content);
       return {

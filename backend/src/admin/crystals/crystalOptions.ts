@@ -13,23 +13,7 @@ import {
   materialTypeSchema,
   zodiacSignSchema,
 } from '../../validators/crystal.validator.ts';
-
-export interface SelectOption {
-  value: string;
-  label: string;
-}
-
-/** Labels "third-eye" as "Third eye". */
-function listEnumOptions({ options }: { options: string[] }): SelectOption[] {
-  return options.map((value) => ({
-    value,
-    label: value.charAt(0).toUpperCase() + value.slice(1).replaceAll('-', ' '),
-  }));
-}
-
-export function listLabelledOptions(labelsByValue: Record<string, string>): SelectOption[] {
-  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
-}
+import { listEnumOptions, listLabelledOptions, type SelectOption } from '../forms/selectOptions.ts';
 
 /** The choices for each field of a guide entry. */
 export const CRYSTAL_FIELD_OPTIONS = {

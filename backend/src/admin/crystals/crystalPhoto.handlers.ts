@@ -13,6 +13,7 @@ import {
 } from '../../services/crystalPhotoStaff.service.ts';
 import { requireCrystal } from '../../services/crystalStaff.service.ts';
 import { photoCreditSchema } from '../../validators/photoCredit.validator.ts';
+import { rejectHealthClaim } from '../../validators/productStaff.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createOptionalField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
@@ -27,7 +28,11 @@ const SHOP_CREDIT = { author: 'Fernstone', licence: 'All rights reserved' };
 const { shape: creditShape } = photoCreditSchema;
 
 const creditFormSchema = z
-  .object({ ...creditShape, sourceUrl: createOptionalField(creditShape.sourceUrl) })
+  .object({
+    ...creditShape,
+    title: creditShape.title.superRefine(rejectHealthClaim),
+    sourceUrl: createOptionalField(creditShape.sourceUrl),
+  })
   .pipe(photoCreditSchema);
 
 const uploadFormSchema = z.object({ photos: createPhotosField(1, 1) }).and(creditFormSchema);

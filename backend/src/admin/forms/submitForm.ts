@@ -5,6 +5,7 @@ import { recordAuditEntry, type NewAuditEntry } from '../../services/audit.servi
 import { runSubmissionOnce } from '../../services/formSubmission.service.ts';
 import { ApiError } from '../../utils/ApiError.ts';
 import type { AdminResponse, Flash } from '../adminTypes.ts';
+import { assertFormCurrent } from './editForm.ts';
 import { createForm, parseForm, type FormState } from './formState.ts';
 
 export interface SubmissionResult extends Omit<Flash, 'tone'> {
@@ -14,6 +15,8 @@ export interface SubmissionResult extends Omit<Flash, 'tone'> {
 
 interface FormOptions<Input, Prepared> {
   schema: z.ZodType<Input>;
+  /** For a form from `createEditForm`, the values that it would show now. */
+  storedValues?: object;
   /** Asynchronous work that `save` needs, such as storing an image. It runs again on a repeat. */
   prepare?: (input: Input) => Promise<Prepared>;
   /** Runs in one transaction with its audit entry, and only once for a repeated submission. */
@@ -57,8 +60,9 @@ function saveAndRedirect(response: AdminResponse, save: () => SubmissionResult):
 export async function submitForm<Input extends object, Prepared = undefined>(
   request: Request,
   response: AdminResponse,
-  { schema, prepare, save, fieldsByErrorCode, renderRefusal }: FormOptions<Input, Prepared>,
+  options: FormOptions<Input, Prepared>,
 ): Promise<void> {
+  const { schema, storedValues, prepare, save, fieldsByErrorCode, renderRefusal } = options;
   const { input, form } = parseForm(schema, request.body);
   if (!input) {
     response.status(400);
@@ -66,7 +70,10 @@ export async function submitForm<Input extends object, Prepared = undefined>(
   }
   try {
     const prepared = (await prepare?.(input)) as Prepared;
-    saveAndRedirect(response, () => save(input, prepared));
+    saveAndRedirect(response, () => {
+      if (storedValues) assertFormCurrent(request, storedValues);
+      return save(input, prepared);
+    });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const { status, code, message } = error;

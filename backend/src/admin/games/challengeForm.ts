@@ -4,7 +4,7 @@ import {
   type ChallengeContent,
   type ChallengeGoal,
 } from '../../validators/challenge.validator.ts';
-import { CRYSTAL_FIELD_OPTIONS, listLabelledOptions } from '../crystals/crystalOptions.ts';
+import { CRYSTAL_FIELD_OPTIONS } from '../crystals/crystalOptions.ts';
 import { createIntegerField } from '../forms/fields.ts';
 import {
   createNestedFormSchema,
@@ -12,6 +12,7 @@ import {
   selectFieldGroup,
   type FormValues,
 } from '../forms/nestedFields.ts';
+import { listLabelledOptions } from '../forms/selectOptions.ts';
 import { PRACTICE_QUIZ_LABELS } from './quizLabels.ts';
 
 const GOAL_LABELS: Record<ChallengeGoal['type'], string> = {

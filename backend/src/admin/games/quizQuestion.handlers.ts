@@ -9,11 +9,12 @@ import {
   quizQuestionContentSchema,
 } from '../../validators/quizQuestion.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
-import { listCrystalOptions, listLabelledOptions } from '../crystals/crystalOptions.ts';
+import { listCrystalOptions } from '../crystals/crystalOptions.ts';
 import { checkboxField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 import { createNestedFormSchema, flattenValue, selectFieldGroup } from '../forms/nestedFields.ts';
+import { listLabelledOptions } from '../forms/selectOptions.ts';
 import { submitForm } from '../forms/submitForm.ts';
 import { buildGamesResult, GAMES_PATH } from './gamesResult.ts';
 import { QUIZ_LABELS } from './quizLabels.ts';

@@ -7,6 +7,7 @@ import { DEFAULT_LIST_QUERY } from '../../utils/numberedPage.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm } from '../forms/formState.ts';
 import { parseFilter } from '../forms/listQuery.ts';
+import { listLabelledOptions } from '../forms/selectOptions.ts';
 import { createUsageChart, USAGE_EVENT_LABELS } from './usageChart.ts';
 
 const MAX_ROW_COUNT = 5;
@@ -22,7 +23,7 @@ function handleShowHome(request: AdminRequest, response: AdminResponse): void {
     demandedCrystals: listOutOfStockDemand(context, MAX_ROW_COUNT),
     chart: createUsageChart(listDailyUsage(context, eventName)),
     chartForm: createForm({ usage: eventName }),
-    chartOptions: Object.entries(USAGE_EVENT_LABELS).map(([value, label]) => ({ value, label })),
+    chartOptions: listLabelledOptions(USAGE_EVENT_LABELS),
   });
 }
 

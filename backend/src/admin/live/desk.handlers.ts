@@ -14,6 +14,7 @@ import {
   type NewLiveReservation,
 } from '../../validators/liveReservation.validator.ts';
 import { priceMinorSchema } from '../../validators/product.validator.ts';
+import { rejectHealthClaim } from '../../validators/productStaff.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createIntegerField, createMoneyField, createOptionalField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
@@ -27,7 +28,9 @@ function createReservationFormSchema(liveSessionId: string): z.ZodType<NewLiveRe
   return z
     .object({
       buyer: createPickerField('Choose who claimed it'),
-      product: createPickerField('Choose the piece'),
+      product: createPickerField('Choose the piece').superRefine(({ title = '' }, refinement) =>
+        rejectHealthClaim(title, refinement),
+      ),
       unitPriceMinor: createOptionalField(createMoneyField(priceMinorSchema)),
       qty: createIntegerField(qtySchema),
     })

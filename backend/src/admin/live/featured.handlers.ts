@@ -13,9 +13,12 @@ import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createListField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { parseListQuery } from '../forms/listQuery.ts';
-import { submitAction, submitForm } from '../forms/submitForm.ts';
+import { submitAction, submitForm, type SubmissionResult } from '../forms/submitForm.ts';
 import { formatCount } from '../rendering/filters.ts';
 import { getSessionPath } from './livePaths.ts';
+import { createSessionAuditEntry } from './session.handlers.ts';
+
+type ProductRequest = AdminRequest<'id' | 'productId'>;
 
 const MAX_CANDIDATE_COUNT = 12;
 
@@ -25,6 +28,12 @@ const additionFormSchema = z.object({
 
 function getFeaturedPath(session: LiveSessionRow): string {
   return `${getSessionPath(session.id)}/featured`;
+}
+
+function buildFeaturedResult(session: LiveSessionRow, message: string): SubmissionResult {
+  const description = `Changed the featured pieces of “${session.title}”`;
+  const audit = createSessionAuditEntry(session, description);
+  return { redirectPath: getFeaturedPath(session), message, audit };
 }
 
 function renderFeatured(
@@ -61,39 +70,34 @@ export function handleAddFeatured(
     schema: additionFormSchema,
     save: ({ productIds }) => {
       addFeaturedProducts(context, session.id, productIds);
-      const message = `${formatCount(productIds.length, 'piece')} added.`;
-      return { redirectPath: getFeaturedPath(session), message };
+      return buildFeaturedResult(session, `${formatCount(productIds.length, 'piece')} added.`);
     },
     renderRefusal: (form) => renderFeatured(request, response, form),
   });
 }
 
-export function handleRemoveFeatured(
-  { params }: AdminRequest<'id' | 'productId'>,
-  response: AdminResponse,
-): void {
+export function handleRemoveFeatured({ params }: ProductRequest, response: AdminResponse): void {
   const { context } = response.locals;
+  const session = requireLiveSession(context, params.id);
+  const { id, title } = requireProduct(context, params.productId);
   submitAction(response, {
-    redirectPath: getFeaturedPath(requireLiveSession(context, params.id)),
+    redirectPath: getFeaturedPath(session),
     save: () => {
-      removeFeaturedProduct(context, params.id, params.productId);
-      return {
-        message: `${requireProduct(context, params.productId).title} is no longer featured.`,
-      };
+      removeFeaturedProduct(context, session.id, id);
+      return buildFeaturedResult(session, `${title} is no longer featured.`);
     },
   });
 }
 
-export function handleMoveFeaturedFirst(
-  { params }: AdminRequest<'id' | 'productId'>,
-  response: AdminResponse,
-): void {
+export function handleMoveFeaturedFirst({ params }: ProductRequest, response: AdminResponse): void {
   const { context } = response.locals;
+  const session = requireLiveSession(context, params.id);
+  const { id, title } = requireProduct(context, params.productId);
   submitAction(response, {
-    redirectPath: getFeaturedPath(requireLiveSession(context, params.id)),
+    redirectPath: getFeaturedPath(session),
     save: () => {
-      moveFeaturedProductFirst(context, params.id, params.productId);
-      return { message: `${requireProduct(context, params.productId).title} is now first.` };
+      moveFeaturedProductFirst(context, session.id, id);
+      return buildFeaturedResult(session, `${title} is now first.`);
     },
   });
 }

@@ -13,6 +13,7 @@ import { listUpcomingLiveSessions } from '../../services/liveSessionList.service
 import { searchClosedLiveSessions } from '../../services/liveSessionStaff.service.ts';
 import { liveSessionInputSchema } from '../../validators/liveSession.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { createEditForm } from '../forms/editForm.ts';
 import { createOptionalField } from '../forms/fields.ts';
 import { createForm } from '../forms/formState.ts';
 import { parseListQuery } from '../forms/listQuery.ts';
@@ -27,7 +28,14 @@ const sessionFormSchema = liveSessionInputSchema.pick({ title: true }).extend({
   replayUrl: createOptionalField(liveSessionInputSchema.shape.replayUrl),
 });
 
-function createAuditEntry(session: LiveSessionRow, description: string): NewAuditEntry {
+function formatSessionValues({ title, startsAt, watchUrl, replayUrl }: LiveSessionRow): object {
+  return { title, startsAt: formatShopTimeInput(startsAt), watchUrl, replayUrl };
+}
+
+export function createSessionAuditEntry(
+  session: LiveSessionRow,
+  description: string,
+): NewAuditEntry {
   return { category: 'liveSession', description, targetPath: getSessionPath(session.id) };
 }
 
@@ -55,7 +63,7 @@ export function handleScheduleSession(
       return {
         redirectPath: getSessionPath(session.id),
         message: `${description}.`,
-        audit: createAuditEntry(session, description),
+        audit: createSessionAuditEntry(session, description),
       };
     },
     fieldsByErrorCode: { START_TIME_PASSED: 'startsAt' },
@@ -65,7 +73,7 @@ export function handleScheduleSession(
 
 export function handleShowDetails(request: AdminRequest<'id'>, response: AdminResponse): void {
   const session = requireLiveSession(response.locals.context, request.params.id);
-  const form = createForm({ ...session, startsAt: formatShopTimeInput(session.startsAt) });
+  const form = createEditForm(formatSessionValues(session));
   response.render('live/details', { session, form });
 }
 
@@ -80,6 +88,7 @@ export function handleUpdateDetails(
     schema: sessionFormSchema.extend({
       startsAt: createShopTimeField(session.startsAt).optional(),
     }),
+    storedValues: formatSessionValues(session),
     save: (changes) => {
       const { title, startsAt } = updateLiveSession(context, session.id, changes);
       const description =
@@ -89,7 +98,7 @@ export function handleUpdateDetails(
       return {
         redirectPath: `${getSessionPath(session.id)}/details`,
         message: `${description}.`,
-        audit: createAuditEntry(session, description),
+        audit: createSessionAuditEntry(session, description),
       };
     },
     fieldsByErrorCode: { START_TIME_PASSED: 'startsAt' },
@@ -110,7 +119,7 @@ function createStatusHandler(
       save: () => {
         const isChanged = changeStatus(context, session.id).status !== session.status;
         const description = `${auditVerb} “${session.title}”`;
-        return { message, audit: isChanged ? createAuditEntry(session, description) : [] };
+        return { message, audit: isChanged ? createSessionAuditEntry(session, description) : [] };
       },
     });
   };

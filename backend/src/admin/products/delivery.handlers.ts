@@ -5,7 +5,8 @@ import {
 } from '../../services/deliveryStaff.service.ts';
 import { searchStaffProducts } from '../../services/productStaffList.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
-import { createForm, type FormState } from '../forms/formState.ts';
+import { createEditForm } from '../forms/editForm.ts';
+import type { FormState } from '../forms/formState.ts';
 import { parseListQuery } from '../forms/listQuery.ts';
 import { submitForm } from '../forms/submitForm.ts';
 import { formatCount } from '../rendering/filters.ts';
@@ -24,7 +25,7 @@ function renderDelivery(
     delivery,
     statusLabels: STATUS_LABELS,
     page: searchStaffProducts(context, parseListQuery(request), { deliveryName: delivery.name }),
-    form: refusedForm ?? createForm(formatTimeValues(delivery)),
+    form: refusedForm ?? createEditForm(formatTimeValues(delivery)),
   });
 }
 
@@ -46,6 +47,7 @@ export function handleRescheduleDelivery(
   const targetPath = getDeliveryPath(delivery.name);
   return submitForm(request, response, {
     schema: createTimesFormSchema(delivery),
+    storedValues: formatTimeValues(delivery),
     save: (times) => {
       rescheduleDelivery(context, delivery.name, times);
       return {

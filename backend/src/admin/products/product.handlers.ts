@@ -15,6 +15,7 @@ import { submitForm } from '../forms/submitForm.ts';
 import { formatNumber } from '../rendering/filters.ts';
 import {
   createTimesFormSchema,
+  formatProductValues,
   newProductFormSchema,
   productFormSchema,
   stockFormSchema,
@@ -78,6 +79,7 @@ export function handleEditProduct(
   const targetPath = getProductPath(product.id);
   return submitForm(request, response, {
     schema: productFormSchema.and(createTimesFormSchema(product)),
+    storedValues: formatProductValues(product),
     save: (changes) => {
       editProduct(context, product.id, changes);
       const description = describeEdit(product, changes.priceMinor);

@@ -67,7 +67,17 @@ export function formatTimeValues({ earlyAccessFrom, publicFrom }: ReleaseTimes):
   };
 }
 
+/** Omits stock, so that a sale does not make an open form stale. */
 export function formatProductValues(product: ProductRow): object {
-  const priceMinor = formatMoneyInput(product.priceMinor);
-  return { ...product, ...formatTimeValues(product), priceMinor };
+  const { title, description, crystalId, deliveryName, isPublished, isOneOfAKind } = product;
+  return {
+    title,
+    description,
+    crystalId,
+    deliveryName,
+    isPublished,
+    isOneOfAKind,
+    priceMinor: formatMoneyInput(product.priceMinor),
+    ...formatTimeValues(product),
+  };
 }

@@ -2,6 +2,7 @@ import { getStaffProduct, type ProductStatus } from '../../services/productStaff
 import { getCardImageUrl } from '../../services/publicImage.service.ts';
 import type { AdminResponse } from '../adminTypes.ts';
 import { listCrystalOptions } from '../crystals/crystalOptions.ts';
+import { createEditForm } from '../forms/editForm.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { formatProductValues } from './productForms.ts';
 
@@ -25,7 +26,7 @@ export function renderProduct(
     statusLabels: STATUS_LABELS,
     images: product.imageIds.map((id) => ({ id, url: getCardImageUrl(context, id) })),
     crystalOptions: listCrystalOptions(context, product.crystalId ? [product.crystalId] : []),
-    form: createForm(formatProductValues(product)),
+    form: createEditForm(formatProductValues(product)),
     stockForm: createForm({ direction: 'add' }),
     photosForm: createForm(),
     ...refusedForms,

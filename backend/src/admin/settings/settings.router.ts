@@ -2,8 +2,8 @@ import { Router } from 'express';
 import { getShopSettings, updateShopSettings } from '../../services/shopSettings.service.ts';
 import { shopSettingsSchema } from '../../validators/shopSettings.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
+import { createEditForm } from '../forms/editForm.ts';
 import { createIntegerField, createOptionalField } from '../forms/fields.ts';
-import { createForm } from '../forms/formState.ts';
 import { submitForm } from '../forms/submitForm.ts';
 
 const SETTINGS_PATH = '/admin/settings';
@@ -14,14 +14,17 @@ const settingsFormSchema = shopSettingsSchema.omit({ streakPrizeProductId: true 
 });
 
 function handleShowSettings(_request: AdminRequest, response: AdminResponse): void {
-  response.render('settings/shop', { form: createForm(getShopSettings(response.locals.context)) });
+  const form = createEditForm(getShopSettings(response.locals.context));
+  response.render('settings/shop', { form });
 }
 
 function handleUpdateSettings(request: AdminRequest, response: AdminResponse): Promise<void> {
+  const { context } = response.locals;
   return submitForm(request, response, {
     schema: settingsFormSchema,
+    storedValues: getShopSettings(context),
     save: (settings) => {
-      updateShopSettings(response.locals.context, settings);
+      updateShopSettings(context, settings);
       const description = 'Changed the shop settings';
       return {
         redirectPath: SETTINGS_PATH,

@@ -2,6 +2,10 @@
 
 const confirmDialog = document.querySelector('#confirm-dialog');
 
+// Leaving asks first only for a form that holds long text. A refused form starts out unsaved.
+const longForm = document.querySelector('form:has(textarea)');
+let hasUnsavedChanges = Boolean(longForm?.querySelector('[role=alert]'));
+
 function requestConfirmation(button) {
   const confirmButton = confirmDialog.querySelector('#confirm-button');
   confirmDialog.querySelector('#confirm-message').textContent = button.dataset.confirm;
@@ -21,6 +25,10 @@ function copyAdjacentText(button) {
   }
 }
 
+function resetSubmitButton() {
+  document.querySelector('.submitting')?.classList.remove('submitting');
+}
+
 document.addEventListener('click', (event) => {
   const button = event.target.closest('button');
   if (button?.matches('[data-copy]')) copyAdjacentText(button);
@@ -34,7 +42,14 @@ document.addEventListener('submit', ({ target: form, submitter }) => {
   if (form.method === 'post') submitter?.classList.add('submitting');
 });
 
-// The back button can restore a page exactly as it was left.
-addEventListener('pageshow', () => {
-  document.querySelector('.submitting')?.classList.remove('submitting');
+longForm?.addEventListener('input', () => (hasUnsavedChanges = true));
+longForm?.addEventListener('submit', () => (hasUnsavedChanges = false));
+
+addEventListener('beforeunload', (event) => {
+  if (!hasUnsavedChanges) return;
+  event.preventDefault();
+  resetSubmitButton();
 });
+
+// The back button can restore a page exactly as it was left.
+addEventListener('pageshow', resetSubmitButton);
