@@ -3,17 +3,38 @@ import { test } from '../support/fixtures';
 import { expectNoSeriousAxeViolation, LAPTOP_VIEWPORT, signInAsStaff } from './support';
 
 /** Each entry is a page's path, then the links to follow from it. */
-const PAGE_SEQUENCES = [
-  ['/admin'],
-  ['/admin/live', 'The collector’s cabinet', 'Featured pieces', 'Details'],
-  ['/admin/live/new'],
-  ['/admin/live/claims', 'Peach stilbite'],
-  ['/admin/customers', 'Rowan'],
-  ['/admin/orders', 'FS-'],
-  ['/admin/activity'],
-  ['/admin/settings', 'Staff', 'Your password'],
-  ['/admin/unknown'],
-];
+const PAGE_SEQUENCES_BY_SECTION = {
+  'live desk and shop': [
+    ['/admin/live', 'The collector’s cabinet', 'Featured pieces', 'Details'],
+    ['/admin/live/new'],
+    ['/admin/live/claims', 'Peach stilbite'],
+    ['/admin/products', 'Add a piece'],
+    ['/admin/products/moldavite'],
+    ['/admin/products/deliveries', 'Import a delivery'],
+  ],
+  'guide and games': [
+    ['/admin/crystals', 'Add a stone'],
+    ['/admin/crystals/amethyst', 'Photos'],
+    ['/admin/games', 'Choose prize', 'Challenge', 'Questions'],
+    ['/admin/games/streak-gift'],
+    ['/admin/games/prizes', 'Names'],
+    ['/admin/games/quiz-questions', 'Add question'],
+    ['/admin/games/daily-questions', 'Add question'],
+  ],
+  other: [
+    ['/admin'],
+    ['/admin/customers', 'Rowan'],
+    ['/admin/orders', 'FS-'],
+    ['/admin/activity'],
+    ['/admin/settings', 'Staff', 'Your password'],
+    ['/admin/unknown'],
+  ],
+};
+
+const BROWSER_OPTIONS_BY_DEVICE = {
+  'a laptop': { viewport: LAPTOP_VIEWPORT },
+  'a narrow screen in dark mode': { colorScheme: 'dark', hasTouch: true },
+} as const;
 
 async function expectAccessiblePage(page) {
   await expectNoSeriousAxeViolation(page);
@@ -21,11 +42,11 @@ async function expectAccessiblePage(page) {
   expect(contentWidth, page.url()).toBeLessThanOrEqual(page.viewportSize().width);
 }
 
-async function expectAccessiblePages({ page, backend }) {
+async function expectAccessiblePages(page, backend, pageSequences) {
   await page.goto(`${backend.serverUrl}/admin/sign-in`);
   await expectAccessiblePage(page);
   await signInAsStaff(page, backend);
-  for (const [path, ...linkNames] of PAGE_SEQUENCES) {
+  for (const [path, ...linkNames] of pageSequences) {
     await page.goto(backend.serverUrl + path);
     await expectAccessiblePage(page);
     for (const name of linkNames) {
@@ -36,12 +57,12 @@ async function expectAccessiblePages({ page, backend }) {
   }
 }
 
-test.describe('on a laptop', () => {
-  test.use({ viewport: LAPTOP_VIEWPORT });
-  test('back office pages fit and have no serious axe violation', expectAccessiblePages);
-});
-
-test.describe('on a narrow screen in dark mode', () => {
-  test.use({ colorScheme: 'dark', hasTouch: true });
-  test('back office pages fit and have no serious axe violation', expectAccessiblePages);
-});
+for (const [device, browserOptions] of Object.entries(BROWSER_OPTIONS_BY_DEVICE)) {
+  test.describe(`on ${device}`, () => {
+    test.use(browserOptions);
+    for (const [section, pageSequences] of Object.entries(PAGE_SEQUENCES_BY_SECTION)) {
+      test(`${section} pages fit and have no serious axe violation`, ({ page, backend }) =>
+        expectAccessiblePages(page, backend, pageSequences));
+    }
+  });
+}
