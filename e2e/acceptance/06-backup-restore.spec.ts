@@ -33,7 +33,6 @@ test('acceptance check 6: three items come back with their photos after a reinst
   const newPage = await reinstallApp(browser, backend);
   await launchApp(newPage, '/sign-in');
   await submitSignIn(newPage, TEST_CUSTOMERS.isla);
-  await newPage.getByRole('tab', { name: 'Collection' }).click();
   await newPage.getByRole('button', { name: 'Restore now' }).click();
 
   for (const { name, photoWidth } of ITEMS) {

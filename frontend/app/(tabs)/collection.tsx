@@ -2,7 +2,6 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackupHost } from '@/components/collection/backup/BackupHost';
 import { CollectionMenuButton } from '@/components/collection/CollectionMenuButton';
 import { CrystalPicker } from '@/components/collection/CrystalPicker';
 import { CollectionGrid } from '@/components/collection/grid/CollectionGrid';
@@ -74,7 +73,6 @@ export default function CollectionScreen(): ReactNode {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      <BackupHost />
     </Screen>
   );
 }

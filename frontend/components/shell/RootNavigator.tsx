@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { BackupHost } from '@/components/collection/backup/BackupHost';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useExpiredSessionRedirect } from '@/hooks/useExpiredSessionRedirect';
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactNode {
       />
       <ConsentSheet />
       <NotificationHost />
+      <BackupHost />
       <ToastHost />
     </>
   );

@@ -11,8 +11,9 @@ import { submitSignInForm } from '@/test/support/signInForm';
 
 const OFFER_MESSAGE = 'Your backup has 1 piece that this phone doesn’t have yet.';
 
-function renderNewDevice() {
+function renderNewDevice(location) {
   return renderCollection({
+    location,
     handlers: createBackupHandlers([buildCollectionItem({ customName: 'Geode' })]),
   });
 }
@@ -22,8 +23,8 @@ async function signIn() {
   await submitSignInForm();
 }
 
-it('restores the collection from the offer that follows a sign-in', async () => {
-  await renderNewDevice();
+it('restores the collection from the offer that follows a sign-in on the Me tab', async () => {
+  await renderNewDevice('/me');
   await signIn();
 
   await pressButton('Restore now');
