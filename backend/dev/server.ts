@@ -1,3 +1,4 @@
+import { pino } from 'pino';
 import { createAppContext } from '../src/config/context.ts';
 import { runServer } from '../src/lifecycle.ts';
 import { hasCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
@@ -9,6 +10,8 @@ import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from './tes
 import { startFakeWebsite } from './website/startFakeWebsite.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
+// The production logger omits most error messages, and sample data needs no such protection.
+context.logger = pino({ level: context.environment.LOG_LEVEL });
 loadLaunchContent(context);
 seedSampleData(context);
 await seedStaff(context);

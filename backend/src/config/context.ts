@@ -1,8 +1,9 @@
 import { mkdirSync } from 'node:fs';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { createDiskMediaStorage, type MediaStorage } from '../services/mediaStorage.service.ts';
 import { openDatabase, type Database } from './database.ts';
 import type { Environment } from './environment.ts';
+import { createLogger } from './logger.ts';
 import { getDatabasePath, getMediaDirectory } from './paths.ts';
 
 /** The dependencies that an entry point supplies. Every service takes it as its first parameter. */
@@ -21,7 +22,7 @@ export function createAppContext(environment: Environment): AppContext {
     environment,
     database: openDatabase(getDatabasePath(environment.DATA_DIRECTORY)),
     mediaStorage: createDiskMediaStorage(getMediaDirectory(environment.DATA_DIRECTORY)),
-    logger: pino({ level: environment.LOG_LEVEL }),
+    logger: createLogger(environment.LOG_LEVEL),
     getNow: () => new Date(),
   };
 }

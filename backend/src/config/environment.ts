@@ -4,6 +4,7 @@ const secretSchema = z.string().min(32);
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
 const environmentSchema = z.object({
+  HOST: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   DATA_DIRECTORY: z.string().min(1),
   PUBLIC_URL: baseUrlSchema,

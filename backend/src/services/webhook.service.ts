@@ -38,7 +38,7 @@ function retryEvent(context: AppContext, event: WebhookEvent): void {
     runTransaction(context.database, () => processEvent(context, event));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    context.logger.warn({ type: event.type, reason: error.message }, 'deferred webhook refused');
+    context.logger.warn({ type: event.type, code: error.code }, 'deferred webhook refused');
   }
 }
 
