@@ -14,4 +14,8 @@ export class InMemoryMediaStorage implements MediaStorage {
   async deleteFile(key: string): Promise<void> {
     this.filesByKey.delete(key);
   }
+
+  async listKeys(): Promise<string[]> {
+    return [...this.filesByKey.keys()];
+  }
 }

@@ -1,8 +1,7 @@
-import { existsSync, mkdirSync } from 'node:fs';
-import path from 'node:path';
+import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { openDatabase } from '../config/database.ts';
-import { DEFAULT_DATA_DIRECTORY, getDatabasePath } from '../config/paths.ts';
+import { getDatabasePath } from '../config/paths.ts';
 import {
   createStaffAccount,
   findStaffByEmail,
@@ -11,6 +10,7 @@ import {
 import type { StaffContext } from '../services/staffSession.service.ts';
 import { hashPassword } from '../utils/password.ts';
 import { staffEmailSchema, staffNameSchema } from '../validators/staff.validator.ts';
+import { resolveDataDirectory } from './dataDirectory.ts';
 import { readOption, readPassword } from './staffPrompts.ts';
 
 const USAGE = `Usage: npm run create:staff -- [--email <email>] [--name <name>] [--reset]
@@ -31,13 +31,6 @@ function parseOptions(): Options {
     // The parser's own message repeats the argument, which may be a password.
     throw new Error(USAGE);
   }
-}
-
-/** Never creates the development database, where a production account would go unnoticed. */
-function resolveDataDirectory(): string {
-  if (process.env.DATA_DIRECTORY) return path.resolve(process.env.DATA_DIRECTORY);
-  if (existsSync(getDatabasePath(DEFAULT_DATA_DIRECTORY))) return DEFAULT_DATA_DIRECTORY;
-  throw new Error('DATA_DIRECTORY is not set. Set it to the value that the server uses.');
 }
 
 async function createAccount(

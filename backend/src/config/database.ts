@@ -5,12 +5,18 @@ import { MIGRATIONS_DIRECTORY } from './paths.ts';
 
 export type Database = BetterSQLite3Database & { $client: SQLite.Database };
 
+function wrapClient(client: SQLite.Database): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
 /** Opens or creates the database at `databasePath` and applies pending migrations. */
 export function openDatabase(databasePath: string): Database {
   const client = new SQLite(databasePath);
   client.pragma('journal_mode = WAL');
   client.pragma('synchronous = FULL');
-  const database = drizzle({ client, casing: 'snake_case' });
+  // Otherwise erased personal data stays readable in the file's free space.
+  client.pragma('secure_delete = ON');
+  const database = wrapClient(client);
 
   // drizzle-kit alters a table by recreating it, and dropping the old one would cascade deletes.
   // SQLite ignores this pragma inside the migration's own transaction.
@@ -18,6 +24,11 @@ export function openDatabase(databasePath: string): Database {
   migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
   client.pragma('foreign_keys = ON');
   return database;
+}
+
+/** Opens the existing database at `databasePath` without migrating it. */
+export function openReadOnlyDatabase(databasePath: string): Database {
+  return wrapClient(new SQLite(databasePath, { readonly: true }));
 }
 
 /**

@@ -1,4 +1,5 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
@@ -8,6 +9,7 @@ export interface MediaStorage {
   /** Resolves to null when `key` does not exist. */
   readFile(key: string): Promise<Buffer | null>;
   deleteFile(key: string): Promise<void>;
+  listKeys(): Promise<string[]>;
 }
 
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
@@ -37,6 +39,14 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     },
     async deleteFile(key) {
       await rm(resolveKey(key), { force: true });
+    },
+    async listKeys() {
+      if (!existsSync(rootDirectory)) return [];
+      const entries = await readdir(rootDirectory, { recursive: true, withFileTypes: true });
+      return entries
+        .filter((entry) => entry.isFile())
+        .map((entry) => path.relative(rootDirectory, path.join(entry.parentPath, entry.name)))
+        .map((relativePath) => relativePath.replaceAll(path.sep, '/'));
     },
   };
 }

@@ -78,6 +78,12 @@ export async function readPublicImage(
   return mediaStorage.readFile(STORAGE_KEY_PREFIX + fileName);
 }
 
+/** Omits the temporary file of a write in progress. */
+export async function listPublicImageKeys({ mediaStorage }: MediaContext): Promise<string[]> {
+  const keys = await mediaStorage.listKeys();
+  return keys.filter((key) => FILE_NAME_PATTERN.test(key.replace(STORAGE_KEY_PREFIX, '')));
+}
+
 function getVariantUrl(context: AppContext, imageId: string, variant: ImageVariant): string {
   return `${context.environment.PUBLIC_URL}${MEDIA_BASE_PATH}/${imageId}${variant.fileNameSuffix}`;
 }
