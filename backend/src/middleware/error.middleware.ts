@@ -26,10 +26,11 @@ export function convertToApiError(error: unknown): ApiError {
 }
 
 export function createErrorMiddleware(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error: unknown, _request, response, _next) => {
     const { status, code, message } = convertToApiError(error);
     if (status >= 500) logger.error({ err: error }, 'unhandled request error');
-    response.status(status).json({ code, message });
+    // Express's own handler would print the error without the logger's redaction.
+    if (response.headersSent) response.destroy();
+    else response.status(status).json({ code, message });
   };
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { findHealthClaim } from '../utils/healthClaims.ts';
 
-export const idSchema = z.string().min(1).max(100);
+/** SQLite returns an unpaired surrogate altered, so a stored id would no longer match its own row. */
+export const idSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .refine((id) => !/\p{Surrogate}/u.test(id), 'Invalid input: expected well-formed Unicode');
 
 export const idParamsSchema = z.object({ id: idSchema });
 export type IdParams = z.infer<typeof idParamsSchema>;
