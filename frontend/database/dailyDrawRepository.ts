@@ -105,7 +105,7 @@ export async function deleteSyncedDrawsOfOtherOwners(
   );
 }
 
-/** Where both have a date, the owner's crystal stays and the newer answer wins, as on the server. */
+/** Where both have a date, the owner's crystal stays and the guest's answer is appended. */
 export async function moveGuestDraws(
   transaction: Transaction,
   ownerId: JournalOwnerId,
@@ -115,10 +115,12 @@ export async function moveGuestDraws(
     `INSERT INTO daily_draws (${DRAW_COLUMNS})
      SELECT ?, date, crystal_id, question_id, answer, answered_at, 'new'
      FROM daily_draws WHERE owner_id = 'guest'
-     ON CONFLICT DO UPDATE SET question_id = excluded.question_id, answer = excluded.answer,
-       answered_at = excluded.answered_at,
+     ON CONFLICT DO UPDATE SET
+       question_id = iif(answer = '', excluded.question_id, question_id),
+       answer = iif(answer = '', excluded.answer, answer || '\n\n' || excluded.answer),
+       answered_at = max(coalesce(answered_at, ''), excluded.answered_at),
        sync_status = iif(sync_status = 'new', 'new', 'edited')
-     WHERE excluded.answered_at > coalesce(answered_at, '')`,
+     WHERE excluded.answer <> ''`,
     [ownerId],
   );
   await deleteDraws(transaction, 'guest');

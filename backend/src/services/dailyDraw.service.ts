@@ -8,6 +8,7 @@ import {
   getEarliestLocalDate,
   getLatestLocalDate,
 } from '../utils/calendarDate.ts';
+import { mergeAnswers } from '../utils/drawAnswer.ts';
 import { createPlaceholders } from '../utils/placeholders.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type {
@@ -25,6 +26,11 @@ const getStatements = memoizeByDatabase((database) => {
   const isCustomer = eq(customerId, sql.placeholder('customerId'));
   const date = sql.placeholder('date');
   return {
+    selectByDate: database
+      .select(drawColumns)
+      .from(dailyDraws)
+      .where(and(isCustomer, eq(dailyDraws.date, date)))
+      .prepare(),
     selectBeforeDate: database
       .select(drawColumns)
       .from(dailyDraws)
@@ -69,18 +75,18 @@ function getAnswerTimestamp({ answer, answeredAt }: DailyDrawUpload, now: string
   return answer === '' ? null : now;
 }
 
-/** The first upload of a date fixes its crystal. The newest answer wins, with its question. */
+/** The first upload of a date fixes its crystal. */
 function mergeDraw(context: AppContext, customerId: string, upload: DailyDrawUpload): void {
   const now = context.getNow();
-  const answeredAt = getAnswerTimestamp(upload, now.toISOString());
-  const isOnTime = upload.date >= getEarliestLocalDate(now);
+  const draw = { ...upload, customerId, answeredAt: getAnswerTimestamp(upload, now.toISOString()) };
+  const storedDraw = getStatements(context.database).selectByDate.get(draw);
+  const { questionId, answer, answeredAt } = storedDraw ? mergeAnswers(storedDraw, draw) : draw;
   context.database
     .insert(dailyDraws)
-    .values({ ...upload, customerId, answeredAt, isOnTime })
+    .values({ ...draw, isOnTime: draw.date >= getEarliestLocalDate(now) })
     .onConflictDoUpdate({
       target: [dailyDraws.customerId, dailyDraws.date],
-      set: { questionId: upload.questionId, answer: upload.answer, answeredAt },
-      setWhere: sql`${answeredAt} >= coalesce(${dailyDraws.answeredAt}, '')`,
+      set: { questionId, answer, answeredAt },
     })
     .run();
 }

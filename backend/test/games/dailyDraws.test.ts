@@ -35,6 +35,26 @@ describe('merging', () => {
     expect(draws[0].answer).toBe(expectedAnswer);
   });
 
+  it('keeps both answers when two devices answered different questions', async () => {
+    const { rowan } = await startGamesServer();
+    await rowan.syncDraws([buildDraw({ questionId: 'first', answer: 'Tea' })]);
+
+    const { draws } = await rowan.syncDraws([buildDraw({ questionId: 'second', answer: 'Rain' })]);
+
+    expect(draws).toMatchObject([{ questionId: 'first', answer: 'Tea\n\nRain' }]);
+  });
+
+  it('appends the second answer once when its upload is repeated', async () => {
+    const { rowan } = await startGamesServer();
+    const secondDraw = buildDraw({ questionId: 'second', answer: 'Rain' });
+    await rowan.syncDraws([buildDraw({ questionId: 'first', answer: 'Tea' })]);
+    await rowan.syncDraws([secondDraw]);
+
+    const { draws } = await rowan.syncDraws([secondDraw]);
+
+    expect(draws[0].answer).toBe('Tea\n\nRain');
+  });
+
   it('replaces an answer from a device whose clock is fast', async () => {
     const { context, rowan } = await startGamesServer();
     await rowan.syncDraws([buildDraw({ answer: 'Tea', answeredAt: '2030-01-01T00:00:00Z' })]);

@@ -172,3 +172,17 @@ it('keeps an unsynced answer when a guest draw of the same date joins the accoun
 
   expect(device.listDraws()).toMatchObject([{ answer: 'Written offline' }]);
 });
+
+it('keeps both answers when an answered guest draw of the same date joins the account', async () => {
+  fakeApi.isReachable = false;
+  await device.saveAnswer(ROWAN_DRAW.date, 'Written offline');
+  await device.syncJournal();
+  await device.signOut();
+  await device.drawCards([ROWAN_DRAW.date]);
+  await device.saveAnswer(ROWAN_DRAW.date, 'Written as a guest');
+  fakeApi.isReachable = true;
+
+  await device.signIn('rowan');
+
+  expect(device.listDraws()).toMatchObject([{ answer: 'Written offline\n\nWritten as a guest' }]);
+});
