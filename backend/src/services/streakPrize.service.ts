@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { and, count, eq, gte, isNull, max } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, max } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { streakMilestones } from '../models/dailyDraw.model.ts';
 import { addCalendarDays } from '../utils/calendarDate.ts';
@@ -14,6 +14,15 @@ const MILESTONE_DAY_COUNT = 7;
 /** Draw dates come from the device, so this interval is what bounds a forged history. */
 const MIN_PRIZE_INTERVAL_HOURS = 6 * 24;
 
+function countMilestonesAfter(context: AppContext, customerId: string, date: string): number {
+  const milestones = context.database
+    .select({ count: count() })
+    .from(streakMilestones)
+    .where(and(eq(streakMilestones.customerId, customerId), gt(streakMilestones.date, date)))
+    .get();
+  return milestones?.count ?? 0;
+}
+
 /**
  * Records a milestone for each multiple of 7 in the streak that `lastDraw` ends. It compares counts
  * and not dates, because an upload of earlier draws moves every multiple to another date.
@@ -24,14 +33,7 @@ export function recordStreakMilestones(
   lastDraw: DailyDraw,
 ): void {
   const firstDate = addCalendarDays(lastDraw.date, 1 - lastDraw.streakAfter);
-  const recordedCount =
-    context.database
-      .select({ count: count() })
-      .from(streakMilestones)
-      .where(
-        and(eq(streakMilestones.customerId, customerId), gte(streakMilestones.date, firstDate)),
-      )
-      .get()?.count ?? 0;
+  const recordedCount = countMilestonesAfter(context, customerId, firstDate);
   const earnedCount = Math.floor(lastDraw.streakAfter / MILESTONE_DAY_COUNT);
   for (let multiple = recordedCount + 1; multiple <= earnedCount; multiple++) {
     const date = addCalendarDays(firstDate, multiple * MILESTONE_DAY_COUNT - 1);

@@ -57,6 +57,16 @@ it.each([
   });
 });
 
+it('awards a prize for a new streak that starts on the date of the last one', async () => {
+  const { context, rowan } = await startServerWithHistory();
+  deleteCustomerGameData(context, rowan.id);
+  context.setNow('2027-01-14T23:00:00Z');
+
+  const { awardedPrize } = await rowan.syncDates('2027-01-08', '2027-01-14');
+
+  expect(awardedPrize).toMatchObject({ kind: 'streak7' });
+});
+
 it('does not reset the attempt limit', async () => {
   const { context, rowan } = await startServerWithHistory();
 
