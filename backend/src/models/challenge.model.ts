@@ -8,3 +8,4 @@ export const challenges = sqliteTable('challenges', {
   description: text().notNull(),
   goal: text({ mode: 'json' }).$type<ChallengeGoal>().notNull(),
 });
+export type ScheduledChallenge = typeof challenges.$inferSelect;

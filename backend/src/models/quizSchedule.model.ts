@@ -12,8 +12,10 @@ export const scheduledQuizzes = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.weekKey, table.kind] })],
 );
+export type ScheduledQuiz = typeof scheduledQuizzes.$inferSelect;
 
 export const weeklyPrizes = sqliteTable('weekly_prizes', {
   weekKey: text().primaryKey(),
   productId: text().references(() => products.id),
 });
+export type WeeklyPrize = typeof weeklyPrizes.$inferSelect;

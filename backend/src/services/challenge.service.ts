@@ -2,14 +2,13 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import { eq, gte, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
-import { challenges } from '../models/challenge.model.ts';
+import { challenges, type ScheduledChallenge } from '../models/challenge.model.ts';
 import { readContentFile } from '../utils/contentFiles.ts';
 import type { ShopWeek } from '../utils/shopTime.ts';
 import {
   challengeContentSchema,
   type Challenge,
   type ChallengeContent,
-  type ScheduledChallenge,
 } from '../validators/challenge.validator.ts';
 import { assertWeekNotClosed, getCurrentWeek } from './week.service.ts';
 

@@ -1,8 +1,7 @@
 import { gte } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { scheduledQuizzes } from '../models/quizSchedule.model.ts';
+import { scheduledQuizzes, type ScheduledQuiz } from '../models/quizSchedule.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import type { ScheduledQuiz } from '../validators/quizSchedule.validator.ts';
 import { findQuizQuestion } from './quizQuestion.service.ts';
 import { assertWeekNotStarted, getCurrentWeek } from './week.service.ts';
 

@@ -2,8 +2,7 @@ import { eq, gte, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
 import type { ProductRow } from '../models/product.model.ts';
-import { weeklyPrizes } from '../models/quizSchedule.model.ts';
-import type { WeeklyPrize } from '../validators/quizSchedule.validator.ts';
+import { weeklyPrizes, type WeeklyPrize } from '../models/quizSchedule.model.ts';
 import { requireProduct } from './product.service.ts';
 import { assertWeekNotClosed, getCurrentWeek } from './week.service.ts';
 

@@ -11,7 +11,7 @@ import {
   QUIZ_QUESTION_COUNT,
   quizKindSchema,
 } from './quizQuestion.validator.ts';
-import { shopWeekSchema, weekKeySchema } from './week.validator.ts';
+import { shopWeekSchema } from './week.validator.ts';
 
 const MAX_DAY_COUNT = 7;
 export const MAX_CRYSTAL_TARGET_COUNT = 20;
@@ -68,10 +68,6 @@ export const challengeContentSchema = z.strictObject({
   goal: challengeGoalSchema,
 });
 export type ChallengeContent = z.infer<typeof challengeContentSchema>;
-
-/** A challenge that staff publish for one week. */
-export const scheduledChallengeSchema = challengeContentSchema.extend({ weekKey: weekKeySchema });
-export type ScheduledChallenge = z.infer<typeof scheduledChallengeSchema>;
 
 export const challengeSchema = z
   .object({

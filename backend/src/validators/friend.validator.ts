@@ -1,18 +1,8 @@
 import { z } from 'zod';
 import { createListSchema, createPageSchema } from './common.validator.ts';
+import { shortCodeSchema } from './shortCode.validator.ts';
 
-export const friendRequestBodySchema = z.object({
-  inviteCode: z
-    .string()
-    .max(40)
-    .transform((code) =>
-      code
-        .normalize('NFKC')
-        .toUpperCase()
-        .replace(/[^A-Z0-9]/g, ''),
-    )
-    .describe('Case, spaces and punctuation are ignored.'),
-});
+export const friendRequestBodySchema = z.object({ inviteCode: shortCodeSchema });
 export type FriendRequestBody = z.infer<typeof friendRequestBodySchema>;
 
 const friendStatusSchema = z.enum(['accepted', 'incoming', 'outgoing']).meta({

@@ -1,11 +1,4 @@
 import { z } from 'zod';
-import { findShopWeek } from '../utils/shopTime.ts';
-
-export const weekKeySchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .refine((weekKey) => findShopWeek(weekKey) !== null, 'Enter a week, such as 2027-W09');
 
 export const shopWeekSchema = z
   .object({

@@ -7,7 +7,7 @@ import {
   unscheduleChallenge,
 } from '../../src/services/challenge.service.ts';
 import { addCalendarDays } from '../../src/utils/calendarDate.ts';
-import { scheduledChallengeSchema } from '../../src/validators/challenge.validator.ts';
+import { challengeContentSchema } from '../../src/validators/challenge.validator.ts';
 import { createTestContext, startTestServer } from '../support/testServer.ts';
 
 function buildChallenge(overrides = {}) {
@@ -74,9 +74,9 @@ it('refuses a week that has closed', () => {
 });
 
 it('refuses a goal that cannot be met in a week', () => {
-  const challenge = buildChallenge({ goal: { type: 'drawCards', targetCount: 8 } });
+  const goal = { type: 'drawCards', targetCount: 8 };
 
-  expect(scheduledChallengeSchema.safeParse(challenge).error.issues).toMatchObject([
-    { path: ['goal', 'targetCount'], message: 'Enter a whole number from 1 to 7' },
+  expect(challengeContentSchema.shape.goal.safeParse(goal).error.issues).toMatchObject([
+    { path: ['targetCount'], message: 'Enter a whole number from 1 to 7' },
   ]);
 });

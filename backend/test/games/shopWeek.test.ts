@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
-import { getShopWeek } from '../../src/utils/shopTime.ts';
-import { weekKeySchema } from '../../src/validators/week.validator.ts';
+import { findShopWeek, getShopWeek } from '../../src/utils/shopTime.ts';
 
 it.each([
   ['2026-12-31T12:00:00Z', '2026-W53'],
@@ -29,12 +28,12 @@ it.each([
 });
 
 it('accepts the key of week 53 in a year that has one', () => {
-  expect(weekKeySchema.parse(' 2026-w53 ')).toBe('2026-W53');
+  expect(findShopWeek('2026-W53').firstDate).toBe('2026-12-28');
 });
 
 it.each(['2027-W53', '2027-W00', '2027-W1', '2027-01-04', ''])(
   'refuses the week key "%s"',
   (weekKey) => {
-    expect(weekKeySchema.safeParse(weekKey).success).toBe(false);
+    expect(findShopWeek(weekKey)).toBeNull();
   },
 );
