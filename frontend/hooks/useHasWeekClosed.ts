@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import type { ShopWeek } from '@/api/generated/endpoints';
-import { hasWeekClosed } from '@/utils/challenge';
+import { hasWeekClosed } from '@/utils/shopWeek';
 
 function subscribeToMinutes(onChange: () => void): () => void {
   const intervalId = setInterval(onChange, millisecondsInMinute);

@@ -1,5 +1,7 @@
+import { useCallback } from 'react';
 import type { PrizeDraw, QuizEntry, QuizList } from '@/api/generated/endpoints';
 import {
+  quizApi,
   useGetLatestPrizeDrawQuery,
   useListQuizEntriesQuery,
   useListQuizzesQuery,
@@ -26,7 +28,12 @@ export function useQuizOverview(): QuizOverview {
   const { data: quizList, error, refetch } = useListQuizzesQuery();
   const entriesQuery = useListQuizEntriesQuery(undefined, { skip: !isSignedIn });
   const drawQuery = useGetLatestPrizeDrawQuery();
-  const hasClosed = useWeekExpiry(quizList?.week, refetch);
+
+  const refreshOverview = useCallback(() => {
+    dispatch(quizApi.util.invalidateTags(['Quiz']));
+    return Promise.all([refetch(), dispatch(sendSubmissions())]);
+  }, [dispatch, refetch]);
+  const hasClosed = useWeekExpiry(quizList?.week, refreshOverview);
 
   return {
     quizList,
@@ -34,12 +41,6 @@ export function useQuizOverview(): QuizOverview {
     entries: entriesQuery.currentData?.items ?? [],
     latestDraw: drawQuery.currentData?.prizeDraw ?? null,
     error,
-    refreshOverview: () =>
-      Promise.all([
-        refetch(),
-        drawQuery.refetch(),
-        isSignedIn && entriesQuery.refetch(),
-        dispatch(sendSubmissions()),
-      ]),
+    refreshOverview,
   };
 }

@@ -1,4 +1,4 @@
-import type { EnamelArtwork } from './enamelArtwork';
+import type { EnamelArtwork } from './artwork';
 import type { GameActivity } from './gameActivity';
 
 export type BadgeCategory = 'dailyCard' | 'guide' | 'collection' | 'quiz';

@@ -1,20 +1,6 @@
 import type { FinderTag } from '@/utils/finderTags';
 import type { IllustratedCrystal } from '@/utils/illustration/types';
-
-/** The props of one SVG path in a 160 × 120 view box. */
-export interface ArtworkLayer {
-  d: string;
-  fill?: string;
-  stroke?: string;
-  strokeWidth?: number;
-  opacity?: number;
-  transform?: string;
-}
-
-export interface LayeredArtwork {
-  background: [topColor: string, bottomColor: string];
-  layers: ArtworkLayer[];
-}
+import type { LayeredArtwork } from './artwork';
 
 export interface FinderAnswer {
   label: string;

@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type {
   Challenge,
   ChallengeCrystalFilter,
@@ -8,17 +7,7 @@ import type {
 } from '@/api/generated/endpoints';
 import type { GameActivity } from '@/types/gameActivity';
 import { createRandom } from './illustration/random';
-import { parseLocalDate } from './localDate';
-
-export function hasWeekClosed(week: ShopWeek, now: Date): boolean {
-  return now.getTime() >= Date.parse(week.closesAt);
-}
-
-function isDuringWeek(timestamp: string, week: ShopWeek): boolean {
-  return (
-    Date.parse(timestamp) >= Date.parse(week.startsAt) && !hasWeekClosed(week, new Date(timestamp))
-  );
-}
+import { isDuringWeek } from './shopWeek';
 
 function matchesFilter(crystal: Crystal, { attribute, value }: ChallengeCrystalFilter): boolean {
   const values: string[] = crystal[attribute];
@@ -87,11 +76,4 @@ export function listSuggestedCrystals(
 
 export function isFolkloreGoal(goal: ChallengeGoal): boolean {
   return goal.type === 'viewCrystals' && goal.filter.attribute !== 'colours';
-}
-
-/** "3 days left" or "Last day", counting `today` in the device's time zone. */
-export function formatDaysLeft(week: ShopWeek, today: string): string {
-  const dayCount =
-    differenceInCalendarDays(Date.parse(week.closesAt) - 1, parseLocalDate(today)) + 1;
-  return dayCount > 1 ? `${dayCount} days left` : 'Last day';
 }

@@ -1,5 +1,5 @@
 import { GOLD, INK, IVORY, type FacetColors } from '@/constants/enamel/palette';
-import type { EnamelLayer } from '@/types/enamelArtwork';
+import type { ArtworkLayer } from '@/types/artwork';
 import { movePoint, type Point } from './illustration/geometry/point';
 import { createSequence, getCyclicItem } from './illustration/sequence';
 import { createShadowPath } from './moonArtwork';
@@ -51,15 +51,15 @@ function createLeafPath(base: Point, angle: number, length: number): string {
 }
 
 /** A filled shape with no outline. */
-export function createFillLayer(d: string, fill: string, opacity = 1): EnamelLayer {
+export function createFillLayer(d: string, fill: string, opacity = 1): ArtworkLayer {
   return { d, fill, opacity, stroke: 'none' };
 }
 
-export function createSparkleLayer(...stars: Parameters<typeof createStarPath>[]): EnamelLayer {
+export function createSparkleLayer(...stars: Parameters<typeof createStarPath>[]): ArtworkLayer {
   return createFillLayer(stars.map((star) => createStarPath(...star)).join(''), IVORY);
 }
 
-export function transformLayers(transform: string, layers: EnamelLayer[]): EnamelLayer[] {
+export function transformLayers(transform: string, layers: ArtworkLayer[]): ArtworkLayer[] {
   return layers.map((layer) => ({
     ...layer,
     transform: `${transform} ${layer.transform ?? ''}`.trim(),
@@ -67,7 +67,7 @@ export function transformLayers(transform: string, layers: EnamelLayer[]): Ename
 }
 
 /** Two fern fronds that rise along a circle of radius 30. */
-export function createWreathLayers(color: string): EnamelLayer[] {
+export function createWreathLayers(color: string): ArtworkLayer[] {
   const leavesPath = createSequence(13, (fraction) => {
     const angle = 102 + 138 * fraction ** 0.88;
     const base = movePoint(ORIGIN, angle, 30);
@@ -82,7 +82,7 @@ export function createWreathLayers(color: string): EnamelLayer[] {
 }
 
 /** A double-pointed crystal, 26 units wide and 60 tall. */
-export function createCrystalLayers([light, base, dark]: FacetColors): EnamelLayer[] {
+export function createCrystalLayers([light, base, dark]: FacetColors): ArtworkLayer[] {
   return [
     createFillLayer('M0-30 13-14V19L0 30-13 19V-14Z', base),
     createFillLayer('M0-30 5-10H-6V21L-13 19V-14Z', light),
@@ -97,7 +97,7 @@ export function createCrystalLayers([light, base, dark]: FacetColors): EnamelLay
 }
 
 /** A brilliant-cut gem from the side, 60 units wide. */
-export function createGemLayers([light, base, dark]: FacetColors): EnamelLayer[] {
+export function createGemLayers([light, base, dark]: FacetColors): ArtworkLayer[] {
   return [
     createFillLayer('M-17-20H17L30-5 0 29-30-5Z', base),
     createFillLayer('M-17-20-12-5H-30ZM0-20 12-5H-12ZM-12-5H0V29Z', light),
@@ -109,7 +109,7 @@ export function createGemLayers([light, base, dark]: FacetColors): EnamelLayer[]
   ];
 }
 
-export function createMoonPhaseLayers(phaseFraction: number, radius: number): EnamelLayer[] {
+export function createMoonPhaseLayers(phaseFraction: number, radius: number): ArtworkLayer[] {
   const discPath = createEllipsePath(0, 0, radius);
   return [
     createFillLayer(discPath, GOLD.light),
@@ -122,10 +122,10 @@ export function createMoonPhaseLayers(phaseFraction: number, radius: number): En
 
 /** Replaces every stroke with `strokeColor` and every fill with `fillColor`. */
 export function convertToLineArt(
-  layers: EnamelLayer[],
+  layers: ArtworkLayer[],
   strokeColor: string,
   fillColor: string,
-): EnamelLayer[] {
+): ArtworkLayer[] {
   return layers.map((layer) => ({
     ...layer,
     fill: layer.fill ? fillColor : 'none',

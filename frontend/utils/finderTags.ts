@@ -49,7 +49,7 @@ export const PROPERTY_TAGS = {
   },
 } satisfies Record<string, PropertyTag>;
 
-export type PropertyTagName = keyof typeof PROPERTY_TAGS;
+type PropertyTagName = keyof typeof PROPERTY_TAGS;
 export type FinderTag = FolkloreTheme | PropertyTagName;
 
 export function listPropertyTags(crystal: Crystal): PropertyTagName[] {

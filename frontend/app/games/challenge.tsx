@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChallengeActionBar } from '@/components/games/challenge/ChallengeActionBar';
 import { ChallengeDetail } from '@/components/games/challenge/ChallengeDetail';
-import { ChallengeSkeleton } from '@/components/games/challenge/ChallengeSkeleton';
+import { HeroListSkeleton } from '@/components/games/HeroListSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +13,7 @@ export default function ChallengeScreen(): ReactNode {
 
   function renderContent(): ReactNode {
     if (progress) return <ChallengeDetail progress={progress} />;
-    if (!error) return <ChallengeSkeleton />;
+    if (!error) return <HeroListSkeleton />;
     return <ErrorState title="We couldn’t load the challenge" error={error} onRetry={refetch} />;
   }
 

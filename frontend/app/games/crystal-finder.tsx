@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FinderNavigationBar } from '@/components/games/finder/FinderNavigationBar';
 import { FinderResults } from '@/components/games/finder/FinderResults';
 import { FinderSkeleton } from '@/components/games/finder/FinderSkeleton';
-import { QuestionProgress } from '@/components/games/finder/QuestionProgress';
+import { QuestionProgress } from '@/components/games/QuestionProgress';
 import { QuestionStep } from '@/components/games/finder/QuestionStep';
 import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { Screen } from '@/components/ui/Screen';

@@ -1,4 +1,4 @@
-import type { EnamelLayer } from '@/types/enamelArtwork';
+import type { ArtworkLayer } from '@/types/artwork';
 import {
   createCrystalLayers,
   createFillLayer,
@@ -26,7 +26,7 @@ const QUADRANT_LAYERS = [
   ),
 ];
 
-export const CARD_BACK_LAYERS: EnamelLayer[] = [
+export const CARD_BACK_LAYERS: ArtworkLayer[] = [
   ...['1 1', '-1 1', '1 -1', '-1 -1'].flatMap((scale) =>
     transformLayers(`scale(${scale})`, QUADRANT_LAYERS),
   ),

@@ -1,6 +1,6 @@
 import type { ZodiacSign } from '@/api/generated/endpoints';
 import { ZODIAC_GLYPH_PATHS } from '@/constants/zodiac';
-import type { EnamelArtwork } from '@/types/enamelArtwork';
+import type { EnamelArtwork } from '@/types/artwork';
 import {
   createCrystalLayers,
   createFillLayer,

@@ -1,4 +1,4 @@
-import type { EnamelArtwork } from '@/types/enamelArtwork';
+import type { EnamelArtwork } from '@/types/artwork';
 import {
   createCrystalLayers,
   createFillLayer,

@@ -1,4 +1,4 @@
-import type { ArtworkLayer, LayeredArtwork } from '@/types/crystalFinder';
+import type { ArtworkLayer, LayeredArtwork } from '@/types/artwork';
 import { createEllipsePath } from '@/utils/svgPaths';
 
 /** Returns a conifer whose trunk ends at (`x`, `y`). */

@@ -1,4 +1,4 @@
-import type { ArtworkLayer, LayeredArtwork } from '@/types/crystalFinder';
+import type { ArtworkLayer, LayeredArtwork } from '@/types/artwork';
 import { createEllipsePath, createStarPath } from '@/utils/svgPaths';
 
 /** Returns a crystal point. `transform` positions the centre of its base. */

@@ -1,4 +1,4 @@
-import type { LayeredArtwork } from '@/types/crystalFinder';
+import type { LayeredArtwork } from '@/types/artwork';
 import { createEllipsePath, createStarPath } from '@/utils/svgPaths';
 
 const PETAL_PATH = 'M80 84C62 70 66 46 80 32C94 46 98 70 80 84Z';

@@ -28,6 +28,15 @@ export const CREATE_GAMES_TABLES = `
     finished_at TEXT NOT NULL
   );
 
+  CREATE TABLE quiz_submissions (
+    quiz_id TEXT NOT NULL,
+    customer_id TEXT,
+    kind TEXT NOT NULL,
+    closes_at TEXT NOT NULL,
+    option_indexes_json TEXT NOT NULL,
+    is_rejected INTEGER NOT NULL
+  );
+
   CREATE TABLE completed_challenges (
     week_key TEXT PRIMARY KEY,
     title TEXT NOT NULL,

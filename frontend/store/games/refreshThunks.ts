@@ -1,7 +1,8 @@
 import { gamesApi } from '@/api/gamesApi';
+import { generatedApi, type ShopWeek } from '@/api/generated/endpoints';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import type { AppThunk } from '@/store/types';
-import { hasWeekClosed } from '@/utils/challenge';
+import { hasWeekClosed } from '@/utils/shopWeek';
 import { selectCachedChallenge } from './activitySelectors';
 import { selectDailyQuestions } from './journalSlice';
 import { syncJournal } from './syncThunks';
@@ -9,12 +10,18 @@ import { syncJournal } from './syncThunks';
 const { endpoints, util } = gamesApi;
 const REFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 
+function isMissingOrClosed(content: { week: ShopWeek } | undefined): boolean {
+  return !content || hasWeekClosed(content.week, new Date());
+}
+
 /** Downloads what the games need offline, if it is missing. Their screens revalidate it. */
 export function prefetchGameContent(): AppThunk<void> {
   return (dispatch, getState) => {
-    const challenge = selectCachedChallenge(getState());
-    if (!challenge || hasWeekClosed(challenge.week, new Date())) {
+    if (isMissingOrClosed(selectCachedChallenge(getState()))) {
       void dispatch(endpoints.getCurrentChallenge.initiate(undefined, REFETCH_OPTIONS));
+    }
+    if (isMissingOrClosed(generatedApi.endpoints.listQuizzes.select()(getState()).data)) {
+      void dispatch(endpoints.listQuizzes.initiate(undefined, REFETCH_OPTIONS));
     }
     if (selectDailyQuestions(getState()).length === 0) {
       void dispatch(endpoints.listDailyQuestions.initiate(undefined, REFETCH_OPTIONS));

@@ -1,18 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { customerDataDeleted } from '@/store/account/accountActions';
 import { signedIn } from '@/store/account/sessionSlice';
-import { catalogueRefreshSucceeded } from '@/store/guide/catalogueSlice';
 import { isSyncTrigger } from '@/store/lifecycleSlice';
 import type { StartListening } from '@/store/types';
-import { prefetchQuizzes } from './quizThunks';
 import { deleteSubmissions } from './storageThunks';
 import { sendSubmissions } from './submissionThunks';
 
 export function registerQuizListeners(startListening: StartListening): void {
-  startListening({
-    actionCreator: catalogueRefreshSucceeded,
-    effect: (_action, { dispatch }) => dispatch(prefetchQuizzes()),
-  });
   startListening({
     matcher: isAnyOf(isSyncTrigger, signedIn),
     effect: (_action, { dispatch }) => dispatch(sendSubmissions()),

@@ -1,22 +1,11 @@
-import { generatedApi, type Quiz, type ShopWeek } from '@/api/generated/endpoints';
+import type { Quiz, ShopWeek } from '@/api/generated/endpoints';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { recordQuizResult } from '@/store/games/activityThunks';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
-import { hasWeekClosed } from '@/utils/challenge';
 import { scoreAnswers } from '@/utils/quiz';
 import { deleteSubmissions } from './storageThunks';
 import { submitAnswers } from './submissionThunks';
-
-/** Downloads the open week's quizzes for offline use, if the device lacks them. */
-export function prefetchQuizzes(): AppThunk<void> {
-  return (dispatch, getState) => {
-    const { listQuizzes } = generatedApi.endpoints;
-    const { data: quizList } = listQuizzes.select()(getState());
-    if (quizList && !hasWeekClosed(quizList.week, new Date())) return;
-    void dispatch(listQuizzes.initiate(undefined, { subscribe: false, forceRefetch: true }));
-  };
-}
 
 export function finishQuiz(quiz: Quiz, week: ShopWeek, optionIndexes: number[]): AppThunk {
   return async (dispatch, getState) => {

@@ -1,4 +1,4 @@
-import { readQuizSubmissions, writeQuizSubmissions } from '@/database/quizSubmissionRepository';
+import { readQuizSubmissions, replaceQuizSubmissions } from '@/database/quizSubmissionRepository';
 import { saveProgress } from '@/store/games/activityThunks';
 import type { AppThunk } from '@/store/types';
 import type { QuizSubmission } from '@/types/quiz';
@@ -17,7 +17,7 @@ export function updateSubmissions(
   return async (dispatch, getState) => {
     const submissions = applyChange(selectSubmissions(getState()));
     dispatch(submissionsChanged(submissions));
-    await dispatch(saveProgress((transaction) => writeQuizSubmissions(transaction, submissions)));
+    await dispatch(saveProgress((transaction) => replaceQuizSubmissions(transaction, submissions)));
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { HeroListSkeleton } from '@/components/games/quiz/HeroListSkeleton';
+import { HeroListSkeleton } from '@/components/games/HeroListSkeleton';
 import { QuizLinks } from '@/components/games/quiz/QuizLinks';
 import { WeekQuizzes } from '@/components/games/quiz/WeekQuizzes';
 import { ErrorState } from '@/components/ui/ErrorState';

@@ -1,7 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useGetLatestPrizeDrawQuery } from '@/api/quizApi';
-import { HeroListSkeleton } from '@/components/games/quiz/HeroListSkeleton';
+import { HeroListSkeleton } from '@/components/games/HeroListSkeleton';
 import { PrizeDrawResult } from '@/components/games/quiz/PrizeDrawResult';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';

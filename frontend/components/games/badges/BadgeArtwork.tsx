@@ -5,8 +5,8 @@ import { BADGE_FRAME_PATHS } from '@/constants/enamel/badgeFrames';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Badge } from '@/types/badge';
 import { convertToLineArt } from '@/utils/enamelShapes';
-import { EnamelLayers } from './EnamelLayers';
-import { EnamelPin } from './EnamelPin';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 
 const LINE_ALPHA_HEX = 'AA';
 

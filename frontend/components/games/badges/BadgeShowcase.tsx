@@ -7,13 +7,13 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import type { Badge } from '@/types/badge';
 import { createSunburstPath } from '@/utils/enamelShapes';
 import { BadgeArtwork } from './BadgeArtwork';
-import { EnamelLayers } from './EnamelLayers';
-import { SparkleBurst } from './SparkleBurst';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
 
 const SUNBURST_LAYERS = [
   { d: createSunburstPath(72, 76, 98, 84, 90, 84), strokeWidth: 0.6, opacity: 0.6 },

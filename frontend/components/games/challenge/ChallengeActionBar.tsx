@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ProgressRing } from '@/components/games/artwork/ProgressRing';
 import { ResultShareCard } from '@/components/games/share/ResultShareCard';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import type { ChallengeProgress } from '@/hooks/useWeeklyChallenge';
 import { isFolkloreGoal } from '@/utils/challenge';
-import { GOAL_PRESENTATIONS } from './challengeGoals';
-import { ChallengeRing } from './ChallengeRing';
+import { GOAL_PRESENTATIONS, getGoalRingProps } from './challengeGoals';
 
 interface ChallengeActionBarProps {
   progress: ChallengeProgress;
@@ -23,7 +23,7 @@ export function ChallengeActionBar({ progress }: ChallengeActionBarProps): React
       <ActionBar>
         <ShareCardButton>
           <ResultShareCard
-            artwork={<ChallengeRing progress={progress} />}
+            artwork={<ProgressRing {...getGoalRingProps(progress)} />}
             overline="Weekly challenge complete"
             figure={challenge.title}
             caption={challenge.description}

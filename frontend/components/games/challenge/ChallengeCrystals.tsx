@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ChallengeCrystalFilter, ShopWeek } from '@/api/generated/endpoints';
-import { CrystalTileList } from '@/components/games/zodiac/CrystalTileList';
+import { CrystalTileList } from '@/components/games/CrystalTileList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectGameActivity } from '@/store/games/activitySelectors';

@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SparkleBurst } from '@/components/games/badges/SparkleBurst';
-import { StarField } from '@/components/games/StarField';
+import { ProgressRing } from '@/components/games/artwork/ProgressRing';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
+import { StarField } from '@/components/games/artwork/StarField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ChallengeProgress } from '@/hooks/useWeeklyChallenge';
-import { formatGoalProgress } from './challengeGoals';
-import { ChallengeRing } from './ChallengeRing';
+import { formatGoalProgress, getGoalRingProps } from './challengeGoals';
 
 interface ChallengeHeroProps {
   progress: ChallengeProgress;
@@ -25,7 +25,7 @@ export function ChallengeHero({ progress }: ChallengeHeroProps): ReactNode {
       <View className="mb-3 items-center self-stretch">
         <StarField />
         <View className="h-44 w-44">
-          <ChallengeRing progress={progress} />
+          <ProgressRing {...getGoalRingProps(progress)} />
         </View>
         {isComplete && isFocused && <SparkleBurst />}
       </View>

@@ -1,12 +1,13 @@
 import type { Href } from 'expo-router';
 import type { ChallengeGoal } from '@/api/generated/endpoints';
+import type { ProgressRingProps } from '@/components/games/artwork/ProgressRing';
 import { COLLECTION_ARTWORK } from '@/constants/enamel/collectionArtwork';
 import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
 import { GUIDE_ARTWORK } from '@/constants/enamel/guideArtwork';
 import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
 import { QUIZ_ARTWORK } from '@/constants/enamel/quizArtwork';
 import type { ChallengeProgress } from '@/hooks/useWeeklyChallenge';
-import type { EnamelArtwork } from '@/types/enamelArtwork';
+import type { EnamelArtwork } from '@/types/artwork';
 
 interface GoalPresentation {
   artwork: EnamelArtwork;
@@ -75,4 +76,11 @@ export function formatGoalProgress({
 }: ChallengeProgress): string {
   if (isComplete) return 'Complete';
   return `${count} of ${goal.targetCount} ${GOAL_PRESENTATIONS[goal.type].countSuffix}`;
+}
+
+export function getGoalRingProps({
+  challenge: { goal },
+  count,
+}: ChallengeProgress): ProgressRingProps {
+  return { artwork: GOAL_PRESENTATIONS[goal.type].artwork, count, targetCount: goal.targetCount };
 }

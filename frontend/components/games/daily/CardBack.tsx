@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { EnamelLayers } from '@/components/games/badges/EnamelLayers';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
 import { HeroGradient } from '@/components/ui/HeroGradient';
 import { CARD_BACK_LAYERS, CARD_BACK_VIEW_BOX } from '@/constants/enamel/cardBackArtwork';
 

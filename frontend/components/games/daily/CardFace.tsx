@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Crystal } from '@/api/generated/endpoints';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { CrystalImage } from '@/components/guide/CrystalImage';
 import { HeroGradient } from '@/components/ui/HeroGradient';
 import { Text } from '@/components/ui/Text';

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { SparkleBurst } from '@/components/games/badges/SparkleBurst';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
 import { FLOATING_SHADOW, RADII } from '@/constants/theme';
 import { useDailyCardSize } from '@/hooks/useDailyCardSize';
 import { CardBack } from './CardBack';
@@ -35,6 +35,7 @@ export function FlipCard({ face, onBackPress }: FlipCardProps): ReactNode {
   const cardSize = useDailyCardSize();
   const isFaceUp = face !== null;
   const [wasFaceUpAtMount] = useState(isFaceUp);
+  const hasBack = !(isFaceUp && wasFaceUpAtMount);
   const progress = useSharedValue(Number(isFaceUp));
   const backStyle = useAnimatedStyle(() => getSideStyle(progress.get() * 180));
   const faceStyle = useAnimatedStyle(() => getSideStyle((progress.get() - 1) * 180));
@@ -46,16 +47,21 @@ export function FlipCard({ face, onBackPress }: FlipCardProps): ReactNode {
   return (
     <View className="-mx-gutter items-center overflow-hidden pb-6 pt-4">
       <View style={cardSize}>
-        {!(isFaceUp && wasFaceUpAtMount) && (
+        {hasBack && (
           <>
             <FannedCard direction={-1} flipProgress={progress} />
             <FannedCard direction={1} flipProgress={progress} />
+          </>
+        )}
+        {/* iOS sorts sibling views by depth, so without this parent the fan hides the far half. */}
+        <View collapsable={false} style={cardSize}>
+          {hasBack && (
             <Animated.View style={[StyleSheet.absoluteFill, SHADOW_STYLE, backStyle]}>
               <CardBack borderRadius={RADII.card} />
             </Animated.View>
-          </>
-        )}
-        <Animated.View style={[SHADOW_STYLE, faceStyle]}>{face}</Animated.View>
+          )}
+          <Animated.View style={[SHADOW_STYLE, faceStyle]}>{face}</Animated.View>
+        </View>
         {!isFaceUp && (
           <Pressable
             role="button"

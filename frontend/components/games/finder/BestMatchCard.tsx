@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { CrystalImage } from '@/components/guide/CrystalImage';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';

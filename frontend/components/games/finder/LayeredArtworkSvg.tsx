@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { Defs, Path, Rect } from 'react-native-svg';
 import { GradientDefinition } from '@/components/guide/illustration/GradientDefinition';
-import type { LayeredArtwork } from '@/types/crystalFinder';
+import type { LayeredArtwork } from '@/types/artwork';
 import { createLinearGradient } from '@/utils/illustration/gradients';
 
 interface LayeredArtworkSvgProps {

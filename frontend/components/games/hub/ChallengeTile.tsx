@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatGoalProgress } from '@/components/games/challenge/challengeGoals';
-import { ChallengeRing } from '@/components/games/challenge/ChallengeRing';
+import { ProgressRing } from '@/components/games/artwork/ProgressRing';
+import { formatGoalProgress, getGoalRingProps } from '@/components/games/challenge/challengeGoals';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,7 +20,7 @@ export function ChallengeTile(): ReactNode {
     >
       <View className="h-[72px] w-[72px]">
         {progress ? (
-          <ChallengeRing progress={progress} color="accentForeground" />
+          <ProgressRing {...getGoalRingProps(progress)} color="accentForeground" />
         ) : (
           <View className="flex-1 items-center justify-center rounded-full bg-accent-surface">
             <Icon icon={Target} size={30} color="accentForeground" />

@@ -3,11 +3,11 @@ import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { EnamelLayers } from '@/components/games/badges/EnamelLayers';
-import { StarField } from '@/components/games/StarField';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
+import { StarField } from '@/components/games/artwork/StarField';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { EnamelArtwork } from '@/types/enamelArtwork';
+import type { EnamelArtwork } from '@/types/artwork';
 
 /** Above this font scale, a tile takes a whole row so that its title does not break mid-word. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;

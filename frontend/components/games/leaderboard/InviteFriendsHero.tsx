@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useGetLeaderboardQuery } from '@/api/friendsApi';
-import { HeroListSkeleton } from '@/components/games/quiz/HeroListSkeleton';
+import { HeroListSkeleton } from '@/components/games/HeroListSkeleton';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -15,7 +15,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
 import { useWeekExpiry } from '@/hooks/useWeekExpiry';
 import { selectCustomerId } from '@/store/account/sessionSlice';
-import { formatDaysLeft } from '@/utils/challenge';
+import { formatDaysLeft } from '@/utils/shopWeek';
 import { formatWeekdayDate } from '@/utils/dateFormatting';
 import { parseLocalDate } from '@/utils/localDate';
 import { InviteFriendsHero } from './InviteFriendsHero';

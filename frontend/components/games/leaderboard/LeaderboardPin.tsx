@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EnamelPin } from '@/components/games/badges/EnamelPin';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
 import { createScallopPath } from '@/utils/enamelShapes';
 

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PracticeQuiz, QuizEntry } from '@/api/generated/endpoints';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectRecordedActivity } from '@/store/games/activitySlice';
 import { formatCount } from '@/utils/counts';
 import { formatScore, getBestScore } from '@/utils/quiz';
-import { QuizPin } from './QuizPin';
+import { ARTWORK_BY_QUIZ_KIND } from './quizArtwork';
 
 interface PracticeQuizCardProps {
   quiz: PracticeQuiz;
@@ -29,7 +30,7 @@ export function PracticeQuizCard({ quiz, entry }: PracticeQuizCardProps): ReactN
       className="flex-row items-center gap-3 p-3"
     >
       <View className="h-16 w-16">
-        <QuizPin kind={quiz.kind} />
+        <EnamelPin artwork={ARTWORK_BY_QUIZ_KIND[quiz.kind]} />
       </View>
       <View className="flex-1 items-start gap-1">
         <Text variant="row">{quiz.title}</Text>

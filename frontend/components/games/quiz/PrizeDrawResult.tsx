@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PrizeDraw } from '@/api/generated/endpoints';
-import { SparkleBurst } from '@/components/games/badges/SparkleBurst';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
 import { ProductImage } from '@/components/shop/ProductImage';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PrizeQuiz, QuizEntry, ShopWeek } from '@/api/generated/endpoints';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 import { ProductImage } from '@/components/shop/ProductImage';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
@@ -10,7 +11,7 @@ import { selectSubmissionOutcome } from '@/store/quiz/submissionSlice';
 import { formatClosingTime, formatScore } from '@/utils/quiz';
 import { HeroStatistics } from './HeroStatistics';
 import { PrizeQuizActions } from './PrizeQuizActions';
-import { QuizPin } from './QuizPin';
+import { ARTWORK_BY_QUIZ_KIND } from './quizArtwork';
 
 interface PrizeQuizHeroProps {
   quiz: PrizeQuiz;
@@ -41,7 +42,7 @@ export function PrizeQuizHero({ quiz, week, entry }: PrizeQuizHeroProps): ReactN
               className="flex-1 rounded-card border border-accent"
             />
           ) : (
-            <QuizPin kind="prize" />
+            <EnamelPin artwork={ARTWORK_BY_QUIZ_KIND.prize} />
           )}
         </View>
       </View>

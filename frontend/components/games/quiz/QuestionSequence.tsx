@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Quiz } from '@/api/generated/endpoints';
-import { QuestionProgress } from '@/components/games/finder/QuestionProgress';
+import { QuestionProgress } from '@/components/games/QuestionProgress';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Quiz } from '@/api/generated/endpoints';
+import { ProgressRing } from '@/components/games/artwork/ProgressRing';
 import { ResultShareCard } from '@/components/games/share/ResultShareCard';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import type { QuizScore } from '@/types/quiz';
 import { formatScore, getScoreHeadline } from '@/utils/quiz';
-import { ScoreRing } from './ScoreRing';
+import { ARTWORK_BY_QUIZ_KIND } from './quizArtwork';
 
 interface ScoreActionBarProps {
   quiz: Pick<Quiz, 'kind' | 'title'>;
@@ -26,7 +27,13 @@ export function ScoreActionBar({ quiz, result, onRestart }: ScoreActionBarProps)
       )}
       <ShareCardButton className="flex-auto">
         <ResultShareCard
-          artwork={<ScoreRing kind={quiz.kind} score={score} total={total} />}
+          artwork={
+            <ProgressRing
+              artwork={ARTWORK_BY_QUIZ_KIND[quiz.kind]}
+              count={score}
+              targetCount={total}
+            />
+          }
           overline={quiz.title}
           figure={formatScore(result)}
           caption={`${getScoreHeadline(result)}. ${invitation}`}

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Quiz } from '@/api/generated/endpoints';
-import { SparkleBurst } from '@/components/games/badges/SparkleBurst';
-import { StarField } from '@/components/games/StarField';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
+import { ProgressRing } from '@/components/games/artwork/ProgressRing';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
+import { StarField } from '@/components/games/artwork/StarField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import type { QuizScore } from '@/types/quiz';
 import { formatScore } from '@/utils/quiz';
-import { QuizPin } from './QuizPin';
-import { ScoreRing } from './ScoreRing';
+import { ARTWORK_BY_QUIZ_KIND } from './quizArtwork';
 
 const MIN_CELEBRATED_SCORE_RATIO = 0.8;
 
@@ -22,15 +23,17 @@ interface ScoreHeroProps {
 }
 
 export function ScoreHero({ kind, result, title, message, children }: ScoreHeroProps): ReactNode {
+  const artwork = ARTWORK_BY_QUIZ_KIND[kind];
+
   return (
     <HeroCard hasMotif={false} className="gap-3">
       <View className="items-center">
         <StarField />
         <View className="h-36 w-36">
           {result ? (
-            <ScoreRing kind={kind} score={result.score} total={result.total} />
+            <ProgressRing artwork={artwork} count={result.score} targetCount={result.total} />
           ) : (
-            <QuizPin kind={kind} />
+            <EnamelPin artwork={artwork} />
           )}
         </View>
         {result && result.score / result.total >= MIN_CELEBRATED_SCORE_RATIO && <SparkleBurst />}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { CardCaptureContext } from './CardCaptureContext';
 import { convertToPoints } from './cardDimensions';

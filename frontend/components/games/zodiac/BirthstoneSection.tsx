@@ -12,7 +12,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectCrystals } from '@/store/guide/catalogueSlice';
 import { parseLocalDate } from '@/utils/localDate';
 import { listBirthstones } from '@/utils/zodiac';
-import { CrystalTileList } from './CrystalTileList';
+import { CrystalTileList } from '@/components/games/CrystalTileList';
 
 interface BirthstoneSectionProps {
   /** YYYY-MM-DD */

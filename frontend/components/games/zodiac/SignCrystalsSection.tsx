@@ -8,7 +8,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectCrystals } from '@/store/guide/catalogueSlice';
 import { formatCount } from '@/utils/counts';
 import { formatSignDates, listSignCrystals } from '@/utils/zodiac';
-import { CrystalTileList } from './CrystalTileList';
+import { CrystalTileList } from '@/components/games/CrystalTileList';
 import { SignPicker } from './SignPicker';
 
 interface SignCrystalsSectionProps {

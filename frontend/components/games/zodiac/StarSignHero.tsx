@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomInRotate } from 'react-native-reanimated';
 import type { ZodiacSign } from '@/api/generated/endpoints';
-import { StarField } from '@/components/games/StarField';
+import { StarField } from '@/components/games/artwork/StarField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { ZODIAC_LABELS } from '@/constants/crystalLabels';

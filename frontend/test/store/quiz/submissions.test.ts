@@ -1,3 +1,4 @@
+import { generatedApi } from '@/api/generated/endpoints';
 import { customerDataDeleted } from '@/store/account/accountActions';
 import { selectRecordedActivity } from '@/store/games/activitySlice';
 import { finishQuiz } from '@/store/quiz/quizThunks';
@@ -11,6 +12,7 @@ import {
   buildAttemptResult,
   buildPracticeQuiz,
   buildPrizeQuiz,
+  buildQuizList,
   PRIZE_ATTEMPT_ROUTE,
 } from '@/test/support/socialFactories';
 
@@ -36,6 +38,15 @@ beforeEach(async () => {
 
 it('downloads the quizzes before any quiz screen opens', async () => {
   await waitUntil(() => expect(fakeApi.getRequests('GET /quizzes')).not.toHaveLength(0));
+});
+
+it('downloads missing quizzes after a sign-in', async () => {
+  fakeApi.handlers['GET /quizzes'] = buildQuizList();
+
+  await device.signIn('rowan');
+
+  const selectQuizQuery = generatedApi.endpoints.listQuizzes.select();
+  await waitUntil(() => expect(selectQuizQuery(device.getState()).data).toEqual(buildQuizList()));
 });
 
 describe('a guest’s prize answers', () => {
@@ -93,7 +104,7 @@ describe('a customer’s answers', () => {
   });
 
   it('are sent when they cannot be stored', async () => {
-    await failWritesTo(device.services, 'settings');
+    await failWritesTo(device.services, 'quiz_submissions');
 
     await finishPrizeQuiz();
 
@@ -110,6 +121,16 @@ describe('a customer’s answers', () => {
     await device.dispatch(sendSubmissions());
 
     expect(listSentAnswers()).toHaveLength(1);
+  });
+
+  it('stay rejected after a restart', async () => {
+    const refusal = { code: 'QUIZ_CLOSED', message: 'Closed' };
+    fakeApi.handlers[PRIZE_ATTEMPT_ROUTE] = new FakeResponse(409, refusal);
+    await finishPrizeQuiz();
+
+    device = await device.restartApp();
+
+    expect(selectSubmission(device.getState(), 'prize-1').isRejected).toBe(true);
   });
 
   it('are not available to another account', async () => {

@@ -46,6 +46,22 @@ describe('the quiz list', () => {
 
     expect(screen.queryByRole('button', { name: 'Play for the prize' })).not.toBeOnTheScreen();
   });
+
+  it('shows the new week’s attempts once the week closes', async () => {
+    const closedLists = [buildQuizList({ week: { ...TEST_WEEK, closesAt: TEST_NOW } })];
+    const closedEntries = [{ items: [] }];
+    const entry = { quizId: 'prize-1', bestAttempt: null, remainingAttemptCount: 3 };
+
+    await renderQuizzes('/games/quizzes', {
+      isSignedIn: true,
+      handlers: {
+        'GET /quizzes': () => closedLists.pop() ?? buildQuizList(),
+        'GET /quiz-entries': () => closedEntries.pop() ?? { items: [entry] },
+      },
+    });
+
+    expect(await screen.findByLabelText('Tries left: 3')).toBeOnTheScreen();
+  });
 });
 
 describe('the prize quiz', () => {

@@ -2,10 +2,12 @@ import { useId, type ReactNode } from 'react';
 import Svg, { Defs, Path } from 'react-native-svg';
 import { GradientDefinition } from '@/components/guide/illustration/GradientDefinition';
 import { GOLD } from '@/constants/enamel/palette';
-import type { EnamelArtwork } from '@/types/enamelArtwork';
+import type { EnamelArtwork } from '@/types/artwork';
 import { createLinearGradient, createRadialGradient } from '@/utils/illustration/gradients';
+import { createEllipsePath } from '@/utils/svgPaths';
 import { EnamelLayers } from './EnamelLayers';
 
+const CIRCLE_PATH = createEllipsePath(0, 0, 56);
 const METAL_GRADIENT = createLinearGradient(
   55,
   [0, GOLD.light],
@@ -16,12 +18,12 @@ const METAL_GRADIENT = createLinearGradient(
 
 interface EnamelPinProps {
   artwork: EnamelArtwork;
-  /** The outline, within 58 units of the origin. */
-  framePath: string;
+  /** The outline, within 58 units of the origin. It defaults to a circle. */
+  framePath?: string;
 }
 
 /** Fills its parent with `artwork` in a gold frame. */
-export function EnamelPin({ artwork, framePath }: EnamelPinProps): ReactNode {
+export function EnamelPin({ artwork, framePath = CIRCLE_PATH }: EnamelPinProps): ReactNode {
   const metalId = useId();
   const enamelId = useId();
   const [lightColor, darkColor] = artwork.background;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { GOLD } from '@/constants/enamel/palette';
-import type { EnamelLayer } from '@/types/enamelArtwork';
+import type { ArtworkLayer } from '@/types/artwork';
 
 interface EnamelLayersProps {
-  layers: EnamelLayer[];
+  layers: ArtworkLayer[];
 }
 
-/** Draws `layers` inside an Svg. */
+/** Draws `layers` inside an Svg, with a gold outline by default. */
 export function EnamelLayers({ layers }: EnamelLayersProps): ReactNode {
   return (
     <G
