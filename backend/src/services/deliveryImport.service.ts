@@ -5,7 +5,7 @@ import { ApiError } from '../utils/ApiError.ts';
 import { LATE_EARLY_ACCESS_MESSAGE } from '../validators/productStaff.validator.ts';
 import { getCrystalNameKey, indexCrystalsByName } from './crystalStaff.service.ts';
 import type { ReleaseTimes } from './deliveryStaff.service.ts';
-import { findProduct, upsertProduct } from './product.service.ts';
+import { findProduct, writeProduct } from './product.service.ts';
 import { editProduct } from './productStaff.service.ts';
 
 /** One row of a delivery file. A blank cell is null. */
@@ -171,10 +171,11 @@ export function importDelivery(context: AppContext, delivery: ParsedDelivery): I
       const message = 'Some rows need fixing, so nothing was imported. Preview the file again.';
       throw new ApiError(400, 'INVALID_DELIVERY_ROWS', message);
     }
+    const now = context.getNow().toISOString();
     for (const { action, values, details, storedProduct } of plan.rows) {
       if (action === 'skip') continue;
       if (storedProduct) editProduct(context, storedProduct.id, details);
-      else upsertProduct(context, { ...details, id: values.code, stock: values.stock });
+      else writeProduct(context, { ...details, id: values.code, stock: values.stock }, now);
     }
     return plan;
   });

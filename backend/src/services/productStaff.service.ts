@@ -3,7 +3,12 @@ import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { products, type ProductRow } from '../models/product.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { requireProduct, upsertProduct, type ProductUpsert } from './product.service.ts';
+import {
+  requireProduct,
+  upsertProduct,
+  writeProduct,
+  type ProductUpsert,
+} from './product.service.ts';
 
 export const MAX_PRODUCT_IMAGE_COUNT = 10;
 
@@ -24,7 +29,7 @@ export function addProduct(
   return upsertProduct(context, { ...input, id });
 }
 
-/** Changes a product's details. Stock changes only through `adjustStock`. */
+/** Changes a product's details, never its stock. Call it inside a transaction. */
 export function editProduct(context: AppContext, productId: string, changes: ProductChanges): void {
   const product = requireProduct(context, productId);
   if (changes.isOneOfAKind && product.stockOnHand > 1) {
@@ -33,9 +38,9 @@ export function editProduct(context: AppContext, productId: string, changes: Pro
   }
   const { id, title, priceMinor, earlyAccessFrom, publicFrom, updatedAt } = product;
   const input = { id, title, priceMinor, earlyAccessFrom, publicFrom, stock: 0, ...changes };
-  // `upsertProduct` ignores an older timestamp, and the website's clock may be ahead of ours.
+  // `writeProduct` ignores an older timestamp, and the website's clock may be ahead of ours.
   const now = context.getNow().toISOString();
-  upsertProduct(context, input, updatedAt > now ? updatedAt : now);
+  writeProduct(context, input, updatedAt > now ? updatedAt : now);
 }
 
 /** Appends those of `newImageIds` that the product does not already have. */
