@@ -10,6 +10,14 @@ async function openBackOffice(context, backend, path) {
   return staffPage;
 }
 
+/** The app shows a new catalogue before it is stored. A 304 on launch proves that it is stored. */
+async function waitUntilCatalogueCached(page) {
+  await expect(async () => {
+    const [response] = await Promise.all([page.waitForResponse('**/crystals'), page.reload()]);
+    expect(response.status()).toBe(304);
+  }).toPass({ intervals: [3000] });
+}
+
 test('an imported delivery appears early for a customer and not for a guest', async ({
   page,
   backend,
@@ -74,6 +82,7 @@ test('an edited crystal reaches the cached guide and survives a server restart',
   await staffPage.close();
   await page.reload();
   await expect(page.getByText(summary)).toBeVisible();
+  await waitUntilCatalogueCached(page);
 
   await backend.stop();
   await page.reload();
