@@ -59,7 +59,7 @@ export function indexProduct(context: AppContext, product: ProductRow): void {
   const statements = getStatements(context.database);
   statements.updateSearchText.run({ productId, searchText: terms.join(' ') });
   statements.deletePrefixes.run({ productId });
-  for (const prefix of prefixes) {
+  for (const prefix of new Set(prefixes)) {
     statements.insertPrefix.run({ prefix, earlyAccessFrom, productId });
   }
 }

@@ -1,5 +1,15 @@
 import type { AppContext } from '../config/context.ts';
+import { memoizeByDatabase } from '../config/database.ts';
 import { restocks } from '../models/stockAlert.model.ts';
+import { createPlaceholders } from '../utils/placeholders.ts';
+
+const getUpsertStatement = memoizeByDatabase((database) =>
+  database
+    .insert(restocks)
+    .values(createPlaceholders('productId', 'restockedAt'))
+    .onConflictDoUpdate({ target: restocks.productId, set: createPlaceholders('restockedAt') })
+    .prepare(),
+);
 
 /**
  * Call it when a product arrives in stock or its available stock goes from 0 to above 0, except
@@ -8,9 +18,5 @@ import { restocks } from '../models/stockAlert.model.ts';
  */
 export function queueStockAlerts(context: AppContext, productId: string): void {
   const restockedAt = context.getNow().toISOString();
-  context.database
-    .insert(restocks)
-    .values({ productId, restockedAt })
-    .onConflictDoUpdate({ target: restocks.productId, set: { restockedAt } })
-    .run();
+  getUpsertStatement(context.database).run({ productId, restockedAt });
 }
