@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
 import type { AppContext } from './config/context.ts';
+import { createHttpServer } from './httpServer.ts';
 import { scheduledJobs } from './jobs/scheduledJobs.ts';
 import { startJobs } from './jobs/scheduler.ts';
 
@@ -37,7 +38,7 @@ export async function runServer(context: AppContext): Promise<void> {
   const { environment, logger } = context;
   exitOnUncaughtException(context);
   const stopSignal = waitForStopSignal();
-  const server = createServer(createApp(context)).listen(environment.PORT, environment.HOST);
+  const server = createHttpServer(createApp(context)).listen(environment.PORT, environment.HOST);
   await once(server, 'listening');
   const stopJobs = startJobs(context, scheduledJobs);
   logger.info({ port: (server.address() as AddressInfo).port }, 'server listening');

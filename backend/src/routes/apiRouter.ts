@@ -25,9 +25,15 @@ function createRouteHandler(context: AppContext, route: Route): RequestHandler {
   };
 }
 
-export function createApiRouter(context: AppContext): Router {
-  const router = Router();
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/** Express tries a router's routes one by one, so each first path segment has its own router. */
+export function createApiRouter(context: AppContext): RequestHandler {
+  const routersBySegment = new Map(apiRoutes.map(({ path }) => [getFirstSegment(path), Router()]));
   for (const route of apiRoutes) {
+    const router = routersBySegment.get(getFirstSegment(route.path))!;
     router[route.method](
       route.path,
       createAuthMiddleware(context, route.access),
@@ -36,5 +42,9 @@ export function createApiRouter(context: AppContext): Router {
       createRouteHandler(context, route),
     );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

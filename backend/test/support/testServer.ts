@@ -6,6 +6,7 @@ import { createDevEnvironment } from '../../dev/environment.ts';
 import { InMemoryMediaStorage } from '../../dev/InMemoryMediaStorage.ts';
 import { createApp } from '../../src/app.ts';
 import { openDatabase } from '../../src/config/database.ts';
+import { createHttpServer } from '../../src/httpServer.ts';
 import { createAccessToken } from '../../src/services/accessToken.service.ts';
 
 export const TEST_START_TIME = '2027-01-08T12:00:00.000Z';
@@ -28,7 +29,7 @@ export function createTestContext(overrides = {}) {
 
 /** Serves the app on a loopback port until the test ends. Client paths are relative to /api/v1. */
 export async function startTestServer(context = createTestContext()) {
-  const server = createApp(context).listen(0, '127.0.0.1');
+  const server = createHttpServer(createApp(context)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => {
     server.close().closeAllConnections();
