@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import * as validators from './generated/validators/zod.gen';
 
 const validatorsByName: Record<string, ZodType> = validators;

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { convertToApiError } from '@/api/apiError';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
@@ -14,7 +14,7 @@ import { signIn } from '@/store/account/sessionThunks';
 import { openWebsiteLink } from '@/store/shopLinks';
 
 const credentialsSchema = z.object({
-  email: z.string().trim().includes('@', 'Enter the email address of your account'),
+  email: z.string().trim().includes('@', { message: 'Enter the email address of your account' }),
   password: z.string().min(1, 'Enter your password'),
 });
 

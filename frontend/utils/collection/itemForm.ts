@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { zBackupItem } from '@/api/generated/validators/zod.gen';
 import type { ItemDraft, ItemFields, ItemFormValues } from '@/types/collection';
 import { formatInteger } from '@/utils/counts';
@@ -12,32 +12,36 @@ const MAX_NAME_LENGTH = 200;
 
 const { crystalId: crystalIdSchema, acquiredOn: acquiredOnSchema } = zBackupItem.shape;
 
-function createTextSchema(maxLength: number): z.ZodString {
+/** `maxLength` is in code points, as on the server. zod's `max` counts UTF-16 units. */
+function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .trim()
-    .max(maxLength, `Please shorten this to ${formatInteger(maxLength)} characters.`);
+    .refine(
+      (text) => [...text].length <= maxLength,
+      `Please shorten this to ${formatInteger(maxLength)} characters.`,
+    );
 }
 
 const priceTextSchema = z.string().transform((priceText, context) => {
   const price = parsePriceInput(priceText);
   if ('amountMinor' in price) return price.amountMinor;
-  context.addIssue({ code: 'custom', message: price.errorMessage, continue: true });
+  context.addIssue({ code: 'custom', message: price.errorMessage });
   return z.NEVER;
 });
 
-export const itemFormSchema: z.ZodType<ItemFields, ItemFormValues> = z
+export const itemFormSchema: z.ZodType<ItemFields, z.ZodTypeDef, ItemFormValues> = z
   .object({
     photoIds: z.array(z.string()),
-    crystalId: crystalIdSchema.unwrap(),
+    crystalId: crystalIdSchema.removeDefault(),
     customName: createTextSchema(MAX_NAME_LENGTH),
-    acquiredOn: acquiredOnSchema.unwrap(),
+    acquiredOn: acquiredOnSchema.removeDefault(),
     priceText: priceTextSchema,
     notes: createTextSchema(MAX_NOTES_LENGTH),
   })
   .refine(({ crystalId, customName }) => crystalId !== null || customName !== '', {
     path: ['customName'],
-    error: 'Give it a name, or choose a crystal from the guide.',
+    message: 'Give it a name, or choose a crystal from the guide.',
   })
   .transform(({ priceText: pricePaidMinor, ...fields }) => ({ ...fields, pricePaidMinor }));
 
@@ -49,7 +53,7 @@ const prefillSchema = z.object({
     .string()
     .regex(/^\d+$/)
     .transform(Number)
-    .pipe(z.int().max(MAX_PRICE_MINOR))
+    .pipe(z.number().int().max(MAX_PRICE_MINOR))
     .nullable()
     .catch(null),
 });

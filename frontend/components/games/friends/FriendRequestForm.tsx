@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { convertToApiError } from '@/api/apiError';
 import { friendsApi } from '@/api/friendsApi';
 import { Button } from '@/components/ui/Button';
