@@ -6,5 +6,6 @@ export interface ImageCache {
 }
 
 export const expoImageCache: ImageCache = {
-  prefetchImages: (urls) => Image.prefetch(urls, 'disk'),
+  // The native promise never settles when `urls` is empty.
+  prefetchImages: async (urls) => urls.length === 0 || Image.prefetch(urls, 'disk'),
 };
