@@ -33,6 +33,7 @@ export const liveReservations = sqliteTable(
     index('live_reservations_session').on(table.liveSessionId, table.createdAt),
     index('live_reservations_customer').on(table.customerId, table.status),
     index('live_reservations_chat_handle').on(table.chatHandle, table.customerId),
+    index('live_reservations_creation_time').on(table.createdAt),
     index('live_reservations_expiry').on(table.status, table.expiresAt),
   ],
 );

@@ -15,7 +15,10 @@ export const liveSessions = sqliteTable(
     /** In display order. */
     featuredProductIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   },
-  (table) => [index('live_sessions_status_start').on(table.status, table.startsAt, table.id)],
+  (table) => [
+    index('live_sessions_status_start').on(table.status, table.startsAt, table.id),
+    index('live_sessions_start').on(table.startsAt),
+  ],
 );
 
 export type LiveSessionRow = typeof liveSessions.$inferSelect;

@@ -26,6 +26,7 @@ export const prizes = sqliteTable(
   },
   (table) => [
     index('prizes_customer').on(table.customerId, table.awardedAt, table.id),
+    index('prizes_award_time').on(table.awardedAt),
     index('prizes_expiry').on(table.status, table.expiresAt),
     index('prizes_order').on(table.orderId),
   ],

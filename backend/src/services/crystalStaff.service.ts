@@ -3,10 +3,10 @@ import type { AppContext } from '../config/context.ts';
 import { crystals } from '../models/crystal.model.ts';
 import { crystalPhotos } from '../models/crystalPhoto.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
 import { splitSearchWords } from '../utils/searchText.ts';
 import type { CrystalContent } from '../validators/crystal.validator.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition } from './staffSearch.service.ts';
 import { findCrystalThumbnailUrl } from './staffThumbnail.service.ts';
 
 export type CrystalFilter = 'withoutPhoto' | 'edited';
@@ -43,20 +43,26 @@ export function searchCrystals(
 ): NumberedPage<CrystalListItem> {
   const { database } = context;
   const { id, content, staffEditedAt } = crystals;
-  const photoCount = sql<number>`count(${crystalPhotos.id})`;
+  const isOwnPhoto = and(eq(crystalPhotos.crystalId, id), isNull(crystalPhotos.removedAt));
+  const photoCount = sql<number>`(select count(*) from ${crystalPhotos} where ${isOwnPhoto})`;
   const searchColumns = [crystalName, sql`${content} ->> 'aliases'`];
-  const isMatch = createSearchCondition(database, searchColumns, search);
+  const isMatch = and(
+    isNotNull(staffEditedAt).if(filter === 'edited'),
+    eq(photoCount, 0).if(filter === 'withoutPhoto'),
+    createSearchCondition(database, searchColumns, search),
+  );
   const popularityOrder = filter === 'withoutPhoto' ? [sql`${content} ->> 'popularityTier'`] : [];
-  const rows = database
-    .select({ id, content, staffEditedAt, photoCount })
-    .from(crystals)
-    .leftJoin(crystalPhotos, and(eq(crystalPhotos.crystalId, id), isNull(crystalPhotos.removedAt)))
-    .where(and(isMatch, isNotNull(staffEditedAt).if(filter === 'edited')))
-    .groupBy(id)
-    .having(eq(photoCount, 0).if(filter === 'withoutPhoto'))
-    .orderBy(...popularityOrder, nameOrder)
-    .all();
-  const page = sliceNumberedPage(pageNumber, rows);
+  const totalCount = countRows(database, crystals, isMatch);
+  const page = selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+    database
+      .select({ id, content, staffEditedAt, photoCount })
+      .from(crystals)
+      .where(isMatch)
+      .orderBy(...popularityOrder, nameOrder)
+      .limit(limit)
+      .offset(offset)
+      .all(),
+  );
   const items = page.items.map((row) => ({
     ...row,
     thumbnailUrl: findCrystalThumbnailUrl(context, row.id),

@@ -4,7 +4,12 @@ import { chatHandles } from '../models/chatHandle.model.ts';
 import { customers, type CustomerRow } from '../models/customer.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { getSpendablePoints } from '../utils/basketRules.ts';
-import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import {
+  selectNumberedPage,
+  sliceNumberedPage,
+  type ListQuery,
+  type NumberedPage,
+} from '../utils/numberedPage.ts';
 import { requireCustomer } from './customerLookup.service.ts';
 import {
   findChatHandleOwnerId,
@@ -13,7 +18,7 @@ import {
 } from './liveReservationAssignment.service.ts';
 import { queueReservationNotification } from './liveReservationStaff.service.ts';
 import { appendPointsEntry, type NewPointsEntry } from './points.service.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition } from './staffSearch.service.ts';
 
 export type CustomerProfile = Pick<
   CustomerRow,
@@ -28,18 +33,29 @@ export function getCustomerProfile(context: AppContext, customerId: string): Cus
   return { id, displayName, email, pointsBalance, createdAt, chatHandles: ownHandles };
 }
 
-/** Matches names, emails and chat handles. Lists A to Z, with names that start with `search` first. */
-export function searchCustomers(
-  context: AppContext,
-  { search, pageNumber }: ListQuery,
-): NumberedPage<CustomerProfile> {
-  const { database } = context;
+function selectAlphabeticalPage(
+  { database }: AppContext,
+  pageNumber: number,
+): NumberedPage<{ id: string }> {
+  const { id, displayName } = customers;
+  return selectNumberedPage(pageNumber, countRows(database, customers), (limit, offset) =>
+    database
+      .select({ id })
+      .from(customers)
+      .orderBy(sql`lower(${displayName})`, id)
+      .limit(limit)
+      .offset(offset)
+      .all(),
+  );
+}
+
+function selectMatches({ database }: AppContext, search: string): { id: string }[] {
   const { id, displayName, email } = customers;
   const ownHandles = database
     .select({ text: sql`group_concat(${chatHandles.chatHandle})` })
     .from(chatHandles)
     .where(eq(chatHandles.customerId, id));
-  const matches = database
+  return database
     .select({ id })
     .from(customers)
     .where(createSearchCondition(database, [displayName, email, ownHandles], search))
@@ -49,7 +65,16 @@ export function searchCustomers(
       id,
     )
     .all();
-  const page = sliceNumberedPage(pageNumber, matches);
+}
+
+/** Matches names, emails and chat handles. Lists A to Z, with names that start with `search` first. */
+export function searchCustomers(
+  context: AppContext,
+  { search, pageNumber }: ListQuery,
+): NumberedPage<CustomerProfile> {
+  const page = search
+    ? sliceNumberedPage(pageNumber, selectMatches(context, search))
+    : selectAlphabeticalPage(context, pageNumber);
   return { ...page, items: page.items.map((match) => getCustomerProfile(context, match.id)) };
 }
 

@@ -5,11 +5,16 @@ import { customers } from '../models/customer.model.ts';
 import { liveReservations, type LiveReservationRow } from '../models/liveReservation.model.ts';
 import { liveSessions } from '../models/liveSession.model.ts';
 import { products } from '../models/product.model.ts';
-import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import {
+  selectNumberedPage,
+  sliceNumberedPage,
+  type ListQuery,
+  type NumberedPage,
+} from '../utils/numberedPage.ts';
 import { requireCustomer } from './customerLookup.service.ts';
 import { isLiveReservationActive, requireLiveReservation } from './liveReservation.service.ts';
 import { requireProduct } from './product.service.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 
 const EXPIRY_WARNING_HOURS = 24;
@@ -48,39 +53,38 @@ export function getLiveReservationDetail(context: AppContext, id: string): LiveR
   };
 }
 
-function loadDetailPage(
-  context: AppContext,
-  pageNumber: number,
-  matches: { id: string }[],
-): NumberedPage<LiveReservationDetail> {
-  const page = sliceNumberedPage(pageNumber, matches);
-  return { ...page, items: page.items.map(({ id }) => getLiveReservationDetail(context, id)) };
-}
-
 /** Matches product titles, customers' names, chat handles and codes. Lists newest first. */
 export function searchLiveReservations(
   context: AppContext,
   { search, pageNumber }: ListQuery,
   { liveSessionId, customerId, filter }: LiveReservationScope,
 ): NumberedPage<LiveReservationDetail> {
+  const { database } = context;
   const { id, chatHandle, code, createdAt } = liveReservations;
-  const searchColumns = [products.title, customers.displayName, chatHandle, code];
-  const matches = context.database
-    .select({ id })
-    .from(liveReservations)
-    .innerJoin(products, eq(products.id, liveReservations.productId))
-    .leftJoin(customers, eq(customers.id, liveReservations.customerId))
-    .where(
-      and(
-        liveSessionId ? eq(liveReservations.liveSessionId, liveSessionId) : undefined,
-        customerId ? eq(liveReservations.customerId, customerId) : undefined,
-        filter && CONDITIONS_BY_FILTER[filter],
-        createSearchCondition(context.database, searchColumns, search),
-      ),
-    )
-    .orderBy(desc(createdAt), id)
-    .all();
-  return loadDetailPage(context, pageNumber, matches);
+  const searchColumns = [
+    selectRelatedColumn(products.title, eq(products.id, liveReservations.productId)),
+    selectRelatedColumn(customers.displayName, eq(customers.id, liveReservations.customerId)),
+    chatHandle,
+    code,
+  ];
+  const isMatch = and(
+    liveSessionId ? eq(liveReservations.liveSessionId, liveSessionId) : undefined,
+    customerId ? eq(liveReservations.customerId, customerId) : undefined,
+    filter && CONDITIONS_BY_FILTER[filter],
+    createSearchCondition(database, searchColumns, search),
+  );
+  const totalCount = countRows(database, liveReservations, isMatch);
+  return selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+    database
+      .select({ id })
+      .from(liveReservations)
+      .where(isMatch)
+      .orderBy(desc(createdAt), id)
+      .limit(limit)
+      .offset(offset)
+      .all()
+      .map((match) => getLiveReservationDetail(context, match.id)),
+  );
 }
 
 /** Lists the reservations that expire within a day, soonest first. None expires during its session. */
@@ -96,7 +100,8 @@ export function listExpiringLiveReservations(
     .where(and(isLiveReservationActive, lte(expiresAt, cutoff), isNotNull(liveSessions.endedAt)))
     .orderBy(expiresAt, id)
     .all();
-  return loadDetailPage(context, 1, matches);
+  const page = sliceNumberedPage(1, matches);
+  return { ...page, items: page.items.map((match) => getLiveReservationDetail(context, match.id)) };
 }
 
 /** Sums a session's reservations that are active or purchased. */

@@ -2,12 +2,12 @@ import { and, desc, not } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
 import { liveSessionInputSchema } from '../validators/liveSession.validator.ts';
 import { requireLiveSession } from './liveReservation.service.ts';
 import { sumLiveReservations } from './liveReservationSearch.service.ts';
 import { isLiveSessionOpen, updateLiveSession } from './liveSession.service.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition } from './staffSearch.service.ts';
 
 type ClosedLiveSession = LiveSessionRow & ReturnType<typeof sumLiveReservations>;
 
@@ -16,14 +16,20 @@ export function searchClosedLiveSessions(
   context: AppContext,
   { search, pageNumber }: ListQuery,
 ): NumberedPage<ClosedLiveSession> {
-  const isMatch = createSearchCondition(context.database, [liveSessions.title], search);
-  const sessions = context.database
-    .select()
-    .from(liveSessions)
-    .where(and(not(isLiveSessionOpen), isMatch))
-    .orderBy(desc(liveSessions.startsAt), liveSessions.id)
-    .all();
-  const page = sliceNumberedPage(pageNumber, sessions);
+  const { database } = context;
+  const { id, title, startsAt } = liveSessions;
+  const isMatch = and(not(isLiveSessionOpen), createSearchCondition(database, [title], search));
+  const totalCount = countRows(database, liveSessions, isMatch);
+  const page = selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+    database
+      .select()
+      .from(liveSessions)
+      .where(isMatch)
+      .orderBy(desc(startsAt), id)
+      .limit(limit)
+      .offset(offset)
+      .all(),
+  );
   const items = page.items.map((row) => ({ ...row, ...sumLiveReservations(context, row.id) }));
   return { ...page, items };
 }

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { customers } from '../models/customer.model.ts';
 import { orders, type OrderRow } from '../models/order.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 
 const CONDITIONS_BY_FILTER = {
   flagged: isNotNull(orders.flaggedAt),
@@ -25,19 +25,17 @@ export function searchOrders(
   { customerId, filter }: { customerId?: string; filter?: OrderFilter },
 ): NumberedPage<OrderSummary> {
   const isCustomer = eq(customers.id, orders.customerId);
-  const searchColumns = [orders.number, customers.displayName, customers.email];
+  const searchColumns = [
+    orders.number,
+    selectRelatedColumn(customers.displayName, isCustomer),
+    selectRelatedColumn(customers.email, isCustomer),
+  ];
   const isMatch = and(
     customerId ? eq(orders.customerId, customerId) : undefined,
     filter && CONDITIONS_BY_FILTER[filter],
     createSearchCondition(database, searchColumns, search),
   );
-  const { totalCount } = database
-    .select({ totalCount: count() })
-    .from(orders)
-    .leftJoin(customers, isCustomer)
-    .where(isMatch)
-    .get()!;
-  return selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+  return selectNumberedPage(pageNumber, countRows(database, orders, isMatch), (limit, offset) =>
     database
       .select({ ...getTableColumns(orders), customerName: customers.displayName })
       .from(orders)

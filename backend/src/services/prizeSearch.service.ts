@@ -3,10 +3,10 @@ import type { AppContext } from '../config/context.ts';
 import { customers } from '../models/customer.model.ts';
 import { prizes, type PrizeRow } from '../models/prize.model.ts';
 import { products } from '../models/product.model.ts';
-import { sliceNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
+import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
 import { rejectUnknownPrize } from './prize.service.ts';
 import { productSummaryColumns } from './productSummary.service.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 
 export type PrizeFilter = 'unassigned' | 'redeemable' | 'redeemed' | 'expired';
@@ -51,16 +51,25 @@ export function searchPrizes(
   { search, pageNumber }: ListQuery,
   filter?: PrizeFilter,
 ): NumberedPage<StaffPrize> {
-  const searchColumns = [customers.displayName, customers.email, products.title];
-  const isMatch = createSearchCondition(context.database, searchColumns, search);
-  const rows = context.database
-    .select({ id: prizes.id })
-    .from(prizes)
-    .innerJoin(customers, isWinner)
-    .leftJoin(products, isPrizeProduct)
-    .where(and(filter && CONDITIONS_BY_FILTER[filter], isMatch))
-    .orderBy(desc(prizes.awardedAt), prizes.id)
-    .all();
-  const page = sliceNumberedPage(pageNumber, rows);
-  return { ...page, items: page.items.map(({ id }) => getStaffPrize(context, id)) };
+  const { database } = context;
+  const searchColumns = [
+    selectRelatedColumn(customers.displayName, isWinner),
+    selectRelatedColumn(customers.email, isWinner),
+    selectRelatedColumn(products.title, isPrizeProduct),
+  ];
+  const isMatch = and(
+    filter && CONDITIONS_BY_FILTER[filter],
+    createSearchCondition(database, searchColumns, search),
+  );
+  return selectNumberedPage(pageNumber, countRows(database, prizes, isMatch), (limit, offset) =>
+    database
+      .select({ id: prizes.id })
+      .from(prizes)
+      .where(isMatch)
+      .orderBy(desc(prizes.awardedAt), prizes.id)
+      .limit(limit)
+      .offset(offset)
+      .all()
+      .map(({ id }) => getStaffPrize(context, id)),
+  );
 }

@@ -1,8 +1,8 @@
-import { and, count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { products, type ProductRow } from '../models/product.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { createSearchCondition } from './staffSearch.service.ts';
+import { countRows, createSearchCondition } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 import { countAvailableUnits, rejectUnknownProduct } from './stock.service.ts';
 
@@ -68,8 +68,7 @@ export function searchStaffProducts(
     deliveryName === undefined ? undefined : eq(products.deliveryName, deliveryName),
     createSearchCondition(database, searchColumns, search),
   );
-  const totals = database.select({ count: count() }).from(products).where(isMatch).get()!;
-  return selectNumberedPage(pageNumber, totals.count, (limit, offset) =>
+  return selectNumberedPage(pageNumber, countRows(database, products, isMatch), (limit, offset) =>
     selectProducts(context, isMatch, limit, offset),
   );
 }

@@ -1,4 +1,5 @@
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { memoizeByDatabase, type Database } from '../config/database.ts';
 import { splitSearchWords } from '../utils/searchText.ts';
 
@@ -25,4 +26,13 @@ export function createSearchCondition(
   const searchText = sql`search_text(${sql.join(columns, sql`, `)})`;
   const conditions = splitSearchWords(search).map((word) => sql`instr(${searchText}, ${word}) > 0`);
   return and(...conditions) ?? sql`false`;
+}
+
+/** A search column from another table. Unlike a join, it costs nothing while there is no search. */
+export function selectRelatedColumn(column: SQLiteColumn, isRelatedRow: SQL): SQL {
+  return sql`(select ${column} from ${column.table} where ${isRelatedRow})`;
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()!.rowCount;
 }
