@@ -109,6 +109,7 @@ CREATE TABLE `crystals` (
 	`staff_edited_at` text
 );
 --> statement-breakpoint
+CREATE INDEX `crystals_name` ON `crystals` (lower(content ->> 'name'));--> statement-breakpoint
 CREATE TABLE `crystal_photos` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`crystal_id` text NOT NULL,
@@ -137,6 +138,7 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_email_unique` ON `customers` (`email`);--> statement-breakpoint
 CREATE UNIQUE INDEX `customers_inviteCode_unique` ON `customers` (`invite_code`);--> statement-breakpoint
+CREATE INDEX `customers_name` ON `customers` (lower(display_name),`id`);--> statement-breakpoint
 CREATE TABLE `customer_tombstones` (
 	`customer_id` text PRIMARY KEY NOT NULL,
 	`deleted_at` text NOT NULL
@@ -236,6 +238,7 @@ CREATE UNIQUE INDEX `live_reservations_code_unique` ON `live_reservations` (`cod
 CREATE INDEX `live_reservations_session` ON `live_reservations` (`live_session_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `live_reservations_customer` ON `live_reservations` (`customer_id`,`status`);--> statement-breakpoint
 CREATE INDEX `live_reservations_chat_handle` ON `live_reservations` (`chat_handle`,`customer_id`);--> statement-breakpoint
+CREATE INDEX `live_reservations_creation_time` ON `live_reservations` (`created_at`);--> statement-breakpoint
 CREATE INDEX `live_reservations_expiry` ON `live_reservations` (`status`,`expires_at`);--> statement-breakpoint
 CREATE TABLE `live_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -249,6 +252,7 @@ CREATE TABLE `live_sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `live_sessions_status_start` ON `live_sessions` (`status`,`starts_at`,`id`);--> statement-breakpoint
+CREATE INDEX `live_sessions_start` ON `live_sessions` (`starts_at`);--> statement-breakpoint
 CREATE TABLE `name_reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`reporter_id` text,
@@ -351,6 +355,7 @@ CREATE TABLE `prizes` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `prizes_idempotencyKey_unique` ON `prizes` (`idempotency_key`);--> statement-breakpoint
 CREATE INDEX `prizes_customer` ON `prizes` (`customer_id`,`awarded_at`,`id`);--> statement-breakpoint
+CREATE INDEX `prizes_award_time` ON `prizes` (`awarded_at`);--> statement-breakpoint
 CREATE INDEX `prizes_expiry` ON `prizes` (`status`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `prizes_order` ON `prizes` (`order_id`);--> statement-breakpoint
 CREATE TABLE `product_search_prefixes` (
