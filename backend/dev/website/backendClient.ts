@@ -16,23 +16,31 @@ async function assertResponseOk(response: Response): Promise<void> {
   throw new Error(`Backend responded with status ${response.status}: ${await response.text()}`);
 }
 
+export function buildWebhookRequest(
+  webhookSecret: string,
+  event: Omit<WebhookEvent, 'timestamp'>,
+  webhookId: string,
+): { headers: Record<string, string>; body: string } {
+  const now = new Date();
+  const body = JSON.stringify({ ...event, timestamp: now.toISOString() });
+  const headers = {
+    'content-type': 'application/json',
+    'webhook-id': webhookId,
+    'webhook-timestamp': String(getUnixTime(now)),
+    'webhook-signature': new Webhook(webhookSecret).sign(webhookId, now, body),
+  };
+  return { headers, body };
+}
+
 /** Pass a stable `webhookId` for an event that a repeated request could send twice. */
 export async function sendWebhook(
   backend: BackendSettings,
   event: Omit<WebhookEvent, 'timestamp'>,
   webhookId: string = randomUUID(),
 ): Promise<void> {
-  const now = new Date();
-  const body = JSON.stringify({ ...event, timestamp: now.toISOString() });
   const response = await fetch(`${backend.apiUrl}/website/webhooks`, {
     method: 'POST',
-    headers: {
-      'content-type': 'application/json',
-      'webhook-id': webhookId,
-      'webhook-timestamp': String(getUnixTime(now)),
-      'webhook-signature': new Webhook(backend.webhookSecret).sign(webhookId, now, body),
-    },
-    body,
+    ...buildWebhookRequest(backend.webhookSecret, event, webhookId),
   });
   await assertResponseOk(response);
 }
