@@ -17,7 +17,7 @@ function createLayerZones(rootDirectory, layers) {
 
 const layerZones = [
   ...createLayerZones('frontend', [
-    ['test'],
+    ['test', 'benchmark'],
     ['dev'],
     ['index.ts', 'createApp.tsx', 'app'],
     ['components'],
@@ -26,7 +26,7 @@ const layerZones = [
     ['api', 'database', 'services'],
     ['utils', 'constants', 'types'],
   ]),
-  ...createLayerZones('backend', [['test'], ['dev'], ['src']]),
+  ...createLayerZones('backend', [['test', 'benchmark'], ['dev'], ['src']]),
   ...createLayerZones('backend/src', [
     ['routes', 'admin', 'jobs', 'cli'],
     ['controllers'],
@@ -79,6 +79,34 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'frontend/{dev,benchmark}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^zod($|/(?!v3$))', message: 'Import zod/v3; zod 4 bundles every locale.' },
+            {
+              regex: '^@expo-google-fonts/[^/]+$',
+              message: 'Import one weight; the package root bundles every font file.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', { name: 'crypto', message: 'Use expo-crypto.' }],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' })),
+      ],
     },
   },
   {
