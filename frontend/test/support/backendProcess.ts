@@ -1,20 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { reservePortPair } from './portReservation';
 
 const BACKEND_DIRECTORY = path.resolve(__dirname, '../../../backend');
-
-async function findFreePort() {
-  const server = createServer().listen(0);
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 function waitUntilListening(childProcess) {
   return new Promise((resolve, reject) => {
@@ -29,17 +21,18 @@ function waitUntilListening(childProcess) {
 }
 
 /**
- * Runs the backend's dev entry on a free port, with sample data in a temporary directory.
- * `stop` and `start` keep the data; `dispose` deletes it.
+ * Runs the backend's dev entry on reserved ports, with sample data in a temporary directory.
+ * `stop` and `start` keep the ports and the data; `dispose` releases both.
  */
 export async function startBackendProcess(variables = {}) {
-  const port = await findFreePort();
+  const portReservation = await reservePortPair();
+  const [port, websitePort] = portReservation.ports;
   const serverUrl = `http://localhost:${port}`;
   const env = {
     ...process.env,
     PORT: String(port),
     PUBLIC_URL: serverUrl,
-    WEBSITE_URL: `http://localhost:${await findFreePort()}`,
+    WEBSITE_URL: `http://localhost:${websitePort}`,
     DATA_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'fernstone-')),
     PHOTO_DIRECTORY: '',
     LOG_LEVEL: 'info',
@@ -67,6 +60,7 @@ export async function startBackendProcess(variables = {}) {
     },
     async dispose() {
       await backend.stop();
+      await portReservation.release();
       rmSync(env.DATA_DIRECTORY, { recursive: true, force: true });
     },
   };
