@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -14,15 +14,19 @@ import { selectSettings, updateSettings } from '@/store/settingsSlice';
 export function ConsentSheet(): ReactNode {
   const dispatch = useAppDispatch();
   const { analyticsOptIn } = useAppSelector(selectSettings);
+  const [isSaving, setIsSaving] = useState(false);
 
-  function saveConsent(hasConsented: boolean): void {
-    void dispatch(updateSettings({ analyticsOptIn: hasConsented }));
+  // The write can queue behind the first catalogue write, so the sheet stays open until it commits.
+  async function saveConsent(hasConsented: boolean): Promise<void> {
+    setIsSaving(true);
+    await dispatch(updateSettings({ analyticsOptIn: hasConsented }));
+    setIsSaving(false);
   }
 
   return (
     <Sheet
       title="Welcome to Fernstone"
-      isOpen={analyticsOptIn === null}
+      isOpen={analyticsOptIn === null || isSaving}
       isDismissible={false}
       footer={
         <View className="flex-row gap-3">
