@@ -23,7 +23,6 @@ export function BrowserDatePicker({
         borderRadius: 10,
         fontSize: 17,
         colorScheme: 'light dark',
-        color: 'CanvasText',
       }}
     />
   );

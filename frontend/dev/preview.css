@@ -6,6 +6,7 @@
 }
 
 /* An empty input computes to Tailwind's placeholder grey, which axe reports as low contrast. */
-#root input {
-  color: var(--foreground);
+input,
+textarea {
+  color: var(--foreground) !important;
 }

@@ -51,6 +51,7 @@ export function PhotoImage({ photo, isZoomable, isCompact, onLoad }: PhotoImageP
     <Image
       testID="photo-image"
       source={sourceUrl}
+      accessibilityLabel=""
       placeholder={sourceUrl === photo.thumbnailUrl ? undefined : photo.thumbnailUrl}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
