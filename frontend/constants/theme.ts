@@ -66,6 +66,9 @@ export const TYPE_SCALE = {
   overline: { fontSize: 11, lineHeight: 16 },
 } as const;
 
+/** Above this, a fixed action bar would cover a third of a small screen. */
+export const MAX_BUTTON_FONT_SCALE = 1.5;
+
 export const RADII = { control: 10, card: 16, hero: 24, 'tab-bar': 28 } as const;
 
 export const SCREEN_PADDING = 20;

@@ -8,6 +8,7 @@ import { GuideSkeleton } from '@/components/guide/list/GuideSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useCataloguePolling } from '@/hooks/useCataloguePolling';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useKeyboardTop } from '@/hooks/useKeyboardTop';
 
 /** With less height than this above the keyboard, the title would leave under two result rows. */
@@ -15,7 +16,9 @@ const MIN_HEIGHT_FOR_TITLE = 360;
 
 export default function GuideScreen(): ReactNode {
   const keyboardTop = useKeyboardTop();
-  const isKeyboardHidden = keyboardTop === Infinity;
+  const isTextLarge = useIsTextLarge();
+  // The prompt does not scroll, so it gives way whenever the list is short of height.
+  const isPromptVisible = keyboardTop === Infinity && !isTextLarge;
   const isTitleVisible = keyboardTop >= MIN_HEIGHT_FOR_TITLE;
   useCataloguePolling(useIsFocused());
 
@@ -25,7 +28,7 @@ export default function GuideScreen(): ReactNode {
         <TitleBar overline="Fernstone" title="Crystal guide" actions={<GamesButton />} />
       )}
       <CatalogueGate skeleton={<GuideSkeleton />}>
-        <CrystalBrowser banner={isKeyboardHidden && <DailyCardPrompt />} />
+        <CrystalBrowser banner={isPromptVisible && <DailyCardPrompt />} />
       </CatalogueGate>
     </Screen>
   );

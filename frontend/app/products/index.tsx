@@ -21,6 +21,7 @@ export default function ProductListScreen(): ReactNode {
       <ProductGrid
         query={{ crystalId, deliveryName, inStockOnly }}
         emptyState={<NoStockState crystal={crystal} />}
+        endState={<NoStockState crystal={crystal} isListEnd />}
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { RetryNotice } from '@/components/ui/RetryNotice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SCREEN_PADDING } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -61,21 +62,30 @@ export function PagedList<Item extends { id: string }>({
         detail={currentData && 'This may be out of date.'}
         className="mx-gutter mb-3"
       />
-      <FlashList
-        data={items}
-        renderItem={({ item, index }) =>
-          renderItem(item, { isFirst: index === 0, isLast: index === items.length - 1 })
-        }
-        keyExtractor={(item) => item.id}
-        ListHeaderComponent={header}
-        ListFooterComponent={<View>{renderFooter()}</View>}
-        onEndReached={hasNextPage && !error ? () => fetchNextPage() : undefined}
-        onEndReachedThreshold={1}
-        // The default would leave a new first row above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
-        {...refreshProps}
-      />
+      {items.length === 0 ? (
+        <ScrollContent onRefresh={refreshList}>
+          <View className="grow">
+            {header}
+            {renderFooter()}
+          </View>
+        </ScrollContent>
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={({ item, index }) =>
+            renderItem(item, { isFirst: index === 0, isLast: index === items.length - 1 })
+          }
+          keyExtractor={(item) => item.id}
+          ListHeaderComponent={header}
+          ListFooterComponent={<View>{renderFooter()}</View>}
+          onEndReached={hasNextPage && !error ? () => fetchNextPage() : undefined}
+          onEndReachedThreshold={1}
+          // The default would leave a new first row above the visible area.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+          {...refreshProps}
+        />
+      )}
     </>
   );
 }

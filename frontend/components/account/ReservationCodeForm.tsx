@@ -6,6 +6,7 @@ import { z } from 'zod/v3';
 import { convertToApiError } from '@/api/apiError';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
@@ -37,9 +38,14 @@ export function ReservationCodeForm(): ReactNode {
 
   return (
     <ScrollContent>
-      <Text color="foregroundMuted">
-        Claimed a piece in a live sale’s chat? Enter the code we sent you to put it in your basket.
-      </Text>
+      <HeroCard className="gap-1">
+        <Text variant="overline" color="accent">
+          Claimed in a live sale?
+        </Text>
+        <Text variant="row" color="onHero" className="pr-16">
+          The code we sent you puts it in your basket.
+        </Text>
+      </HeroCard>
       <ControlledTextField
         control={control}
         name="code"

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { Tag } from '@/components/ui/Tag';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -7,8 +6,8 @@ import { selectOwnership } from '@/store/collection/ownership';
 
 const TAG_PROPS = {
   owned: { label: 'Owned', tone: 'success', icon: Check },
-  wished: { label: 'On your wishlist', tone: 'accent', icon: Heart },
-  // With an icon, it would wrap on a product card at 320 points.
+  // With an icon, these two would not fit a product card at 320 points.
+  wished: { label: 'On your wishlist', tone: 'accent' },
   ownedAndWished: { label: 'Owned · Wishlist', tone: 'success' },
 } as const;
 

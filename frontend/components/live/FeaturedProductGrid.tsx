@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { LastLiveSession } from '@/api/generated/endpoints';
 import { ProductCard } from '@/components/shop/ProductCard';
 import { CARD_GAP, SCREEN_PADDING } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { SessionSummary } from './SessionSummary';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface FeaturedProductGridProps {
   session: LastLiveSession;
@@ -16,7 +15,7 @@ interface FeaturedProductGridProps {
 }
 
 export function FeaturedProductGrid({ session, onRefresh }: FeaturedProductGridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const paddingBottom = useBottomPadding();
   const refreshProps = usePullToRefresh(onRefresh);
 
@@ -29,7 +28,7 @@ export function FeaturedProductGrid({ session, onRefresh }: FeaturedProductGridP
         </View>
       )}
       keyExtractor={(product) => product.id}
-      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      numColumns={isTextLarge ? 1 : 2}
       ListHeaderComponent={
         <View className="px-1.5 pb-4">
           <SessionSummary session={session} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { MAX_BUTTON_FONT_SCALE } from '@/constants/theme';
 import { useReminderSetting } from '@/hooks/useReminderSetting';
 
 export function ReminderToggle(): ReactNode {
@@ -21,7 +22,7 @@ export function ReminderToggle(): ReactNode {
       )}
     >
       <Icon icon={isOn ? CircleCheck : BellRing} size={18} color={color} />
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE} color={color}>
         Remind me
       </Text>
     </Pressable>

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CARD_GAP, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { TabBarItem } from './TabBarItem';
+import { TabBarScrim } from './TabBarScrim';
 
 const TABS = [
   { routeName: 'index', label: 'Guide', icon: Gem },
@@ -19,6 +20,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const selectedRouteName = state.routes[state.index]?.name;
+  const bottom = Math.max(insets.bottom, CARD_GAP);
 
   function selectTab(routeName: string): void {
     // useScrollToTop listens for this event.
@@ -28,24 +30,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-3 flex-row rounded-tab-bar border border-border bg-surface px-1.5"
-      style={{
-        bottom: Math.max(insets.bottom, CARD_GAP),
-        height: TAB_BAR_HEIGHT,
-        boxShadow: FLOATING_SHADOW,
-      }}
-    >
-      {TABS.map(({ routeName, label, icon }) => (
-        <TabBarItem
-          key={routeName}
-          label={label}
-          icon={icon}
-          isSelected={routeName === selectedRouteName}
-          onPress={() => selectTab(routeName)}
-        />
-      ))}
-    </View>
+    <>
+      <TabBarScrim height={bottom + TAB_BAR_HEIGHT} />
+      <View
+        role="tablist"
+        className="absolute inset-x-3 flex-row rounded-tab-bar border border-border bg-surface px-1.5"
+        style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
+      >
+        {TABS.map(({ routeName, label, icon }) => (
+          <TabBarItem
+            key={routeName}
+            label={label}
+            icon={icon}
+            isSelected={routeName === selectedRouteName}
+            onPress={() => selectTab(routeName)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
-import type { ColorToken } from '@/constants/theme';
+import { MAX_BUTTON_FONT_SCALE, type ColorToken } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -54,7 +54,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="bodyStrong" color={color} className="shrink text-center">
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -21,7 +21,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center px-4 py-8">
+    <View className="grow items-center justify-center p-4">
       {artwork}
       {icon && (
         <View className="rounded-full border border-border p-2">

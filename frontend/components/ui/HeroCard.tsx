@@ -15,7 +15,7 @@ export function HeroCard({ children, hasMotif = true, className }: HeroCardProps
   return (
     <View className={clsx('overflow-hidden rounded-hero p-5', className)}>
       <HeroGradient />
-      {hasMotif && <CrystalMotif />}
+      {hasMotif && <CrystalMotif opacity={0.2} />}
       {children}
     </View>
   );

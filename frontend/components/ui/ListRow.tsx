@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -26,23 +27,26 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !isTextLarge && (
         <View className="h-9 w-9 items-center justify-center rounded-full bg-surface-muted">
           <Icon icon={icon} size={18} />
         </View>
       )}
-      <View className="flex-1">
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="foregroundMuted">
-            {subtitle}
-          </Text>
-        )}
+      <View className={clsx('flex-1 flex-row items-center gap-x-3', isTextLarge && 'flex-wrap')}>
+        <View className={isTextLarge ? 'grow basis-2/3' : 'flex-1'}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="foregroundMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;

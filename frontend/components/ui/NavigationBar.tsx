@@ -13,7 +13,13 @@ export function NavigationBar({ title, actions }: NavigationBarProps): ReactNode
   return (
     <View className="flex-row items-center gap-3 px-gutter pb-3 pt-4">
       <BackButton />
-      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={2}
+        className="flex-1"
+      >
         {title}
       </Text>
       {actions}

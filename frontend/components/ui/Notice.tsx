@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -22,19 +23,25 @@ export function Notice({
   action,
   className,
 }: NoticeProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const { className: toneClassName, color } = TONES[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       className={clsx(
-        'flex-row items-center gap-2.5 rounded-control px-3.5',
+        'rounded-control px-3.5',
+        isTextLarge ? 'items-start' : 'flex-row items-center gap-2.5',
         toneClassName,
         className,
       )}
     >
-      <Icon icon={icon} size={16} color={color} />
-      <Text variant="captionMedium" color={color} className="flex-1 py-2.5">
+      {!isTextLarge && <Icon icon={icon} size={16} color={color} />}
+      <Text
+        variant="captionMedium"
+        color={color}
+        className={clsx('py-2.5', !isTextLarge && 'flex-1')}
+      >
         {message}
       </Text>
       {action}

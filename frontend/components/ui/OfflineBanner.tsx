@@ -21,19 +21,21 @@ export function OfflineBanner({ detail, className }: OfflineBannerProps): ReactN
     <View
       role="alert"
       className={clsx(
-        'flex-row flex-wrap items-center gap-x-2 rounded-control bg-accent-surface px-3.5 py-2.5',
+        'flex-row items-center gap-2.5 rounded-control bg-accent-surface px-3.5 py-2.5',
         className,
       )}
     >
       <Icon icon={WifiOff} size={16} color="accentForeground" />
-      <Text variant="captionStrong" color="accentForeground">
-        {"You're offline"}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="caption" color="accentForeground">
-          {detail}
+      <View className="flex-1 flex-row flex-wrap gap-x-1.5">
+        <Text variant="captionStrong" color="accentForeground">
+          {"You're offline"}
         </Text>
-      )}
+        {detail !== undefined && (
+          <Text variant="caption" color="accentForeground">
+            {detail}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

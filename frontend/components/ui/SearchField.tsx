@@ -40,6 +40,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.4}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

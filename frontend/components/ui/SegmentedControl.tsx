@@ -32,6 +32,9 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
               color={isSelected ? 'foreground' : 'foregroundMuted'}
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               className="text-center"
             >
               {label}

@@ -70,7 +70,7 @@ export function Sheet({
       <View
         className={clsx('min-h-12 flex-row items-center gap-3 px-gutter', !isDismissible && 'mt-4')}
       >
-        <Text role="heading" variant="section" className="flex-1">
+        <Text role="heading" variant="section" className="flex-1 py-2.5">
           {title}
         </Text>
         {headerAction}

@@ -28,6 +28,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.4,
   section: 1.6,
+  row: 1.6,
 };
 
 interface TextProps extends NativeTextProps {

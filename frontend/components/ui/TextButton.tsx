@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { ColorToken } from '@/constants/theme';
+import { MAX_BUTTON_FONT_SCALE, type ColorToken } from '@/constants/theme';
 import { Text } from './Text';
 
 interface TextButtonProps {
@@ -33,7 +33,12 @@ export function TextButton({
         className,
       )}
     >
-      <Text variant="bodyStrong" color={color}>
+      <Text
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+        color={color}
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -14,11 +14,17 @@ export function TitleBar({ title, overline, actions }: TitleBarProps): ReactNode
     <View className="min-h-[72px] flex-row items-center gap-2 px-gutter pb-3 pt-4">
       <View className="flex-1">
         {overline !== undefined && (
-          <Text variant="overline" color="accentForeground">
+          <Text variant="overline" color="accentForeground" maxFontSizeMultiplier={1.3}>
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
       </View>

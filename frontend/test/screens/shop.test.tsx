@@ -114,6 +114,13 @@ describe('Shop this crystal', () => {
 
     expect(await screen.findByText(/It’s on your wishlist/)).toBeOnTheScreen();
   });
+
+  it('offers the wishlist after the last product', async () => {
+    await renderShop('/products?crystalId=amethyst');
+    await screen.findByText(CLUSTER.title);
+
+    expect(await screen.findByRole('button', { name: 'Add to wishlist' })).toBeOnTheScreen();
+  });
 });
 
 describe('offline after a restart', () => {

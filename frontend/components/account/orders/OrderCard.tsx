@@ -8,6 +8,7 @@ import { ProductImage } from '@/components/shop/ProductImage';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { formatFullDate } from '@/utils/dateFormatting';
 import { formatMoney } from '@/utils/money';
 import { OrderStatusTag } from './OrderStatusTag';
@@ -18,6 +19,7 @@ interface OrderCardProps {
 
 export function OrderCard({ order }: OrderCardProps): ReactNode {
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   const [firstLine, ...otherLines] = order.lines;
   return (
     <Card
@@ -49,7 +51,7 @@ export function OrderCard({ order }: OrderCardProps): ReactNode {
             <Text variant="captionStrong">{formatMoney(order.totalMinor)}</Text> · {order.number}
           </Text>
         </View>
-        <Icon icon={ChevronRight} size={18} color="foregroundMuted" />
+        {!isTextLarge && <Icon icon={ChevronRight} size={18} color="foregroundMuted" />}
       </View>
     </Card>
   );

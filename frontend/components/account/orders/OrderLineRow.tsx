@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRouter } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
 import Radio from 'lucide-react-native/icons/radio';
@@ -8,6 +9,7 @@ import { ProductImage } from '@/components/shop/ProductImage';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { formatMoney } from '@/utils/money';
 import { createCollectionPrefill, isOrderPaid } from '@/utils/orders';
 
@@ -18,11 +20,15 @@ interface OrderLineRowProps {
 
 export function OrderLineRow({ order, line }: OrderLineRowProps): ReactNode {
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="gap-3 p-3.5">
-      <View accessible className="flex-row items-center gap-3">
+      <View
+        accessible
+        className={clsx('flex-row items-center justify-end gap-x-3', isTextLarge && 'flex-wrap')}
+      >
         <ProductImage product={line} className="h-14 w-14 rounded-xl" />
-        <View className="flex-1 items-start gap-1">
+        <View className={clsx('items-start gap-1', isTextLarge ? 'grow basis-2/3' : 'flex-1')}>
           <Text variant="bodyStrong" className="leading-5">
             {line.title}
           </Text>

@@ -50,7 +50,7 @@ export const CollectionCard = memo(function CollectionCard({
         <Text variant="row" numberOfLines={2} style={isNarrowScreen && TYPE_SCALE.body}>
           {name}
         </Text>
-        <Text variant="caption" color="foregroundMuted" numberOfLines={1}>
+        <Text variant="caption" color="foregroundMuted" numberOfLines={2}>
           {formatEntryCaption(entry)}
         </Text>
       </View>

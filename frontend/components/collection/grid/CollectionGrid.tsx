@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { BackupCard } from '@/components/collection/backup/BackupCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { CARD_GAP, SCREEN_PADDING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { selectCollectionEntries } from '@/store/collection/collectionSlice';
 import type { CollectionEntry } from '@/utils/collection/collectionEntries';
 import { searchEntries, sortEntries, type SortOrder } from '@/utils/collection/collectionSearch';
@@ -18,13 +19,10 @@ import { CollectionNotices } from './CollectionNotices';
 import { CollectionSummaryBanner } from './CollectionSummaryBanner';
 import { SortButton } from './SortButton';
 
-/** Above this, a long crystal name no longer fits half the screen's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
-
 export function CollectionGrid(): ReactNode {
   const listRef = useRef<FlashListRef<CollectionEntry>>(null);
   const paddingBottom = useBottomPadding();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const entries = useAppSelector(selectCollectionEntries);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<SortOrder>('added');
@@ -41,7 +39,7 @@ export function CollectionGrid(): ReactNode {
       key={sortOrder}
       ref={listRef}
       data={matchingEntries}
-      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      numColumns={isTextLarge ? 1 : 2}
       keyExtractor={(entry) => entry.item.id}
       renderItem={({ item: entry }) => <CollectionCard entry={entry} />}
       ListHeaderComponent={

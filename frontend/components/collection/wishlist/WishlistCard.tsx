@@ -11,6 +11,7 @@ import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { removeFromWishlist } from '@/store/collection/wishlistThunks';
 import type { WishlistItem } from '@/types/collection';
 import { getCrystalName } from '@/utils/collection/collectionEntries';
@@ -27,6 +28,7 @@ export function WishlistCard({
 }: WishlistCardProps): ReactNode {
   const dispatch = useAppDispatch();
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   const crystal = useCrystal(crystalId);
   const name = getCrystalName(crystalId, crystal);
 
@@ -38,7 +40,7 @@ export function WishlistCard({
           onPress={() => router.navigate(`/crystal/${crystalId}`)}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-60"
         >
-          {crystal && (
+          {crystal && !isTextLarge && (
             <CrystalImage
               crystal={crystal}
               size="thumbnail"

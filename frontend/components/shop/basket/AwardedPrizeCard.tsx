@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Prize } from '@/api/generated/endpoints';
@@ -6,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAddPrize } from '@/hooks/useAddPrize';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { selectIsOffline } from '@/store/lifecycleSlice';
 import { formatFullDate } from '@/utils/dateFormatting';
 
@@ -15,15 +17,21 @@ interface AwardedPrizeCardProps {
 
 /** Renders nothing until staff have assigned the prize a product. */
 export function AwardedPrizeCard({ prize }: AwardedPrizeCardProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const isOffline = useAppSelector(selectIsOffline);
   const { addPrize, isAdding } = useAddPrize(prize.id);
 
   if (!prize.product || !prize.expiresAt) return null;
 
   return (
-    <View className="flex-row items-center gap-3 rounded-card bg-accent-surface p-3">
+    <View
+      className={clsx(
+        'flex-row items-center gap-3 rounded-card bg-accent-surface p-3',
+        isTextLarge && 'flex-wrap',
+      )}
+    >
       <ProductImage product={prize.product} className="h-14 w-14 rounded-xl" />
-      <View className="flex-1">
+      <View className={isTextLarge ? 'grow basis-2/3' : 'flex-1'}>
         <Text variant="overline" color="accentForeground">
           Your free gift
         </Text>
@@ -39,6 +47,7 @@ export function AwardedPrizeCard({ prize }: AwardedPrizeCardProps): ReactNode {
         accessibilityLabel={`Add your gift, ${prize.product.title}`}
         isDisabled={isOffline || isAdding}
         onPress={addPrize}
+        className={clsx(isTextLarge && 'grow')}
       />
     </View>
   );

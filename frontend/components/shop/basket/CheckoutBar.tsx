@@ -21,7 +21,12 @@ export function CheckoutBar({ basket }: CheckoutBarProps): ReactNode {
       )}
       <CheckoutButton basket={basket} />
       {!blocker && (
-        <Text variant="caption" color="foregroundMuted" className="text-center">
+        <Text
+          variant="caption"
+          color="foregroundMuted"
+          maxFontSizeMultiplier={1.2}
+          className="text-center"
+        >
           You’ll pay securely on our website
         </Text>
       )}

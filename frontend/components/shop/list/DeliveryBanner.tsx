@@ -8,6 +8,7 @@ import { ProductImage } from '@/components/shop/ProductImage';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface DeliveryBannerProps {
   delivery: Delivery;
@@ -15,6 +16,7 @@ interface DeliveryBannerProps {
 
 export function DeliveryBanner({ delivery: { name, product } }: DeliveryBannerProps): ReactNode {
   const router = useRouter();
+  const isTextLarge = useIsTextLarge();
   const publicDate = format(new Date(product.publicFrom), 'd\u00a0MMMM');
   return (
     <Pressable
@@ -40,13 +42,15 @@ export function DeliveryBanner({ delivery: { name, product } }: DeliveryBannerPr
             <Icon icon={ArrowRight} size={15} color="accent" />
           </View>
         </View>
-        <View className="-my-1 w-[38%] rounded-b-card rounded-t-[72px] border border-accent p-1">
-          <ProductImage
-            product={product}
-            size="full"
-            className="aspect-[9/10] rounded-b-xl rounded-t-[68px]"
-          />
-        </View>
+        {!isTextLarge && (
+          <View className="-my-1 w-[38%] rounded-b-card rounded-t-[72px] border border-accent p-1">
+            <ProductImage
+              product={product}
+              size="full"
+              className="aspect-[9/10] rounded-b-xl rounded-t-[68px]"
+            />
+          </View>
+        )}
       </HeroCard>
     </Pressable>
   );

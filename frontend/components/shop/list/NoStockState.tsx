@@ -11,9 +11,11 @@ import { addToWishlist } from '@/store/collection/wishlistThunks';
 
 interface NoStockStateProps {
   crystal: Crystal | undefined;
+  /** Closes a list of products, rather than replacing an empty one. */
+  isListEnd?: boolean;
 }
 
-export function NoStockState({ crystal }: NoStockStateProps): ReactNode {
+export function NoStockState({ crystal, isListEnd }: NoStockStateProps): ReactNode {
   const dispatch = useAppDispatch();
   const wishedCrystalIds = useAppSelector(selectWishedCrystalIds);
   const isWished = crystal !== undefined && wishedCrystalIds.includes(crystal.id);
@@ -21,15 +23,17 @@ export function NoStockState({ crystal }: NoStockStateProps): ReactNode {
   return (
     <EmptyState
       artwork={
-        <ProductImage
-          product={{ crystalId: crystal?.id ?? null, thumbnailUrl: null }}
-          className="h-28 w-28 rounded-full"
-        />
+        !isListEnd && (
+          <ProductImage
+            product={{ crystalId: crystal?.id ?? null, thumbnailUrl: null }}
+            className="h-28 w-28 rounded-full"
+          />
+        )
       }
-      title="None in the shop just now"
+      title={isListEnd ? 'That’s all for now' : 'None in the shop just now'}
       message={
         isWished
-          ? 'It’s on your wishlist, where an alert can tell you when some arrives.'
+          ? 'It’s on your wishlist, where an alert can tell you when more arrives.'
           : 'New deliveries arrive often, so do look in again.'
       }
     >

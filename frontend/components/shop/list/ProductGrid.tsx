@@ -1,19 +1,18 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { Product } from '@/api/generated/endpoints';
 import { ProductCard } from '@/components/shop/ProductCard';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { CARD_GAP, SCREEN_PADDING } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useProductList } from '@/hooks/useProductList';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ProductQuery } from '@/utils/productFilters';
 import { ProductGridFooter } from './ProductGridFooter';
 
-/** Two columns of this total width fit a long word of a title at the default font scale. */
-const MIN_TWO_COLUMN_WIDTH = 280;
 const CELL_STYLE = { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP, flexGrow: 1 };
 
 function renderCell({ item }: ListRenderItemInfo<Product>): ReactElement {
@@ -29,13 +28,21 @@ interface ProductGridProps {
   /** Scrolls away with the products. */
   header?: ReactElement;
   emptyState: ReactNode;
+  /** Follows the last product. */
+  endState?: ReactNode;
   /** Refreshes the header's data on pull. */
   onRefresh?: () => unknown;
 }
 
-export function ProductGrid({ query, header, emptyState, onRefresh }: ProductGridProps): ReactNode {
+export function ProductGrid({
+  query,
+  header,
+  emptyState,
+  endState,
+  onRefresh,
+}: ProductGridProps): ReactNode {
   const listRef = useRef<FlashListRef<Product>>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const paddingBottom = useBottomPadding();
   const list = useProductList(query);
   const refreshProps = usePullToRefresh(() => Promise.all([list.refreshProducts(), onRefresh?.()]));
@@ -49,11 +56,11 @@ export function ProductGrid({ query, header, emptyState, onRefresh }: ProductGri
         data={list.products}
         renderItem={renderCell}
         keyExtractor={(product) => product.id}
-        numColumns={width >= MIN_TWO_COLUMN_WIDTH * fontScale ? 2 : 1}
+        numColumns={isTextLarge ? 1 : 2}
         ListHeaderComponent={header && <View style={CELL_STYLE}>{header}</View>}
         ListFooterComponent={
           <View style={CELL_STYLE}>
-            <ProductGridFooter list={list} emptyState={emptyState} />
+            <ProductGridFooter list={list} emptyState={emptyState} endState={endState} />
           </View>
         }
         // After a failure the end is still in view, which would otherwise retry without pause.

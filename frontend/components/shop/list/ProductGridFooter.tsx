@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Notice } from '@/components/ui/Notice';
-import { TextButton } from '@/components/ui/TextButton';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import type { ProductList } from '@/hooks/useProductList';
 import { ProductGridSkeleton } from './ProductGridSkeleton';
 
 interface ProductGridFooterProps {
   list: ProductList;
   emptyState: ReactNode;
+  endState: ReactNode;
 }
 
-/** The loading, error or empty state that follows the loaded products, if any. */
-export function ProductGridFooter({ list, emptyState }: ProductGridFooterProps): ReactNode {
+/** The loading, error, empty or end state that follows the loaded products, if any. */
+export function ProductGridFooter({
+  list,
+  emptyState,
+  endState,
+}: ProductGridFooterProps): ReactNode {
   const { products, error, hasNextPage, loadNextPage, refreshProducts } = list;
 
   if (!products && error) {
@@ -19,13 +23,7 @@ export function ProductGridFooter({ list, emptyState }: ProductGridFooterProps):
   }
   if (!products) return <ProductGridSkeleton cardCount={6} />;
   if (products.length === 0) return emptyState;
-  if (!hasNextPage) return null;
+  if (!hasNextPage) return endState;
   if (!error) return <ProductGridSkeleton cardCount={2} />;
-  return (
-    <Notice
-      tone="neutral"
-      message="We couldn’t load more pieces."
-      action={<TextButton label="Try again" onPress={loadNextPage} />}
-    />
-  );
+  return <RetryNotice message="We couldn’t load more pieces." onRetry={loadNextPage} />;
 }
