@@ -1,19 +1,21 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
-const EXPORT_PORT = 8090;
-
-// PREVIEW_URL runs the tests against a running dev server instead of the exported preview.
+// Set PREVIEW_URL to test a running dev server. Otherwise `webServer` serves the exported preview
+// on a free port, and Playwright sets the variable from the named group in `wait`.
 const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   outputDir: 'results',
   reporter: 'list',
   fullyParallel: true,
+  // The default counts every core of a container's host.
+  workers: Math.ceil(availableParallelism() / 2),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: PREVIEW_URL ?? `http://localhost:${EXPORT_PORT}`,
+    baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
@@ -27,7 +29,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `sirv ../frontend/dev/dist --single --quiet --port ${EXPORT_PORT}`,
-        port: EXPORT_PORT,
+        command: 'sirv ../frontend/dev/dist --single --no-clear --no-logs --port 0',
+        wait: { stdout: /(?<preview_url>http:\/\/localhost:\d+)/ },
       },
 });

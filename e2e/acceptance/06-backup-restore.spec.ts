@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_CUSTOMERS } from '../../backend/dev/testLogins';
 import { addCollectionItem, getPhotoWidth } from '../support/collection';
-import { launchApp, submitSignIn, test } from '../support/fixtures';
+import { connectToBackend, launchApp, submitSignIn, test } from '../support/fixtures';
 
 const ITEMS = [
   { name: 'Beach agate', photoWidth: 400 },
@@ -12,10 +12,7 @@ const ITEMS = [
 /** Returns a page with empty storage, as after a reinstall. */
 async function reinstallApp(browser, backend) {
   const page = await browser.newPage();
-  await page.addInitScript(
-    (serverUrl) => localStorage.setItem('serverUrl', serverUrl),
-    backend.serverUrl,
-  );
+  await connectToBackend(page.context(), backend);
   return page;
 }
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { launchApp, submitSignIn, test } from '../support/fixtures';
-import { fetchCrystals } from '../support/guide';
+import { fetchCrystals, waitForDatabaseWrites } from '../support/guide';
 import { expectNoSeriousAxeViolation, signInAsStaff } from './support';
 
 /** Opens the back office in a second tab, beside the app. */
@@ -8,14 +8,6 @@ async function openBackOffice(context, backend, path) {
   const staffPage = await context.newPage();
   await signInAsStaff(staffPage, backend, path);
   return staffPage;
-}
-
-/** The app shows a new catalogue before it is stored. A 304 on launch proves that it is stored. */
-async function waitUntilCatalogueCached(page) {
-  await expect(async () => {
-    const [response] = await Promise.all([page.waitForResponse('**/crystals'), page.reload()]);
-    expect(response.status()).toBe(304);
-  }).toPass({ intervals: [3000] });
 }
 
 test('an imported delivery appears early for a customer and not for a guest', async ({
@@ -82,7 +74,7 @@ test('an edited crystal reaches the cached guide and survives a server restart',
   await staffPage.close();
   await page.reload();
   await expect(page.getByText(summary)).toBeVisible();
-  await waitUntilCatalogueCached(page);
+  await waitForDatabaseWrites(page);
 
   await backend.stop();
   await page.reload();

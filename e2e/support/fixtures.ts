@@ -2,6 +2,14 @@ import { test as baseTest, expect } from '@playwright/test';
 import { TEST_CUSTOMERS, TEST_PASSWORD } from '../../backend/dev/testLogins';
 import { startBackendProcess } from '../../frontend/test/support/backendProcess';
 
+/** Makes the app use `backend` in every page of the browser context. */
+export async function connectToBackend(context, backend) {
+  await context.addInitScript(
+    (serverUrl) => localStorage.setItem('serverUrl', serverUrl),
+    backend.serverUrl,
+  );
+}
+
 /** Gives each test its own backend with sample data, and a freshly installed app that uses it. */
 export const test = baseTest.extend({
   backend: async ({}, provideFixture) => {
@@ -10,10 +18,7 @@ export const test = baseTest.extend({
     await backend.dispose();
   },
   context: async ({ context, backend }, provideFixture) => {
-    await context.addInitScript(
-      (serverUrl) => localStorage.setItem('serverUrl', serverUrl),
-      backend.serverUrl,
-    );
+    await connectToBackend(context, backend);
     await provideFixture(context);
   },
 });

@@ -20,3 +20,12 @@ export async function openCrystal(page, crystal) {
   await page.getByRole('link').getByText(crystal.name, { exact: true }).click();
   await page.waitForURL(`/crystal/${crystal.id}`);
 }
+
+/**
+ * Call it on a crystal's screen before a reload. It adds the crystal to the wishlist, which shows
+ * only after its own write and every earlier one have committed.
+ */
+export async function waitForDatabaseWrites(page) {
+  await page.getByRole('button', { name: 'Add to wishlist' }).first().click();
+  await expect(page.getByRole('button', { name: 'Remove from wishlist' }).first()).toBeVisible();
+}
