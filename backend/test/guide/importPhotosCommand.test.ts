@@ -1,25 +1,14 @@
-import { execFile } from 'node:child_process';
 import { expect, it } from 'vitest';
-import { createDevEnvironment } from '../../dev/environment.ts';
 import { formatImportSummary } from '../../src/cli/photoImportOutput.ts';
-import { createAppContext } from '../../src/config/context.ts';
-import { BACKEND_DIRECTORY } from '../../src/config/paths.ts';
 import { photoImportEnvironmentSchema } from '../../src/config/photoImportEnvironment.ts';
+import { createDiskContext, runEntryPoint } from '../support/serverProcess.ts';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { startCommonsMock } from './support/commonsMock.ts';
 
-/** Runs the command against `mock`, with no variable but these two. */
 function runImportCommand(mock, dataDirectory = createTemporaryDirectory()) {
-  const env = { COMMONS_API_URL: mock.apiUrl, DATA_DIRECTORY: dataDirectory };
-  return new Promise((resolve) => {
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', 'src/cli/importPhotos.ts'],
-      { cwd: BACKEND_DIRECTORY, env },
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-    );
-  });
+  const variables = { COMMONS_API_URL: mock.apiUrl, DATA_DIRECTORY: dataDirectory };
+  return runEntryPoint('src/cli/importPhotos.ts', variables);
 }
 
 /** Serves only amethyst downloads, so that a run encodes a few images instead of hundreds. */
@@ -32,7 +21,7 @@ function startAmethystMock() {
 
 it('adds photos to the catalogue of a running server', async () => {
   const dataDirectory = createTemporaryDirectory();
-  const context = createAppContext(createDevEnvironment({ DATA_DIRECTORY: dataDirectory }));
+  const context = createDiskContext(dataDirectory);
   const { guestClient, origin } = await startTestServer(context);
   await guestClient.get('/crystals');
 

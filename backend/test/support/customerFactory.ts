@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { customers } from '../../src/models/customer.model.ts';
+import { generateShortCode } from '../../src/utils/secretToken.ts';
 
 export function createCustomer(context, overrides = {}) {
   const id = randomUUID();
@@ -11,7 +12,7 @@ export function createCustomer(context, overrides = {}) {
       email: `${id}@example.com`,
       displayName: 'Test Customer',
       passwordHash: 'unusable',
-      inviteCode: id.slice(0, 8).toUpperCase(),
+      inviteCode: generateShortCode(),
       createdAt: timestamp,
       updatedAt: timestamp,
       ...overrides,
