@@ -43,6 +43,7 @@ export const orders = sqliteTable(
   },
   (table) => [
     index('orders_customer').on(table.customerId, table.placedAt),
+    index('orders_placement_time').on(table.placedAt),
     uniqueIndex('orders_pending_customer')
       .on(table.customerId)
       .where(sql`expires_at is not null`),
