@@ -320,6 +320,7 @@ CREATE TABLE `orders` (
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_checkoutToken_unique` ON `orders` (`checkout_token`);--> statement-breakpoint
 CREATE INDEX `orders_customer` ON `orders` (`customer_id`,`placed_at`);--> statement-breakpoint
+CREATE INDEX `orders_placement_time` ON `orders` (`placed_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `orders_pending_customer` ON `orders` (`customer_id`) WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX `orders_expiry` ON `orders` (`expires_at`) WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX `orders_flagged` ON `orders` (`flagged_at`) WHERE flagged_at is not null;--> statement-breakpoint

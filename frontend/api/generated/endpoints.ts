@@ -706,11 +706,11 @@ export type BasketLine = {
   /** Set when the price has changed. */
   previousUnitPriceMinor: number | null;
   liveSessionId: string | null;
-  /** Set for a claim, whose `qty` is fixed. */
+  /** Set for a live reservation, whose `qty` is fixed. */
   liveReservationId: string | null;
   prizeId: string | null;
   prizeKind: PrizeKind | null;
-  /** The deadline of a claim or a prize. */
+  /** The deadline of a live reservation or a prize. */
   expiresAt: string | null;
 };
 export type CheckoutBlocker = {
