@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { migrateDatabase } from './migrateDatabase';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite's SQLiteDatabase that the app uses. */
 export interface SqlConnection {

@@ -1,56 +1,50 @@
+import type { OwnerId } from '@/types/session';
 import type { Transaction } from './Database';
 
-const SETTING_NAME = 'unsyncedBirthDates';
-
-/** The birth dates that the server does not have. */
-export interface UnsyncedBirthDates {
-  /** Entered while signed out. It is never uploaded, because it may be anyone's. */
-  guestBirthDate: string | null;
-  /** Each customer's edit that awaits upload. Null is a removal. */
-  editsByCustomerId: Partial<Record<string, string | null>>;
-}
-
+/**
+ * Returns the dates that the server does not have. A customer's awaits upload, and null is a
+ * removal. The guest's is never uploaded, because it may be anyone's.
+ */
 export async function readUnsyncedBirthDates(
   transaction: Transaction,
-): Promise<UnsyncedBirthDates> {
-  const [row] = await transaction.getAllAsync<{ valueJson: string }>(
-    'SELECT value_json AS valueJson FROM settings WHERE name = ?',
-    [SETTING_NAME],
+): Promise<Map<OwnerId, string | null>> {
+  const rows = await transaction.getAllAsync<{ ownerId: OwnerId; birthDate: string | null }>(
+    'SELECT owner_id AS ownerId, birth_date AS birthDate FROM unsynced_birth_dates',
+    [],
   );
-  return row ? JSON.parse(row.valueJson) : { guestBirthDate: null, editsByCustomerId: {} };
+  return new Map(rows.map((row) => [row.ownerId, row.birthDate]));
 }
 
-async function updateUnsyncedBirthDates(
+/** Also deletes the guest's date, which would otherwise be displayed in place of the owner's. */
+export async function deleteUnsyncedBirthDate(
   transaction: Transaction,
-  applyChange: (birthDates: UnsyncedBirthDates) => void,
+  ownerId: OwnerId,
 ): Promise<void> {
-  const birthDates = await readUnsyncedBirthDates(transaction);
-  applyChange(birthDates);
-  await transaction.runAsync('REPLACE INTO settings (name, value_json) VALUES (?, ?)', [
-    SETTING_NAME,
-    JSON.stringify(birthDates),
+  await transaction.runAsync(`DELETE FROM unsynced_birth_dates WHERE owner_id IN ('guest', ?)`, [
+    ownerId,
   ]);
 }
 
-/** A customer's edit discards the guest date, which would otherwise reappear after a removal. */
-export function writeBirthDateEdit(
+export async function replaceUnsyncedBirthDate(
   transaction: Transaction,
-  customerId: string | null,
+  ownerId: OwnerId,
   birthDate: string | null,
 ): Promise<void> {
-  return updateUnsyncedBirthDates(transaction, (birthDates) => {
-    birthDates.guestBirthDate = customerId === null ? birthDate : null;
-    if (customerId !== null) birthDates.editsByCustomerId[customerId] = birthDate;
-  });
+  await deleteUnsyncedBirthDate(transaction, ownerId);
+  await transaction.runAsync(
+    'INSERT INTO unsynced_birth_dates (owner_id, birth_date) VALUES (?, ?)',
+    [ownerId, birthDate],
+  );
 }
 
-/** Keeps an edit that differs from `serverBirthDate`, since it was made during the request. */
-export function deleteSyncedBirthDateEdit(
+/** Keeps a date that differs from `serverBirthDate`, since it was entered during the request. */
+export async function markBirthDateSynced(
   transaction: Transaction,
-  customerId: string,
+  ownerId: OwnerId,
   serverBirthDate: string | null,
 ): Promise<void> {
-  return updateUnsyncedBirthDates(transaction, ({ editsByCustomerId }) => {
-    if (editsByCustomerId[customerId] === serverBirthDate) delete editsByCustomerId[customerId];
-  });
+  await transaction.runAsync(
+    'DELETE FROM unsynced_birth_dates WHERE owner_id = ? AND birth_date IS ?',
+    [ownerId, serverBirthDate],
+  );
 }

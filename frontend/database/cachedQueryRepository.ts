@@ -1,3 +1,4 @@
+import type { OwnerId } from '@/types/session';
 import type { Transaction } from './Database';
 
 const MAX_ENTRIES_PER_ENDPOINT = 30;
@@ -13,14 +14,14 @@ export interface CachedQuery {
 
 export type KeyedQuery = [cacheKey: string, query: CachedQuery];
 
-/** Returns the public entries and those of `accountScope`. */
+/** Returns the public entries and those of `ownerId`. */
 export async function readCachedQueries(
   transaction: Transaction,
-  accountScope: string,
+  ownerId: OwnerId,
 ): Promise<KeyedQuery[]> {
   const rows = await transaction.getAllAsync<{ cacheKey: string; entryJson: string }>(
     'SELECT cache_key AS cacheKey, entry_json AS entryJson FROM cached_queries WHERE scope IN (?, ?)',
-    [PUBLIC_SCOPE, accountScope],
+    [PUBLIC_SCOPE, ownerId],
   );
   return rows.map((row) => [row.cacheKey, JSON.parse(row.entryJson)]);
 }
@@ -32,7 +33,7 @@ export async function readCachedQueries(
 export async function writeCachedQuery(
   transaction: Transaction,
   cacheKey: string,
-  scope: string,
+  scope: OwnerId | typeof PUBLIC_SCOPE,
   query: CachedQuery,
 ): Promise<void> {
   await transaction.runAsync(

@@ -1,14 +1,12 @@
 import type { DailyDraw } from '@/api/generated/endpoints';
-import type { JournalDraw, JournalOwnerId } from '@/types/journal';
+import type { JournalDraw } from '@/types/journal';
+import type { OwnerId } from '@/types/session';
 import type { Transaction } from './Database';
 
 const DRAW_COLUMNS = 'owner_id, date, crystal_id, question_id, answer, answered_at, sync_status';
 
 /** Newest first. */
-export function readDraws(
-  transaction: Transaction,
-  ownerId: JournalOwnerId,
-): Promise<JournalDraw[]> {
+export function readDraws(transaction: Transaction, ownerId: OwnerId): Promise<JournalDraw[]> {
   return transaction.getAllAsync(
     `SELECT owner_id AS ownerId, date, crystal_id AS crystalId, question_id AS questionId, answer,
        answered_at AS answeredAt, sync_status AS syncStatus
@@ -46,7 +44,7 @@ export async function writeDraw(transaction: Transaction, draw: JournalDraw): Pr
 /** Skips each date that the owner already has. */
 async function insertServerDraws(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
   serverDraws: DailyDraw[],
 ): Promise<void> {
   await transaction.runAsync(
@@ -61,7 +59,7 @@ async function insertServerDraws(
 /** Replaces each uploaded draw with the server's version, unless it was edited during the upload. */
 export async function replaceUploadedDraws(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
   uploadedDraws: JournalDraw[],
   serverDraws: DailyDraw[],
 ): Promise<void> {
@@ -77,7 +75,7 @@ export async function replaceUploadedDraws(
 /** Makes the owner's synced draws equal to the server's whole history. Unsynced draws are kept. */
 export async function replaceSyncedDraws(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
   serverDraws: DailyDraw[],
 ): Promise<void> {
   await transaction.runAsync(
@@ -87,17 +85,14 @@ export async function replaceSyncedDraws(
   await insertServerDraws(transaction, ownerId, serverDraws);
 }
 
-export async function deleteDraws(
-  transaction: Transaction,
-  ownerId: JournalOwnerId,
-): Promise<void> {
+export async function deleteDraws(transaction: Transaction, ownerId: OwnerId): Promise<void> {
   await transaction.runAsync('DELETE FROM daily_draws WHERE owner_id = ?', [ownerId]);
 }
 
 /** Their unsynced draws exist nowhere else, so those stay until their owner signs in again. */
 export async function deleteSyncedDrawsOfOtherOwners(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
 ): Promise<void> {
   await transaction.runAsync(
     `DELETE FROM daily_draws WHERE owner_id <> ? AND sync_status = 'synced'`,
@@ -106,10 +101,7 @@ export async function deleteSyncedDrawsOfOtherOwners(
 }
 
 /** Where both have a date, the owner's crystal stays and the guest's answer is appended. */
-export async function moveGuestDraws(
-  transaction: Transaction,
-  ownerId: JournalOwnerId,
-): Promise<void> {
+export async function moveGuestDraws(transaction: Transaction, ownerId: OwnerId): Promise<void> {
   if (ownerId === 'guest') return;
   await transaction.runAsync(
     `INSERT INTO daily_draws (${DRAW_COLUMNS})

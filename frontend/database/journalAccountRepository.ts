@@ -1,11 +1,11 @@
-import type { JournalOwnerId } from '@/types/journal';
+import type { OwnerId } from '@/types/session';
 import type { Transaction } from './Database';
 
 // The table lists every account that has signed in on this device.
 
 export async function insertJournalAccount(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
 ): Promise<void> {
   await transaction.runAsync('INSERT OR IGNORE INTO journal_accounts (owner_id) VALUES (?)', [
     ownerId,
@@ -19,7 +19,7 @@ export async function countJournalAccounts(transaction: Transaction): Promise<nu
 /** Returns 0 for a guest, and for an account that has declined the guest draws. */
 export async function countImportableDraws(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
 ): Promise<number> {
   const rows = await transaction.getAllAsync(
     `SELECT draw.date FROM daily_draws AS draw, journal_accounts AS account
@@ -31,7 +31,7 @@ export async function countImportableDraws(
 
 export async function markGuestDrawsDeclined(
   transaction: Transaction,
-  ownerId: JournalOwnerId,
+  ownerId: OwnerId,
 ): Promise<void> {
   await transaction.runAsync(
     'UPDATE journal_accounts SET has_declined_guest_draws = 1 WHERE owner_id = ?',

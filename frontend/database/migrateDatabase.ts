@@ -6,7 +6,7 @@ import { CREATE_GAMES_TABLES } from './migrations/004-games';
 import { CREATE_NOTIFICATIONS_TABLES } from './migrations/005-notifications';
 
 /** Append only. A migration's schema version is its index plus 1. */
-export const MIGRATIONS = [
+const MIGRATIONS = [
   CREATE_CORE_TABLES,
   CREATE_CATALOGUE_TABLE,
   CREATE_COLLECTION_TABLES,

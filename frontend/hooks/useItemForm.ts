@@ -6,7 +6,7 @@ import { saveCollectionItem } from '@/store/collection/collectionThunks';
 import { discardDraft, saveDraft } from '@/store/collection/draftThunks';
 import type { ItemDraft, ItemFields, ItemFormValues } from '@/types/collection';
 import { convertToFormValues, itemFormSchema } from '@/utils/collection/itemForm';
-import { describeStorageError } from '@/utils/collection/storageError';
+import { describeStorageError } from '@/utils/storageError';
 import { useAppDispatch } from './useAppStore';
 import { usePhotoPicker, type PhotoPickerControls } from './usePhotoPicker';
 import { useUnsavedChangesGuard, type UnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { importPhoto } from '@/store/collection/photoThunks';
 import { MAX_PHOTO_COUNT } from '@/utils/collection/itemForm';
-import { describeStorageError } from '@/utils/collection/storageError';
+import { describeStorageError } from '@/utils/storageError';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 

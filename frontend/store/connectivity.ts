@@ -2,6 +2,7 @@ import { isCancel, type AxiosInstance } from 'axios';
 import { convertToApiError, UNREACHABLE_ERROR } from '@/api/apiError';
 import { generatedApi } from '@/api/generated/endpoints';
 import { connectionRestored, connectivityChanged } from './lifecycleSlice';
+import { FETCH_ONCE } from './requestOptions';
 import type { AppDispatch, AppThunk } from './types';
 
 /** Derives the offline state from the outcome of every request. */
@@ -26,10 +27,7 @@ export function trackServerReachability(httpClient: AxiosInstance, dispatch: App
 export function probeServer(): AppThunk {
   return async (dispatch) => {
     const { isSuccess } = await dispatch(
-      generatedApi.endpoints.getHealth.initiate(undefined, {
-        subscribe: false,
-        forceRefetch: true,
-      }),
+      generatedApi.endpoints.getHealth.initiate(undefined, FETCH_ONCE),
     );
     if (isSuccess) dispatch(connectionRestored());
   };

@@ -9,10 +9,7 @@ function isTrackedMutationFailure(action: unknown): action is { type: string; pa
   return type === 'mutation' && track === true;
 }
 
-/**
- * Shows the message of each failed mutation.
- * A caller that handles the error itself initiates the mutation with `{ track: false }`.
- */
+/** Shows the message of each failed mutation, unless it was initiated with `UNTRACKED`. */
 export function registerErrorToastListener(startListening: StartListening): void {
   startListening({
     matcher: isTrackedMutationFailure,

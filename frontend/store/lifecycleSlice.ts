@@ -25,12 +25,14 @@ export const lifecycleSlice = createSlice({
   },
   selectors: {
     selectStartupStatus: (state) => state.startupStatus,
+    selectHasAppStarted: (state) => state.startupStatus === 'ready',
     selectIsOffline: (state) => state.isOffline,
   },
 });
 
 export const { appStarted, startupFailed, connectivityChanged } = lifecycleSlice.actions;
-export const { selectStartupStatus, selectIsOffline } = lifecycleSlice.selectors;
+export const { selectStartupStatus, selectHasAppStarted, selectIsOffline } =
+  lifecycleSlice.selectors;
 
 // RTK Query refetches subscribed queries and pauses polling on these actions.
 export const {

@@ -1,8 +1,6 @@
-import { isAnyOf, type Action } from '@reduxjs/toolkit';
+import type { Action } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 import { generatedApi } from '@/api/generated/endpoints';
-// A loaded entry gets only the tags that its endpoint has at that time.
-import '@/api/shopApi';
 import {
   deleteAccountQueries,
   PUBLIC_SCOPE,
@@ -10,23 +8,18 @@ import {
   writeCachedQuery,
   type KeyedQuery,
 } from '@/database/cachedQueryRepository';
-import { customerDataDeleted } from './account/accountActions';
-import { isAccountChange, selectCustomerId } from './account/sessionSlice';
+import { isAccountReset } from './account/accountActions';
+import { selectOwnerId } from './account/sessionSlice';
 import {
   isCompatibleQuery,
   isPublicQuery,
   isStorableQuery,
   limitPageCount,
 } from './cachedQueryRules';
-import { selectIsOffline, selectStartupStatus } from './lifecycleSlice';
+import { selectHasAppStarted, selectIsOffline } from './lifecycleSlice';
 import type { AppThunk, RootState, StartListening } from './types';
 
 type QueryEntries = Parameters<typeof generatedApi.util.upsertQueryEntries>[0];
-
-function selectAccountScope(state: RootState): string {
-  const customerId = selectCustomerId(state);
-  return customerId ? `customer:${customerId}` : 'guest';
-}
 
 function selectStorableQueries(state: RootState): KeyedQuery[] {
   return Object.entries(state.api.queries).flatMap(([cacheKey, entry]): KeyedQuery[] => {
@@ -43,11 +36,11 @@ function selectQueryCount(state: RootState): number {
 /** Loads the stored entries that memory lacks. The session must have loaded, to select their scope. */
 export function loadCachedQueries(): AppThunk {
   return async (dispatch, getState, { database }) => {
-    const accountScope = selectAccountScope(getState());
+    const ownerId = selectOwnerId(getState());
     const storedQueries = await database.runTransaction((transaction) =>
-      readCachedQueries(transaction, accountScope),
+      readCachedQueries(transaction, ownerId),
     );
-    if (selectAccountScope(getState()) !== accountScope) return;
+    if (selectOwnerId(getState()) !== ownerId) return;
     const missingQueries = storedQueries
       .filter(([cacheKey]) => getState().api.queries[cacheKey]?.data === undefined)
       .map(([, query]) => query)
@@ -58,14 +51,14 @@ export function loadCachedQueries(): AppThunk {
 
 function storeChangedQueries(previousState: RootState): AppThunk {
   return async (_dispatch, getState, { database }) => {
-    const accountScope = selectAccountScope(getState());
+    const ownerId = selectOwnerId(getState());
     const changedQueries = selectStorableQueries(getState()).filter(
       ([cacheKey, query]) => query.value !== previousState.api.queries[cacheKey]?.data,
     );
     if (changedQueries.length === 0) return;
     await database.runTransaction(async (transaction) => {
       for (const [cacheKey, query] of changedQueries) {
-        const scope = isPublicQuery(query) ? PUBLIC_SCOPE : accountScope;
+        const scope = isPublicQuery(query) ? PUBLIC_SCOPE : ownerId;
         await writeCachedQuery(transaction, cacheKey, scope, limitPageCount(query));
       }
     });
@@ -85,7 +78,7 @@ function clearAccountQueries(): AppThunk {
 
 /** Invalidating a tag removes its unsubscribed entries, which cannot be fetched again offline. */
 function needsStoredQueries(action: Action, state: RootState, previousState: RootState): boolean {
-  if (selectStartupStatus(state) !== 'ready' || !selectIsOffline(state)) return false;
+  if (!selectHasAppStarted(state) || !selectIsOffline(state)) return false;
   if (baseApi.util.resetApiState.match(action)) return false;
   const wasQueryRemoved = selectQueryCount(state) < selectQueryCount(previousState);
   return wasQueryRemoved || !selectIsOffline(previousState);
@@ -93,7 +86,7 @@ function needsStoredQueries(action: Action, state: RootState, previousState: Roo
 
 export function registerQueryPersistenceListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(isAccountChange, customerDataDeleted),
+    matcher: isAccountReset,
     effect: (_action, { dispatch }) => dispatch(clearAccountQueries()),
   });
   startListening({
@@ -103,7 +96,7 @@ export function registerQueryPersistenceListeners(startListening: StartListening
   startListening({
     // Entries that appear during start-up were just read from the database.
     predicate: (_action, state, previousState) =>
-      selectStartupStatus(state) === 'ready' && state.api.queries !== previousState.api.queries,
+      selectHasAppStarted(state) && state.api.queries !== previousState.api.queries,
     effect: (_action, { dispatch, getOriginalState }) =>
       dispatch(storeChangedQueries(getOriginalState())),
   });

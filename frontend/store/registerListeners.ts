@@ -1,6 +1,5 @@
 import { registerAccountListeners } from './account/accountListeners';
-import { registerPhotoCleanupListener } from './collection/photoThunks';
-import { registerRestoreOfferListener } from './collection/restoreOffer';
+import { registerCollectionListeners } from './collection/collectionListeners';
 import { registerErrorToastListener } from './errorToasts';
 import { registerGamesListeners } from './games/gamesListeners';
 import { registerGuideListeners } from './guide/guideListeners';
@@ -16,8 +15,7 @@ export function registerListeners(startListening: StartListening): void {
   registerErrorToastListener(startListening);
   registerUsageListener(startListening);
   registerGuideListeners(startListening);
-  registerPhotoCleanupListener(startListening);
-  registerRestoreOfferListener(startListening);
+  registerCollectionListeners(startListening);
   registerAccountListeners(startListening);
   registerNotificationListeners(startListening);
   registerGamesListeners(startListening);

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { readSettings, writeSettings } from '@/database/settingsRepository';
-import { showErrorToast } from '@/services/toast';
 import type { Settings } from '@/types/settings';
+import { saveRows } from './saveRows';
 import type { AppThunk } from './types';
 
 const initialState: Settings = {
@@ -34,13 +34,13 @@ export function loadSettings(): AppThunk {
 }
 
 /** Applies `changes` at once, so that an opt-out takes effect even if it cannot be stored. */
-export function updateSettings(changes: Partial<Settings>): AppThunk {
-  return async (dispatch, _getState, { database }) => {
+export function updateSettings(changes: Partial<Omit<Settings, 'birthDate'>>): AppThunk {
+  return async (dispatch) => {
     dispatch(settingsChanged(changes));
-    try {
-      await database.runTransaction((transaction) => writeSettings(transaction, changes));
-    } catch {
-      showErrorToast('We couldn’t save that for next time. Is your phone’s storage full?');
-    }
+    await dispatch(
+      saveRows('We couldn’t save that for next time.', (transaction) =>
+        writeSettings(transaction, changes),
+      ),
+    );
   };
 }

@@ -1,5 +1,6 @@
 import { generatedApi, type UsageEventName } from '@/api/generated/endpoints';
 import { appStarted } from './lifecycleSlice';
+import { UNTRACKED } from './requestOptions';
 import { selectSettings } from './settingsSlice';
 import type { AppThunk, StartListening } from './types';
 
@@ -7,9 +8,7 @@ import type { AppThunk, StartListening } from './types';
 export function trackUsageEvent(name: UsageEventName): AppThunk<void> {
   return (dispatch, getState) => {
     if (selectSettings(getState()).analyticsOptIn !== true) return;
-    void dispatch(
-      generatedApi.endpoints.recordUsageEvent.initiate({ body: { name } }, { track: false }),
-    );
+    void dispatch(generatedApi.endpoints.recordUsageEvent.initiate({ body: { name } }, UNTRACKED));
   };
 }
 

@@ -1,11 +1,9 @@
 import type { DailyDraw } from '@/api/generated/endpoints';
-
-/** Whose journal a draw belongs to. */
-export type JournalOwnerId = 'guest' | `customer:${string}`;
+import type { OwnerId } from './session';
 
 /** A daily draw as the device stores it. Streaks are derived from the dates. */
 export interface JournalDraw extends Omit<DailyDraw, 'streakAfter'> {
-  ownerId: JournalOwnerId;
+  ownerId: OwnerId;
   /** `new` has never been uploaded. `edited` has, but with an earlier answer. */
   syncStatus: 'new' | 'edited' | 'synced';
 }

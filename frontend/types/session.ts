@@ -5,3 +5,6 @@ export interface Session {
   accessToken: string;
   refreshToken: string;
 }
+
+/** Whose data a row on the device is. */
+export type OwnerId = 'guest' | `customer:${string}`;

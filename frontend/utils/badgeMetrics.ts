@@ -1,10 +1,11 @@
-import type { GameActivity, QuizResult } from '@/types/gameActivity';
-import type { CollectionItem } from '@/types/collection';
+import type { GameActivity } from '@/types/gameActivity';
 import { parseLocalDate } from './localDate';
 import { getMoonDay } from './moonCalendar';
 import { getStreakLengthsByDate } from './streak';
 
 // Each exported function is a `listProgressTimes` of a BadgeDefinition.
+
+const REAL_OR_FAKE_PASS_SCORE = 8;
 
 type Occurrence = [time: string, value: string | number | null | undefined];
 
@@ -17,14 +18,6 @@ function listFirstTimes(occurrences: Occurrence[]): string[] {
     if (earliestTime === undefined || time < earliestTime) timesByValue.set(value, time);
   }
   return [...timesByValue.values()];
-}
-
-function getCreatedAt({ createdAt }: Pick<CollectionItem, 'createdAt'>): string {
-  return createdAt;
-}
-
-function getFinishedAt({ finishedAt }: QuizResult): string {
-  return finishedAt;
 }
 
 export function listDrawDates({ draws }: GameActivity): string[] {
@@ -59,7 +52,7 @@ export function listSystemViewTimes({ crystalViews, crystalsById }: GameActivity
 }
 
 export function listCollectionTimes({ collectionItems }: GameActivity): string[] {
-  return collectionItems.map(getCreatedAt);
+  return collectionItems.map(({ createdAt }) => createdAt);
 }
 
 export function listPhotographedItemTimes({ collectionItems }: GameActivity): string[] {
@@ -82,7 +75,7 @@ export function listCollectedColourTimes({
 }
 
 export function listWishlistTimes({ wishlistItems }: GameActivity): string[] {
-  return wishlistItems.map(getCreatedAt);
+  return wishlistItems.map(({ createdAt }) => createdAt);
 }
 
 export function listQuizKindTimes({ quizResults }: GameActivity): string[] {
@@ -90,13 +83,15 @@ export function listQuizKindTimes({ quizResults }: GameActivity): string[] {
 }
 
 export function listPerfectScoreTimes({ quizResults }: GameActivity): string[] {
-  return quizResults.filter(({ score, total }) => score === total).map(getFinishedAt);
+  return quizResults
+    .filter(({ score, total }) => score === total)
+    .map(({ finishedAt }) => finishedAt);
 }
 
 export function listRealOrFakePassTimes({ quizResults }: GameActivity): string[] {
   return quizResults
-    .filter(({ kind, score }) => kind === 'realOrFake' && (score ?? 0) >= 8)
-    .map(getFinishedAt);
+    .filter(({ kind, score }) => kind === 'realOrFake' && (score ?? 0) >= REAL_OR_FAKE_PASS_SCORE)
+    .map(({ finishedAt }) => finishedAt);
 }
 
 export function listChallengeTimes({ completedChallenges }: GameActivity): string[] {

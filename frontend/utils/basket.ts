@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
 import type { BasketLine, Product } from '@/api/generated/endpoints';
-import { formatFullDate, formatTime } from './dateFormatting';
+import { formatFullDate, formatShortWeekdayDate, formatTime } from './dateFormatting';
 import { formatMoney } from './money';
 
 export interface ProductAvailability {
@@ -72,5 +71,5 @@ export function getLineCaption(line: BasketLine): string | null {
   const deadline = new Date(line.expiresAt);
   return line.prizeId
     ? `Use by ${formatFullDate(deadline)}`
-    : `Held until ${format(deadline, 'EEE d MMM')}, ${formatTime(deadline)}`;
+    : `Held until ${formatShortWeekdayDate(deadline)}, ${formatTime(deadline)}`;
 }

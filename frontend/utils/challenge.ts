@@ -6,7 +6,7 @@ import type {
   ShopWeek,
 } from '@/api/generated/endpoints';
 import type { GameActivity } from '@/types/gameActivity';
-import { createRandom } from './illustration/random';
+import { createRandom } from './random';
 import { isDuringWeek } from './shopWeek';
 
 function matchesFilter(crystal: Crystal, { attribute, value }: ChallengeCrystalFilter): boolean {

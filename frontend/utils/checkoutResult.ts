@@ -1,7 +1,7 @@
 import type { Order } from '@/api/generated/endpoints';
 import { formatTime } from './dateFormatting';
 
-interface CheckoutResultText {
+export interface OrderStatusText {
   title: string;
   message: string;
 }
@@ -31,7 +31,7 @@ function getPaidMessage({ isUnderReview, status }: Order): string {
     : 'We’ll wrap your order with care. You can follow it on the Me tab.';
 }
 
-export function describeCheckoutResult(order: Order): CheckoutResultText {
+export function describeCheckoutResult(order: Order): OrderStatusText {
   switch (order.status) {
     case 'pending':
       return { title: 'Payment still pending', message: getPendingMessage(order) };

@@ -35,10 +35,14 @@ export type CrystalFilter =
   | { type: 'care'; value: CareRequirement }
   | { type: 'hardness'; value: HardnessRange };
 
+export function isHazardFree({ hazards }: Crystal): boolean {
+  return hazards.length === 0;
+}
+
 const CARE_PREDICATES: Record<CareRequirement, (crystal: Crystal) => boolean> = {
   waterSafe: (crystal) => crystal.waterRating === 'safe',
   sunSafe: (crystal) => crystal.sunlightRating === 'safe',
-  hazardFree: (crystal) => crystal.hazards.length === 0,
+  hazardFree: isHazardFree,
 };
 
 function matchesFilter(crystal: Crystal, { type, value }: CrystalFilter): boolean {

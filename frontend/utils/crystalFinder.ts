@@ -1,6 +1,7 @@
 import type { Crystal, FolkloreTheme } from '@/api/generated/endpoints';
 import { FOLKLORE_THEME_LABELS } from '@/constants/crystalLabels';
 import type { FinderAnswer } from '@/types/crystalFinder';
+import { isHazardFree } from './crystalFilters';
 import { listPropertyTags, PROPERTY_TAGS, type FinderTag } from './finderTags';
 import { formatList } from './listFormatting';
 
@@ -20,7 +21,7 @@ function sumTagWeights(answers: FinderAnswer[], tag: FinderTag): number {
   return answers.reduce((sum, { tagWeights }) => sum + (tagWeights[tag] ?? 0), 0);
 }
 
-/** The score before any answer. It favours natural stones that are widely sold. */
+/** The score before any answer. It favours natural crystals that are widely sold. */
 function getBaseScore({ popularityTier, materialType }: Crystal): number {
   const isNatural = materialType !== 'treated' && materialType !== 'man-made';
   return (POPULARITY_TIER_WEIGHTS[popularityTier] ?? 0) + (isNatural ? NATURAL_MATERIAL_WEIGHT : 0);
@@ -49,7 +50,7 @@ function listReasons(crystal: Crystal, answers: FinderAnswer[]): string[] {
 /** Returns the three highest-scoring crystals without a hazard. Ties are broken alphabetically. */
 export function findCrystalMatches(crystals: Crystal[], answers: FinderAnswer[]): FinderMatch[] {
   return crystals
-    .filter((crystal) => crystal.hazards.length === 0)
+    .filter(isHazardFree)
     .map((crystal) => ({ crystal, score: scoreCrystal(crystal, answers) }))
     .sort(
       (first, second) =>

@@ -21,7 +21,7 @@ const FINGERNAIL_HARDNESS = 2.5;
 const GLASS_HARDNESS = 5.5;
 const WIDE_HARDNESS_RANGE = 2;
 
-export interface CrystalProperty {
+interface CrystalProperty {
   label: string;
   value: string;
 }

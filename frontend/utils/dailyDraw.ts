@@ -1,7 +1,8 @@
 import type { Crystal, DailyQuestion } from '@/api/generated/endpoints';
 import type { JournalDraw } from '@/types/journal';
-import { createRandom } from './illustration/random';
+import { isHazardFree } from './crystalFilters';
 import { formatList } from './listFormatting';
+import { createRandom } from './random';
 
 export const MAX_ANSWER_LENGTH = 1000;
 export const MISSING_CRYSTAL_NAME = 'A mystery stone';
@@ -34,7 +35,7 @@ export function chooseDraw({ seed, crystals, questions, previousDraws }: DrawCho
 } {
   return {
     crystalId: chooseId(
-      crystals.filter(({ hazards }) => hazards.length === 0).map(({ id }) => id),
+      crystals.filter(isHazardFree).map(({ id }) => id),
       previousDraws.map(({ crystalId }) => crystalId),
       `crystal/${seed}`,
     ),

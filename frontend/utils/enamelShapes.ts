@@ -1,27 +1,23 @@
 import { GOLD, INK, IVORY, type FacetColors } from '@/constants/enamel/palette';
 import type { ArtworkLayer } from '@/types/artwork';
+import { createRing } from './illustration/geometry/contours';
 import { movePoint, type Point } from './illustration/geometry/point';
-import { createSequence, getCyclicItem } from './illustration/sequence';
 import { createShadowPath } from './moonArtwork';
-import { createEllipsePath, createStarPath } from './svgPaths';
+import { createSequence, getCyclicItem } from './sequence';
+import { createEllipsePath, createStarPath, formatPoint } from './svgPaths';
 
 const ORIGIN: Point = [0, 0];
 
-function formatPoint([x, y]: Point): string {
-  return `${x.toFixed(2)} ${y.toFixed(2)}`;
-}
-
 /** Returns `count` points around the origin, clockwise from the top, cycling through `radii`. */
 export function createRingPoints(count: number, ...radii: number[]): Point[] {
-  return createSequence(count, (_, index) =>
-    movePoint(ORIGIN, (index * 360) / count - 90, getCyclicItem(radii, index)),
+  return createRing(count, (angle, index) =>
+    movePoint(ORIGIN, angle - 90, getCyclicItem(radii, index)),
   );
 }
 
 export function createPolygonPath(vertexCount: number, ...radii: number[]): string {
-  return `M${createRingPoints(vertexCount, ...radii)
-    .map(formatPoint)
-    .join('L')}Z`;
+  const points = createRingPoints(vertexCount, ...radii).map(formatPoint);
+  return `M${points.join('L')}Z`;
 }
 
 export function createScallopPath(lobeCount: number, radius: number): string {
@@ -138,8 +134,8 @@ export function convertToLineArt(
 export function createRingSegmentPaths(count: number, radius: number): string[] {
   const stepAngle = 360 / count;
   const gapAngle = 9;
-  return createSequence(count, (_, index) => {
-    const startAngle = index * stepAngle - 90 + gapAngle / 2;
+  return createRing(count, (angle) => {
+    const startAngle = angle - 90 + gapAngle / 2;
     const start = formatPoint(movePoint(ORIGIN, startAngle, radius));
     const end = formatPoint(movePoint(ORIGIN, startAngle + stepAngle - gapAngle, radius));
     const largeArcFlag = count === 1 ? 1 : 0;

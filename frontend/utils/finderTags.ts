@@ -1,6 +1,6 @@
 import type { Colour, Crystal, FolkloreTheme, Habit } from '@/api/generated/endpoints';
 
-/** The Mohs hardness at which keys and coins no longer scratch a stone. */
+/** The Mohs hardness at which keys and coins no longer scratch a crystal. */
 const MIN_DURABLE_HARDNESS = 6;
 
 interface PropertyTag {

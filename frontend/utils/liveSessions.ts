@@ -10,12 +10,12 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import type { LiveSession } from '@/api/generated/endpoints';
 import { formatCount } from './counts';
-import { formatTime } from './dateFormatting';
+import { formatShortWeekdayDate, formatTime } from './dateFormatting';
 
 const MAX_SESSION_DURATION_MS = 6 * millisecondsInHour;
 const NO_BREAK_SPACE = '\u00A0';
 
-export interface CountdownParts {
+interface CountdownParts {
   days: number;
   hours: number;
   minutes: number;
@@ -52,7 +52,7 @@ function formatRelativeDay(date: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(date, now);
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return 'tomorrow';
-  return format(date, dayCount > 1 && dayCount < 7 ? 'EEEE' : 'EEE d MMM');
+  return dayCount > 1 && dayCount < 7 ? format(date, 'EEEE') : formatShortWeekdayDate(date);
 }
 
 /** "today, 7 pm", "Friday, 7:30 pm" or, from a week ahead, "Fri 22 Jan, 7 pm" */

@@ -1,9 +1,9 @@
 import { createRing } from './illustration/geometry/contours';
 import { movePoint, type Point } from './illustration/geometry/point';
 import { formatContour } from './illustration/pathData';
-import { createRandom } from './illustration/random';
-import { createSequence } from './illustration/sequence';
-import { createEllipsePath } from './svgPaths';
+import { createRandom } from './random';
+import { createSequence } from './sequence';
+import { createEllipsePath, formatPoint } from './svgPaths';
 
 // Coordinates are in a 100 × 100 square that the Moon's disc fills, as seen from Britain.
 
@@ -40,10 +40,6 @@ const TYCHO_CENTER: Point = [43, 84];
 const COPERNICUS_CENTER: Point = [32, 41];
 
 const random = createRandom('moon');
-
-function formatPoint(point: Point): string {
-  return point.map((coordinate) => coordinate.toFixed(2)).join(' ');
-}
 
 /** Returns the path of an ellipse whose outline is displaced at random. */
 function createIrregularPath([x, y, radiusX, radiusY]: EllipseParameters, scale: number): string {

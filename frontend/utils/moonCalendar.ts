@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
@@ -8,7 +9,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { FULL_MOON_NAMES, MOON_PHASES, type MoonPhase } from '@/constants/moon';
 import { formatTime } from './dateFormatting';
-import { getCyclicItem } from './illustration/sequence';
 import {
   getIlluminatedFraction,
   getNextFullMoon,
@@ -16,8 +16,8 @@ import {
   getPhaseFraction,
   SYNODIC_MONTH_MS,
 } from './moonPhase';
+import { getCyclicItem } from './sequence';
 
-const DAYS_PER_WEEK = 7;
 /** The local hour at which a day without a principal phase is sampled. */
 const EVENING_HOUR = 21;
 
@@ -52,7 +52,7 @@ export function getMoonDay(date: Date): MoonDay {
 export function listMonthWeeks(date: Date): Date[][] {
   const month = { start: startOfMonth(date), end: endOfMonth(date) };
   return eachWeekOfInterval(month, { weekStartsOn: 1 }).map((monday) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addDays(monday, dayIndex)),
+    Array.from({ length: daysInWeek }, (_, dayIndex) => addDays(monday, dayIndex)),
   );
 }
 

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { toRadians } from './illustration/geometry/point';
-import { getCyclicItem } from './illustration/sequence';
+import { getCyclicItem } from './sequence';
 
 // docs/moon.md describes the method. A "quarter index" counts the principal phases since the
 // reference new moon: 0 is that new moon, 1 its first quarter, 2 its full moon, 4 the next new moon.
@@ -10,9 +10,9 @@ const REFERENCE_MEAN_NEW_MOON_MS = Date.parse('2000-01-06T14:20:00Z');
 const QUARTERS_PER_LUNATION = 4;
 
 const PRINCIPAL_PHASES = ['new', 'firstQuarter', 'full', 'lastQuarter'] as const;
-export type PrincipalPhase = (typeof PRINCIPAL_PHASES)[number];
+type PrincipalPhase = (typeof PRINCIPAL_PHASES)[number];
 
-export interface PhaseEvent {
+interface PhaseEvent {
   phase: PrincipalPhase;
   instant: Date;
 }

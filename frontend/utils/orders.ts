@@ -1,11 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Order, OrderLine } from '@/api/generated/endpoints';
-import { describeCheckoutResult } from './checkoutResult';
+import { describeCheckoutResult, type OrderStatusText } from './checkoutResult';
 import { formatLocalDate } from './localDate';
 
 const RECENT_SHIPMENT_DAYS = 7;
 
-export interface OrderStep {
+interface OrderStep {
   label: string;
   /** Null for a future step, and for a past one whose time the website did not report. */
   occurredAt: string | null;
@@ -35,7 +35,7 @@ export function listOrderSteps(order: Order): OrderStep[] {
   }
 }
 
-export function describeOrderStatus(order: Order): { title: string; message: string } {
+export function describeOrderStatus(order: Order): OrderStatusText {
   const checkoutResult = describeCheckoutResult(order);
   if (!isOrderPaid(order) || order.isUnderReview) return checkoutResult;
   return order.status === 'paid'

@@ -1,6 +1,6 @@
 import type { Crystal, CrystalPhoto } from '@/api/generated/endpoints';
 
-const ATTRIBUTION_LICENCE_PATTERN = /^cc (by|by-sa) (\d\.\d)( [a-z]{2,3})?$/;
+const ATTRIBUTION_LICENCE_PATTERN = /^cc by(-sa)? \d\.\d( [a-z]{2,3})?$/;
 
 export interface PhotoCredit {
   id: string;

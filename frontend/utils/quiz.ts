@@ -50,10 +50,10 @@ export function formatClosingTime(week: ShopWeek | undefined): string {
 export function describePrizeAttempt(result: QuizAttemptResult): string {
   const { bestScore, total, remainingAttemptCount } = result;
   if (bestScore === total) return 'Full marks put you in the draw. Good luck!';
-  const remainder = remainingAttemptCount
+  const remainingAttemptsText = remainingAttemptCount
     ? `You have ${formatAttemptCount(remainingAttemptCount)} left.`
     : 'That was your last try this week.';
-  return `You’re entered with your best score, ${formatScore({ score: bestScore, total })}. ${remainder}`;
+  return `You’re entered with your best score, ${formatScore({ score: bestScore, total })}. ${remainingAttemptsText}`;
 }
 
 export function describePrizeDraw(draw: PrizeDraw, hasUnsentAnswers: boolean): string {

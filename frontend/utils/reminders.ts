@@ -17,7 +17,7 @@ const FULL_MOON_COUNT = 6;
 const FULL_MOON_REMINDER_HOUR = 18;
 const RESERVATION_LEAD_MINUTES = [120, 15];
 
-export interface ReminderInputs {
+interface ReminderInputs {
   settings: Pick<Settings, 'liveReminders' | 'liveReminderMinutes' | 'fullMoonReminder'>;
   liveEvents: LiveEvent[];
   /** The ids of reminders that were scheduled for a time that has passed. */

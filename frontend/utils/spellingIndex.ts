@@ -6,7 +6,7 @@ const MAX_SPELLING_COUNT = 6;
 export interface SpellingIndex {
   /** Shortest first, so that "quartz" is offered before "quartzglass". */
   terms: string[];
-  termIndicesByBigram: Map<string, number[]>;
+  termIndexesByBigram: Map<string, number[]>;
 }
 
 /** Returns each pair of adjacent characters, sorted so that a transposed pair still matches. */
@@ -28,31 +28,31 @@ function getMaxEditDistance(queryLength: number): number {
 
 export function createSpellingIndex(vocabulary: string[]): SpellingIndex {
   const terms = [...new Set(vocabulary)].sort((first, second) => first.length - second.length);
-  const termIndicesByBigram = new Map<string, number[]>();
+  const termIndexesByBigram = new Map<string, number[]>();
   terms.forEach((term, termIndex) => {
     for (const bigram of listBigrams(term)) {
-      const termIndices = termIndicesByBigram.get(bigram);
-      if (termIndices) termIndices.push(termIndex);
-      else termIndicesByBigram.set(bigram, [termIndex]);
+      const termIndexes = termIndexesByBigram.get(bigram);
+      if (termIndexes) termIndexes.push(termIndex);
+      else termIndexesByBigram.set(bigram, [termIndex]);
     }
   });
-  return { terms, termIndicesByBigram };
+  return { terms, termIndexesByBigram };
 }
 
 /** Returns the terms that share most bigrams with `query`. Edit distance is too slow for them all. */
-function listCandidates({ terms, termIndicesByBigram }: SpellingIndex, query: string): string[] {
+function listCandidates({ terms, termIndexesByBigram }: SpellingIndex, query: string): string[] {
   const queryBigrams = listBigrams(query);
   const sharedCounts = new Uint16Array(terms.length);
   // One edit changes at most two bigrams.
   const minSharedCount = Math.max(2, queryBigrams.size - 2 * getMaxEditDistance(query.length));
-  const candidateIndices: number[] = [];
+  const candidateIndexes: number[] = [];
   for (const bigram of queryBigrams) {
-    for (const termIndex of termIndicesByBigram.get(bigram) ?? []) {
+    for (const termIndex of termIndexesByBigram.get(bigram) ?? []) {
       sharedCounts[termIndex]! += 1;
-      if (sharedCounts[termIndex] === minSharedCount) candidateIndices.push(termIndex);
+      if (sharedCounts[termIndex] === minSharedCount) candidateIndexes.push(termIndex);
     }
   }
-  return candidateIndices
+  return candidateIndexes
     .sort((first, second) => sharedCounts[second]! - sharedCounts[first]! || first - second)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((termIndex) => terms[termIndex]!);

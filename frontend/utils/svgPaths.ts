@@ -1,3 +1,9 @@
+import type { Point } from './illustration/geometry/point';
+
+export function formatPoint([x, y]: Point): string {
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+}
+
 /** Returns the SVG path data of an ellipse centred on (`x`, `y`); a circle by default. */
 export function createEllipsePath(
   x: number,

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import type { Crystal, ZodiacSign } from '@/api/generated/endpoints';
 import { PRINCIPAL_BIRTHSTONE_IDS, ZODIAC_DETAILS, ZODIAC_SIGNS } from '@/constants/zodiac';
-import { getCyclicItem } from './illustration/sequence';
 import { parseLocalDate } from './localDate';
+import { getCyclicItem } from './sequence';
 
 /** Returns the first day of `sign` and the first day of the next sign, each as MM-DD. */
 function getSignInterval(sign: ZodiacSign): { start: string; end: string } {

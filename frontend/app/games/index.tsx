@@ -12,14 +12,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { refreshHub } from '@/store/games/refreshThunks';
+import { refreshGames } from '@/store/games/refreshThunks';
 
 export default function GamesScreen(): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <Screen>
       <NavigationBar title="A little fun" />
-      <ScrollContent onRefresh={() => dispatch(refreshHub())}>
+      <ScrollContent onRefresh={() => dispatch(refreshGames())}>
         <OfflineBanner detail="You can still play." />
         <DailyCardHero />
         <SectionHeader title="This week" />

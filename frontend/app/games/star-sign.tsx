@@ -15,7 +15,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
 import { playSuccessHaptic } from '@/services/haptics';
-import { selectSettings, updateSettings } from '@/store/settingsSlice';
+import { saveBirthDate } from '@/store/account/birthDateThunks';
+import { selectSettings } from '@/store/settingsSlice';
 import { getZodiacSign } from '@/utils/zodiac';
 
 export default function StarSignScreen(): ReactNode {
@@ -25,9 +26,9 @@ export default function StarSignScreen(): ReactNode {
   // Without a birth date, the crystal list starts at the sign of the current season.
   const sign = getZodiacSign(birthDate ?? today);
 
-  function saveBirthDate(date: string | null): void {
+  function handleBirthDateChange(date: string | null): void {
     if (date !== null) playSuccessHaptic();
-    void dispatch(updateSettings({ birthDate: date }));
+    void dispatch(saveBirthDate(date));
   }
 
   return (
@@ -40,7 +41,7 @@ export default function StarSignScreen(): ReactNode {
             label="Date of birth"
             hint="It never appears on a card you share."
             value={birthDate}
-            onChange={saveBirthDate}
+            onChange={handleBirthDateChange}
             startsWithYear
           />
           {birthDate !== null && <BirthstoneSection birthDate={birthDate} />}

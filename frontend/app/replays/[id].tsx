@@ -15,7 +15,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useReplay } from '@/hooks/useReplay';
-import { openExternalLink } from '@/store/live/linkThunks';
+import { openExternalLink } from '@/store/linkThunks';
 import { isHttpsUrl } from '@/utils/replayUrl';
 
 export default function ReplayScreen(): ReactNode {

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { signIn } from '@/store/account/sessionThunks';
-import { openWebsiteLink } from '@/store/shopLinks';
+import { openWebsiteLink } from '@/store/linkThunks';
 
 const credentialsSchema = z.object({
   email: z.string().trim().includes('@', { message: 'Enter the email address of your account' }),

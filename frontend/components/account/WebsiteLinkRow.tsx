@@ -5,7 +5,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { openWebsiteLink } from '@/store/shopLinks';
+import { openWebsiteLink } from '@/store/linkThunks';
 
 const WEBSITE_LINKS = {
   contactUrl: { title: 'Contact us', icon: Mail },

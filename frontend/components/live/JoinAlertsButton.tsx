@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useGetShopSettingsQuery } from '@/api/shopSettingsApi';
 import { Button } from '@/components/ui/Button';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { openExternalLink } from '@/store/live/linkThunks';
+import { openExternalLink } from '@/store/linkThunks';
 
 /** Renders nothing if the shop has no messaging channel. */
 export function JoinAlertsButton(): ReactNode {

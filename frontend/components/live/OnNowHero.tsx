@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { openExternalLink } from '@/store/live/linkThunks';
+import { openExternalLink } from '@/store/linkThunks';
 import { formatTime } from '@/utils/dateFormatting';
 import { OnNowBadge } from './OnNowBadge';
 

@@ -8,6 +8,11 @@ export const CREATE_CORE_TABLES = `
     value_json TEXT NOT NULL
   );
 
+  CREATE TABLE unsynced_birth_dates (
+    owner_id TEXT PRIMARY KEY,
+    birth_date TEXT
+  );
+
   CREATE TABLE cached_queries (
     cache_key TEXT PRIMARY KEY,
     endpoint_name TEXT NOT NULL,

@@ -1,21 +1,11 @@
-import { isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
-import { settingsChanged } from '@/store/settingsSlice';
+import { isSyncTrigger } from '@/store/lifecycleSlice';
 import type { StartListening } from '@/store/types';
 import { customerDataDeleted } from './accountActions';
-import { recordBirthDateEdit, switchBirthDateAccount, syncBirthDate } from './birthDateThunks';
+import { switchBirthDateAccount, syncBirthDate } from './birthDateThunks';
 import { resetBackupStatus, resetStockAlerts } from './dataDeletionThunks';
 import { isAccountChange } from './sessionSlice';
 
 export function registerAccountListeners(startListening: StartListening): void {
-  startListening({
-    actionCreator: settingsChanged,
-    effect: async (action, { dispatch, getState }) => {
-      const { birthDate } = action.payload;
-      // Start-up loads the stored settings with this action, and the sync marks its own with `meta`.
-      const isUserEdit = selectStartupStatus(getState()) === 'ready' && !('meta' in action);
-      if (isUserEdit && birthDate !== undefined) await dispatch(recordBirthDateEdit(birthDate));
-    },
-  });
   startListening({
     matcher: isSyncTrigger,
     effect: (_action, { dispatch }) => dispatch(syncBirthDate()),

@@ -1,8 +1,16 @@
 import { createSerialQueue } from '@/store/serialQueue';
-import type { AppThunk } from '@/store/types';
-import { selectCustomerId } from './sessionSlice';
+import type { AppThunk, RootState } from '@/store/types';
+import type { OwnerId } from '@/types/session';
+import { selectCustomerId, selectOwnerId } from './sessionSlice';
 
 const enqueueThunk = createSerialQueue();
+
+/** A request carries the token of whoever is signed in when it is sent. */
+export function assertOwnerIsCurrent(state: RootState, ownerId: OwnerId): void {
+  if (selectOwnerId(state) !== ownerId) {
+    throw new Error(`ownerId "${ownerId}" is no longer signed in`);
+  }
+}
 
 /**
  * Runs `createTask(customerId)` after every earlier account task, so that no upload overtakes a

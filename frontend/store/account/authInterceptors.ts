@@ -3,7 +3,7 @@ import { convertToApiError } from '@/api/apiError';
 import { zRefreshTokensResponse } from '@/api/generated/validators/zod.gen';
 import type { AppThunk } from '@/store/types';
 import type { Session } from '@/types/session';
-import { selectSession, sessionUpdated } from './sessionSlice';
+import { selectSession, selectSessionId, sessionUpdated } from './sessionSlice';
 import { signOut } from './sessionThunks';
 
 const ANONYMOUS_PATH_PATTERN = /^\/(auth\/|events$)/;
@@ -32,7 +32,7 @@ async function requestRotatedSession(
 /** Only a 401 ends the session, and no outcome affects a newer sign-in. */
 function refreshSession(session: Session): AppThunk {
   return async (dispatch, getState, { httpClient, tokenStore }) => {
-    const isSessionCurrent = (): boolean => selectSession(getState())?.id === session.id;
+    const isSessionCurrent = (): boolean => selectSessionId(getState()) === session.id;
     try {
       const rotatedSession = await requestRotatedSession(httpClient, session);
       if (!isSessionCurrent()) return;
@@ -73,7 +73,7 @@ export function installAuthInterceptors(): AppThunk<void> {
       if (selectSession(getState()) === session) {
         await (isRetry ? dispatch(signOut({ hasExpired: true })) : joinRefresh(session));
       }
-      if (isRetry || selectSession(getState())?.id !== session.id) throw error;
+      if (isRetry || selectSessionId(getState()) !== session.id) throw error;
       return httpClient.request({ ...error.config, isRetry: true });
     });
   };

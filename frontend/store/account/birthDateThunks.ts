@@ -1,86 +1,76 @@
 import { accountApi } from '@/api/accountApi';
 import {
-  deleteSyncedBirthDateEdit,
+  deleteUnsyncedBirthDate,
+  markBirthDateSynced,
   readUnsyncedBirthDates,
-  writeBirthDateEdit,
+  replaceUnsyncedBirthDate,
 } from '@/database/birthDateRepository';
 import { writeSettings } from '@/database/settingsRepository';
+import { FETCH_ONCE, UNTRACKED } from '@/store/requestOptions';
+import { saveRows } from '@/store/saveRows';
 import { settingsChanged } from '@/store/settingsSlice';
 import type { AppThunk } from '@/store/types';
+import type { OwnerId } from '@/types/session';
+import { getOwnerId } from '@/utils/ownerId';
 import { enqueueAccountTask } from './accountQueue';
-import { selectCustomerId } from './sessionSlice';
+import { selectOwnerId } from './sessionSlice';
 
-/**
- * Sets the `birthDate` setting without it counting as the user's edit: `meta` tells the listener
- * in accountListeners.ts to ignore the action.
- */
-function setDisplayedBirthDate(birthDate: string | null): AppThunk {
-  return (dispatch, _getState, { database }) => {
-    dispatch({ ...settingsChanged({ birthDate }), meta: { isDerived: true } });
-    return database.runTransaction((transaction) => writeSettings(transaction, { birthDate }));
-  };
-}
-
-/** Displays the customer's unsent edit, else `serverBirthDate`, else the guest date. */
-function refreshDisplayedBirthDate(
-  customerId: string | null,
-  serverBirthDate: string | null,
-): AppThunk {
+/** Sets `birthDate` to the owner's unsynced date, else `serverBirthDate`, else the guest's date. */
+function refreshBirthDateSetting(ownerId: OwnerId, serverBirthDate: string | null): AppThunk {
   return async (dispatch, getState, { database }) => {
-    const { editsByCustomerId, guestBirthDate } =
-      await database.runTransaction(readUnsyncedBirthDates);
-    if (selectCustomerId(getState()) !== customerId) return;
-    const edit = customerId === null ? undefined : editsByCustomerId[customerId];
-    await dispatch(
-      setDisplayedBirthDate(edit === undefined ? (serverBirthDate ?? guestBirthDate) : edit),
-    );
-  };
-}
-
-function storeServerBirthDate(customerId: string, birthDate: string | null): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    await database.runTransaction((transaction) =>
-      deleteSyncedBirthDateEdit(transaction, customerId, birthDate),
-    );
-    await dispatch(refreshDisplayedBirthDate(customerId, birthDate));
+    const unsyncedDates = await database.runTransaction(readUnsyncedBirthDates);
+    if (selectOwnerId(getState()) !== ownerId) return;
+    const ownDate = unsyncedDates.has(ownerId) ? unsyncedDates.get(ownerId) : serverBirthDate;
+    const birthDate = ownDate ?? unsyncedDates.get('guest') ?? null;
+    dispatch(settingsChanged({ birthDate }));
+    await database.runTransaction((transaction) => writeSettings(transaction, { birthDate }));
   };
 }
 
 function exchangeBirthDate(customerId: string): AppThunk {
   return async (dispatch, getState, { database }) => {
-    const { editsByCustomerId } = await database.runTransaction(readUnsyncedBirthDates);
-    // A request carries the token of whoever is signed in when it is sent.
-    if (selectCustomerId(getState()) !== customerId) return;
-    const birthDate = editsByCustomerId[customerId];
+    const ownerId = getOwnerId(customerId);
+    const birthDate = (await database.runTransaction(readUnsyncedBirthDates)).get(ownerId);
+    if (selectOwnerId(getState()) !== ownerId) return;
+
     const { getCustomer, updateCustomer } = accountApi.endpoints;
     const { data: customer, error } =
       birthDate === undefined
-        ? await dispatch(getCustomer.initiate(undefined, { subscribe: false, forceRefetch: true }))
-        : await dispatch(updateCustomer.initiate({ body: { birthDate } }, { track: false }));
-    if (customer && !error) await dispatch(storeServerBirthDate(customer.id, customer.birthDate));
+        ? await dispatch(getCustomer.initiate(undefined, FETCH_ONCE))
+        : await dispatch(updateCustomer.initiate({ body: { birthDate } }, UNTRACKED));
+    if (error || customer?.id !== customerId) return;
+
+    await database.runTransaction((transaction) =>
+      markBirthDateSynced(transaction, ownerId, customer.birthDate),
+    );
+    await dispatch(refreshBirthDateSetting(ownerId, customer.birthDate));
   };
 }
 
-/** Uploads the customer's unsent edit, or downloads their date. A failed request changes nothing. */
+/** Uploads the customer's unsynced date, or downloads theirs. A failed request changes nothing. */
 export function syncBirthDate(): AppThunk {
   return enqueueAccountTask(exchangeBirthDate);
 }
 
-/** Stores the user's edit as belonging to whoever is signed in, and uploads it. */
-export function recordBirthDateEdit(birthDate: string | null): AppThunk {
-  return async (dispatch, getState, { database }) => {
-    const customerId = selectCustomerId(getState());
-    await database.runTransaction((transaction) =>
-      writeBirthDateEdit(transaction, customerId, birthDate),
+/** Stores the user's edit as belonging to whoever is signed in, and uploads a customer's. */
+export function saveBirthDate(birthDate: string | null): AppThunk {
+  return async (dispatch, getState) => {
+    const ownerId = selectOwnerId(getState());
+    dispatch(settingsChanged({ birthDate }));
+    const isSaved = await dispatch(
+      saveRows('We couldn’t save your date of birth.', async (transaction) => {
+        await writeSettings(transaction, { birthDate });
+        await replaceUnsyncedBirthDate(transaction, ownerId, birthDate);
+      }),
     );
-    await dispatch(syncBirthDate());
+    if (isSaved) await dispatch(syncBirthDate());
   };
 }
 
 /** Removes the previous account's date from the device, and fetches the new account's. */
 export function switchBirthDateAccount(): AppThunk {
   return async (dispatch, getState) => {
-    await dispatch(refreshDisplayedBirthDate(selectCustomerId(getState()), null));
+    await dispatch(refreshBirthDateSetting(selectOwnerId(getState()), null));
     await dispatch(syncBirthDate());
   };
 }
@@ -88,9 +78,8 @@ export function switchBirthDateAccount(): AppThunk {
 /** Erases the device's copies once the server has erased its own. It sends no request. */
 export function eraseBirthDate(customerId: string): AppThunk {
   return async (dispatch, _getState, { database }) => {
-    await database.runTransaction((transaction) =>
-      writeBirthDateEdit(transaction, customerId, null),
-    );
-    await dispatch(storeServerBirthDate(customerId, null));
+    const ownerId = getOwnerId(customerId);
+    await database.runTransaction((transaction) => deleteUnsyncedBirthDate(transaction, ownerId));
+    await dispatch(refreshBirthDateSetting(ownerId, null));
   };
 }

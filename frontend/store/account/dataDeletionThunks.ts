@@ -1,27 +1,20 @@
 import { accountApi } from '@/api/accountApi';
-import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import { writeRegisteredCrystalIds } from '@/database/deviceRegistrationRepository';
 import { readWishlistItems, writeWishlistItem } from '@/database/wishlistItemRepository';
 import { selectBackupCustomerId } from '@/store/collection/backupSlice';
-import { loadCollectionRecords } from '@/store/collection/recordThunks';
-import { syncJournal } from '@/store/games/syncThunks';
+import { loadCollectionRecords, resetBackupAccount } from '@/store/collection/recordThunks';
+import { UNTRACKED } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
-import { getNextUpdatedAt } from '@/utils/collection/itemChanges';
+import { getOwnerId } from '@/utils/ownerId';
+import { getNextTimestamp } from '@/utils/timestamps';
 import { customerDataDeleted } from './accountActions';
-import { enqueueAccountTask } from './accountQueue';
+import { assertOwnerIsCurrent, enqueueAccountTask } from './accountQueue';
 import { eraseBirthDate } from './birthDateThunks';
-import { selectCustomerId } from './sessionSlice';
 
 function requestDeletion(customerId: string): AppThunk {
   return async (dispatch, getState) => {
-    // Waits for any upload of draws, which could otherwise arrive after the deletion.
-    await dispatch(syncJournal());
-    if (selectCustomerId(getState()) !== customerId) {
-      throw new Error(`customerId "${customerId}" is no longer signed in`);
-    }
-    await dispatch(
-      accountApi.endpoints.deleteCustomerData.initiate(undefined, { track: false }),
-    ).unwrap();
+    assertOwnerIsCurrent(getState(), getOwnerId(customerId));
+    await dispatch(accountApi.endpoints.deleteCustomerData.initiate(undefined, UNTRACKED)).unwrap();
     dispatch(customerDataDeleted({ customerId }));
     await dispatch(eraseBirthDate(customerId));
   };
@@ -34,12 +27,9 @@ export function deleteCustomerData(): AppThunk {
 
 /** Marks every record as not backed up, unless its backup is in another account. */
 export function resetBackupStatus(customerId: string): AppThunk {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState) => {
     if (selectBackupCustomerId(getState()) !== customerId) return;
-    await database.runTransaction((transaction) =>
-      replaceBackupCustomerId(transaction, customerId),
-    );
-    await dispatch(loadCollectionRecords());
+    await dispatch(resetBackupAccount(customerId));
   };
 }
 
@@ -50,7 +40,7 @@ export function resetStockAlerts(): AppThunk {
       await writeRegisteredCrystalIds(transaction, []);
       const items = await readWishlistItems(transaction);
       for (const item of items.filter(({ notifyOnStock }) => notifyOnStock)) {
-        const updatedAt = getNextUpdatedAt(item, new Date());
+        const updatedAt = getNextTimestamp(item.updatedAt, new Date());
         await writeWishlistItem(transaction, {
           ...item,
           notifyOnStock: false,

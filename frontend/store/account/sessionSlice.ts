@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session } from '@/types/session';
+import { getOwnerId } from '@/utils/ownerId';
 
 interface SessionState {
   current: Session | null;
@@ -31,14 +32,22 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectSession: (state) => state.current,
+    selectSessionId: (state) => state.current?.id ?? null,
     selectCustomerId: (state) => state.current?.customerId ?? null,
+    selectOwnerId: (state) => getOwnerId(state.current?.customerId ?? null),
     selectIsSignedIn: (state) => state.current !== null,
     selectHasSessionExpired: (state) => state.hasExpired,
   },
 });
 
 export const { sessionUpdated, signedIn, signedOut, signInScreenClosed } = sessionSlice.actions;
-export const { selectSession, selectCustomerId, selectIsSignedIn, selectHasSessionExpired } =
-  sessionSlice.selectors;
+export const {
+  selectSession,
+  selectSessionId,
+  selectCustomerId,
+  selectOwnerId,
+  selectIsSignedIn,
+  selectHasSessionExpired,
+} = sessionSlice.selectors;
 
 export const isAccountChange = isAnyOf(signedIn, signedOut);

@@ -2,6 +2,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { generatedApi } from '@/api/generated/endpoints';
 import { insertInstallationId, readInstallationId } from '@/database/installationRepository';
 import { generateUuid } from '@/services/uuid';
+import { UNTRACKED } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import {
   selectIsSignedIn,
@@ -12,16 +13,24 @@ import {
   signInScreenClosed,
 } from './sessionSlice';
 
-export function loadSession(): AppThunk {
+/** Resolves to false if `tokenStore` fails, which leaves the user signed out. */
+export function loadSession(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { database, tokenStore }) => {
-    if (!(await database.runTransaction(readInstallationId))) {
+    const isNewInstallation = (await database.runTransaction(readInstallationId)) === null;
+    try {
       // The iOS keychain outlives a reinstall.
-      await tokenStore.clearSession();
+      if (isNewInstallation) await tokenStore.clearSession();
+      else dispatch(sessionUpdated(await tokenStore.readSession()));
+    } catch (error) {
+      console.warn('loading the session from tokenStore failed', error);
+      return false;
+    }
+    if (isNewInstallation) {
       await database.runTransaction((transaction) =>
         insertInstallationId(transaction, generateUuid()),
       );
     }
-    dispatch(sessionUpdated(await tokenStore.readSession()));
+    return true;
   };
 }
 
@@ -29,7 +38,7 @@ export function loadSession(): AppThunk {
 export function signIn(credentials: { email: string; password: string }): AppThunk {
   return async (dispatch, _getState, { tokenStore }) => {
     const { customer, ...tokens } = await dispatch(
-      generatedApi.endpoints.signIn.initiate({ body: credentials }, { track: false }),
+      generatedApi.endpoints.signIn.initiate({ body: credentials }, UNTRACKED),
     ).unwrap();
     const session = { id: generateUuid(), customerId: customer.id, ...tokens };
     await tokenStore.writeSession(session);

@@ -12,7 +12,7 @@ export interface TransferProgress {
 }
 
 /** A backup or a restore. Only one runs at a time. */
-export type Transfer =
+type Transfer =
   | { kind: TransferKind; status: 'awaitingConfirmation' }
   | { kind: TransferKind; status: 'running'; progress: TransferProgress }
   | { kind: TransferKind; status: 'failed'; errorMessage: string };

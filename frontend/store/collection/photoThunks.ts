@@ -1,5 +1,4 @@
-import type { AppThunk, StartListening } from '@/store/types';
-import { appStarted } from '@/store/lifecycleSlice';
+import type { AppThunk } from '@/store/types';
 import { selectCollectionItems } from './collectionSlice';
 import { selectRecoveredDrafts } from './draftSlice';
 import { photoDeleted, photosListed, photoStored, selectPhotoUris } from './photoSlice';
@@ -31,12 +30,4 @@ export function deleteUnusedPhotos(): AppThunk {
       dispatch(photoDeleted(photoId));
     }
   };
-}
-
-/** Deletes files only at start-up, when no open form, backup or restore can still need one. */
-export function registerPhotoCleanupListener(startListening: StartListening): void {
-  startListening({
-    actionCreator: appStarted,
-    effect: (_action, { dispatch }) => dispatch(deleteUnusedPhotos()),
-  });
 }

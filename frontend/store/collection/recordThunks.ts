@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { BackupItem, BackupWishlistItem } from '@/api/generated/endpoints';
-import { readBackupCustomerId } from '@/database/backupAccountRepository';
+import { readBackupCustomerId, replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import {
   readCollectionItem,
   readCollectionItems,
@@ -23,6 +23,16 @@ export function loadCollectionRecords(): AppThunk {
     dispatch(collectionItemsStored(await database.runTransaction(readCollectionItems)));
     dispatch(wishlistItemsStored(await database.runTransaction(readWishlistItems)));
     dispatch(backupAccountLoaded(await database.runTransaction(readBackupCustomerId)));
+  };
+}
+
+/** Makes `customerId` the backup account, and marks every record as not backed up. */
+export function resetBackupAccount(customerId: string): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    await database.runTransaction((transaction) =>
+      replaceBackupCustomerId(transaction, customerId),
+    );
+    await dispatch(loadCollectionRecords());
   };
 }
 

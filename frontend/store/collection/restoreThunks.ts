@@ -1,8 +1,17 @@
 import { convertToApiError } from '@/api/apiError';
 import type { BackupClient } from '@/api/backupClient';
+import { generatedApi } from '@/api/generated/endpoints';
+import { selectIsSignedIn } from '@/store/account/sessionSlice';
+import { FETCH_ONCE } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
+import { compareRecordsWithBackup } from '@/utils/collection/backupStatus';
 import { formatCount } from '@/utils/counts';
-import { transferProgressed } from './backupSlice';
+import {
+  restoreOfferChanged,
+  selectCollectionRecords,
+  selectTransfer,
+  transferProgressed,
+} from './backupSlice';
 import { photoStored, selectUndownloadedPhotoIds } from './photoSlice';
 import { mergeServerRecords } from './recordThunks';
 
@@ -41,5 +50,20 @@ export function restoreRecords(client: BackupClient): AppThunk<Promise<string | 
     return missingCount > 0
       ? `We couldn’t find ${formatCount(missingCount, 'photo')} in this account’s backup. Everything else is restored.`
       : null;
+  };
+}
+
+/** Best effort: the Collection tab makes the same offer for as long as it applies. */
+export function offerRestore(): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) return;
+    const { data: summary } = await dispatch(
+      generatedApi.endpoints.getBackupSummary.initiate(undefined, FETCH_ONCE),
+    );
+    // A user who signed in to start a transfer is already on the Collection tab.
+    if (selectTransfer(getState()) !== null) return;
+    const { restorableItemCount: itemCount, restorableWishlistCount: wishlistCount } =
+      compareRecordsWithBackup(selectCollectionRecords(getState()), summary);
+    if (itemCount + wishlistCount > 0) dispatch(restoreOfferChanged({ itemCount, wishlistCount }));
   };
 }

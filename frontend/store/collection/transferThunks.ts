@@ -1,19 +1,18 @@
-import { addListener, isAnyOf, removeListener } from '@reduxjs/toolkit';
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { convertToApiError } from '@/api/apiError';
 import { createBackupClient, type BackupClient } from '@/api/backupClient';
 import { generatedApi, type BackupSummary } from '@/api/generated/endpoints';
-import { replaceBackupCustomerId } from '@/database/backupAccountRepository';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showErrorToast, showSuccessToast } from '@/services/toast';
-import { customerDataDeleted } from '@/store/account/accountActions';
-import { isAccountChange, selectCustomerId } from '@/store/account/sessionSlice';
+import { isAccountReset } from '@/store/account/accountActions';
+import { selectCustomerId } from '@/store/account/sessionSlice';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
 import type { TransferKind } from '@/types/collection';
-import { describeStorageError } from '@/utils/collection/storageError';
+import { describeStorageError } from '@/utils/storageError';
 import { selectBackupCustomerId, selectIsTransferRunning, transferChanged } from './backupSlice';
 import { backUpRecords } from './backupThunks';
-import { loadCollectionRecords } from './recordThunks';
+import { resetBackupAccount } from './recordThunks';
 import { restoreRecords } from './restoreThunks';
 
 const SUCCESS_MESSAGES: Record<TransferKind, string> = {
@@ -35,27 +34,19 @@ function fetchSummary(client: BackupClient): AppThunk<Promise<BackupSummary>> {
   };
 }
 
-function setBackupAccount(customerId: string): AppThunk {
-  return async (dispatch, getState, { database }) => {
-    if (selectBackupCustomerId(getState()) === customerId) return;
-    await database.runTransaction((transaction) =>
-      replaceBackupCustomerId(transaction, customerId),
-    );
-    await dispatch(loadCollectionRecords());
-  };
-}
-
 /** Resolves to a message if the transfer was incomplete, otherwise null. */
 function transferRecords(
   kind: TransferKind,
   customerId: string,
   client: BackupClient,
 ): AppThunk<Promise<string | null>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     try {
       const summary = await dispatch(fetchSummary(client));
       if (kind === 'restore' && summary.backedUpAt === null) return NO_BACKUP_MESSAGE;
-      await dispatch(setBackupAccount(customerId));
+      if (selectBackupCustomerId(getState()) !== customerId) {
+        await dispatch(resetBackupAccount(customerId));
+      }
       const errorMessage = await dispatch(
         kind === 'backup' ? backUpRecords(client, summary) : restoreRecords(client),
       );
@@ -90,7 +81,7 @@ function runTransfer(kind: TransferKind, customerId: string): AppThunk {
   return async (dispatch, _getState, { httpClient }) => {
     const abortController = new AbortController();
     const accountListener = {
-      matcher: isAnyOf(isAccountChange, customerDataDeleted),
+      matcher: isAccountReset,
       effect: () => abortController.abort(),
     };
     const client = createBackupClient(httpClient, abortController.signal);

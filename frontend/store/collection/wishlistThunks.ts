@@ -4,8 +4,8 @@ import { generateUuid } from '@/services/uuid';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
 import type { WishlistItem } from '@/types/collection';
-import { getNextUpdatedAt } from '@/utils/collection/itemChanges';
-import { describeStorageError } from '@/utils/collection/storageError';
+import { describeStorageError } from '@/utils/storageError';
+import { getNextTimestamp } from '@/utils/timestamps';
 import { selectIsCrystalWished, wishlistItemsStored } from './wishlistSlice';
 
 /** Writes the next version of a crystal's wishlist item, or shows why it could not. */
@@ -17,7 +17,7 @@ function saveWishlistItem(
     try {
       const savedItem = await database.runTransaction(async (transaction) => {
         const storedItem = await readWishlistItem(transaction, crystalId);
-        const updatedAt = getNextUpdatedAt(storedItem, new Date());
+        const updatedAt = getNextTimestamp(storedItem?.updatedAt, new Date());
         const item: WishlistItem = {
           id: storedItem?.id ?? generateUuid(),
           crystalId,

@@ -1,4 +1,3 @@
-import type { Transaction } from '@/database/Database';
 import {
   insertQuizResult,
   readCompletedChallenges,
@@ -6,10 +5,9 @@ import {
   readQuizResults,
   writeCrystalView,
 } from '@/database/gameActivityRepository';
-import { showErrorToast } from '@/services/toast';
+import { saveRows, type WriteRows } from '@/store/saveRows';
 import type { AppThunk } from '@/store/types';
 import type { QuizResult } from '@/types/gameActivity';
-import { describeStorageError } from '@/utils/collection/storageError';
 import { activityLoaded, crystalViewStored, quizResultStored } from './activitySlice';
 
 export function loadGameActivity(): AppThunk {
@@ -23,19 +21,8 @@ export function loadGameActivity(): AppThunk {
   };
 }
 
-/** Resolves to whether `writeRows` was committed. A failure shows a toast. */
-export function saveProgress(
-  writeRows: (transaction: Transaction) => Promise<void>,
-): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { database }) => {
-    try {
-      await database.runTransaction(writeRows);
-      return true;
-    } catch (error) {
-      showErrorToast(`We couldn’t save your progress. ${describeStorageError(error)}`);
-      return false;
-    }
-  };
+export function saveProgress(writeRows: WriteRows): AppThunk<Promise<boolean>> {
+  return saveRows('We couldn’t save your progress.', writeRows);
 }
 
 export function recordCrystalView(crystalId: string): AppThunk {

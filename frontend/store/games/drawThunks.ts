@@ -2,14 +2,16 @@ import { deleteDraws, insertDraw, moveGuestDraws, writeDraw } from '@/database/d
 import { markGuestDrawsDeclined } from '@/database/journalAccountRepository';
 import { showErrorToast } from '@/services/toast';
 import { generateUuid } from '@/services/uuid';
+import { selectOwnerId } from '@/store/account/sessionSlice';
 import { selectCrystals } from '@/store/guide/catalogueSlice';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
 import type { JournalDraw } from '@/types/journal';
-import { getNextUpdatedAt } from '@/utils/collection/itemChanges';
-import { describeStorageError } from '@/utils/collection/storageError';
 import { chooseDraw } from '@/utils/dailyDraw';
-import { selectDailyQuestions, selectDraws, selectJournalOwnerId } from './journalSlice';
+import { getOwnerId } from '@/utils/ownerId';
+import { describeStorageError } from '@/utils/storageError';
+import { getNextTimestamp } from '@/utils/timestamps';
+import { selectDailyQuestions, selectDraws } from './journalSlice';
 import { updateJournal, type JournalWrite } from './journalThunks';
 import { syncJournal } from './syncThunks';
 
@@ -19,7 +21,7 @@ type SaveThunk = AppThunk<Promise<boolean>>;
 function saveJournalChange(writeRows: JournalWrite): SaveThunk {
   return async (dispatch, getState) => {
     try {
-      await dispatch(updateJournal(selectJournalOwnerId(getState()), writeRows));
+      await dispatch(updateJournal(selectOwnerId(getState()), writeRows));
     } catch (error) {
       showErrorToast(`We couldn’t update your journal. ${describeStorageError(error)}`);
       return false;
@@ -32,7 +34,7 @@ function saveJournalChange(writeRows: JournalWrite): SaveThunk {
 /** Draws the card for the local date `date`. A date that already has a card keeps it. */
 export function drawDailyCard(date: string): SaveThunk {
   return async (dispatch, getState) => {
-    const ownerId = selectJournalOwnerId(getState());
+    const ownerId = selectOwnerId(getState());
     const { crystalId, questionId } = chooseDraw({
       // A customer's devices choose alike, so that a sync does not replace a card already seen.
       seed: ownerId === 'guest' ? generateUuid() : `${ownerId}/${date}`,
@@ -57,8 +59,7 @@ export function drawDailyCard(date: string): SaveThunk {
 /** Writes to the journal of `draw.ownerId`, even if that account has since signed out. */
 export function saveDrawAnswer(draw: JournalDraw, answer: string): SaveThunk {
   // The server keeps the newest answer, so an edit must outrank the last one on a slow clock too.
-  const previousVersion = draw.answeredAt === null ? undefined : { updatedAt: draw.answeredAt };
-  const answeredAt = getNextUpdatedAt(previousVersion, new Date());
+  const answeredAt = getNextTimestamp(draw.answeredAt, new Date());
   const syncStatus = draw.syncStatus === 'new' ? 'new' : 'edited';
   return saveJournalChange((transaction) =>
     writeDraw(transaction, { ...draw, answer: answer.trim(), answeredAt, syncStatus }),
@@ -75,5 +76,5 @@ export function declineGuestDraws(): SaveThunk {
 
 /** Deletes the device's copy of a customer's journal, including draws that were never uploaded. */
 export function eraseJournal(customerId: string): SaveThunk {
-  return saveJournalChange((transaction) => deleteDraws(transaction, `customer:${customerId}`));
+  return saveJournalChange((transaction) => deleteDraws(transaction, getOwnerId(customerId)));
 }

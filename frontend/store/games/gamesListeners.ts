@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { customerDataDeleted } from '@/store/account/accountActions';
 import { isAccountChange } from '@/store/account/sessionSlice';
 import { catalogueRefreshSucceeded } from '@/store/guide/catalogueSlice';
-import { appStarted, isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
+import { appStarted, isSyncTrigger, selectHasAppStarted } from '@/store/lifecycleSlice';
 import type { RootState, StartListening } from '@/store/types';
 import { selectCachedChallenge, selectGameActivity } from './activitySelectors';
 import { awardBadges } from './badgeThunks';
@@ -17,7 +17,7 @@ function hasProgressChanged(
   state: RootState,
   previousState: RootState,
 ): boolean {
-  if (selectStartupStatus(state) !== 'ready') return false;
+  if (!selectHasAppStarted(state)) return false;
   return (
     appStarted.match(action) ||
     selectGameActivity(state) !== selectGameActivity(previousState) ||

@@ -1,9 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiError } from '@/api/apiError';
 import { generatedApi, type DailyQuestion } from '@/api/generated/endpoints';
-import { isAccountChange, selectCustomerId } from '@/store/account/sessionSlice';
+import { isAccountReset } from '@/store/account/accountActions';
 import type { RootState } from '@/store/types';
-import type { Journal, JournalDraw, JournalOwnerId } from '@/types/journal';
+import type { Journal, JournalDraw } from '@/types/journal';
 import { getCurrentStreak, type Streak } from '@/utils/streak';
 
 interface JournalState extends Journal {
@@ -39,7 +39,7 @@ export const journalSlice = createSlice({
       state.prizeDeferredUntil = action.payload;
     },
   },
-  extraReducers: (builder) => builder.addMatcher(isAccountChange, () => initialState),
+  extraReducers: (builder) => builder.addMatcher(isAccountReset, () => initialState),
   selectors: {
     selectDraws: (state) => state.draws,
     selectImportableDrawCount: (state) => state.importableDrawCount,
@@ -58,11 +58,6 @@ export const {
   selectJournalSyncError,
   selectPrizeDeferredUntil,
 } = journalSlice.selectors;
-
-export function selectJournalOwnerId(state: RootState): JournalOwnerId {
-  const customerId = selectCustomerId(state);
-  return customerId === null ? 'guest' : `customer:${customerId}`;
-}
 
 export function selectDrawByDate(state: RootState, date: string | null): JournalDraw | undefined {
   return selectDraws(state).find((draw) => draw.date === date);

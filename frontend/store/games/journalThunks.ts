@@ -10,14 +10,15 @@ import {
   countJournalAccounts,
   insertJournalAccount,
 } from '@/database/journalAccountRepository';
+import { selectOwnerId } from '@/store/account/sessionSlice';
 import type { AppThunk } from '@/store/types';
-import type { JournalOwnerId } from '@/types/journal';
-import { journalLoaded, selectJournalOwnerId } from './journalSlice';
+import type { OwnerId } from '@/types/session';
+import { journalLoaded } from './journalSlice';
 
-export type JournalWrite = (transaction: Transaction, ownerId: JournalOwnerId) => Promise<void>;
+export type JournalWrite = (transaction: Transaction, ownerId: OwnerId) => Promise<void>;
 
 /** Runs `writeRows` for `ownerId`, then shows the result unless the account has changed. */
-export function updateJournal(ownerId: JournalOwnerId, writeRows: JournalWrite): AppThunk {
+export function updateJournal(ownerId: OwnerId, writeRows: JournalWrite): AppThunk {
   return async (dispatch, getState, { database }) => {
     const journal = await database.runTransaction(async (transaction) => {
       await writeRows(transaction, ownerId);
@@ -26,7 +27,7 @@ export function updateJournal(ownerId: JournalOwnerId, writeRows: JournalWrite):
         importableDrawCount: await countImportableDraws(transaction, ownerId),
       };
     });
-    if (selectJournalOwnerId(getState()) === ownerId) dispatch(journalLoaded(journal));
+    if (selectOwnerId(getState()) === ownerId) dispatch(journalLoaded(journal));
   };
 }
 
@@ -34,10 +35,7 @@ export function updateJournal(ownerId: JournalOwnerId, writeRows: JournalWrite):
  * Guest draws join an account unasked only if no other account has used the device. Otherwise
  * they may be someone else's, so the customer is asked once after each sign-in.
  */
-async function switchJournalOwner(
-  transaction: Transaction,
-  ownerId: JournalOwnerId,
-): Promise<void> {
+async function switchJournalOwner(transaction: Transaction, ownerId: OwnerId): Promise<void> {
   await deleteSyncedDrawsOfOtherOwners(transaction, ownerId);
   if (ownerId === 'guest') return clearGuestDrawsDeclined(transaction);
   await insertJournalAccount(transaction, ownerId);
@@ -47,5 +45,5 @@ async function switchJournalOwner(
 /** Must run after the session has loaded, and after each account change. */
 export function loadJournal(): AppThunk {
   return (dispatch, getState) =>
-    dispatch(updateJournal(selectJournalOwnerId(getState()), switchJournalOwner));
+    dispatch(updateJournal(selectOwnerId(getState()), switchJournalOwner));
 }

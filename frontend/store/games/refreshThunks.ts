@@ -1,6 +1,7 @@
 import { gamesApi } from '@/api/gamesApi';
 import { generatedApi, type ShopWeek } from '@/api/generated/endpoints';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
+import { FETCH_ONCE } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import { hasWeekClosed } from '@/utils/shopWeek';
 import { selectCachedChallenge } from './activitySelectors';
@@ -8,7 +9,6 @@ import { selectDailyQuestions } from './journalSlice';
 import { syncJournal } from './syncThunks';
 
 const { endpoints, util } = gamesApi;
-const REFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 
 function isMissingOrClosed(content: { week: ShopWeek } | undefined): boolean {
   return !content || hasWeekClosed(content.week, new Date());
@@ -18,13 +18,13 @@ function isMissingOrClosed(content: { week: ShopWeek } | undefined): boolean {
 export function prefetchGameContent(): AppThunk<void> {
   return (dispatch, getState) => {
     if (isMissingOrClosed(selectCachedChallenge(getState()))) {
-      void dispatch(endpoints.getCurrentChallenge.initiate(undefined, REFETCH_OPTIONS));
+      void dispatch(endpoints.getCurrentChallenge.initiate(undefined, FETCH_ONCE));
     }
     if (isMissingOrClosed(generatedApi.endpoints.listQuizzes.select()(getState()).data)) {
-      void dispatch(endpoints.listQuizzes.initiate(undefined, REFETCH_OPTIONS));
+      void dispatch(endpoints.listQuizzes.initiate(undefined, FETCH_ONCE));
     }
     if (selectDailyQuestions(getState()).length === 0) {
-      void dispatch(endpoints.listDailyQuestions.initiate(undefined, REFETCH_OPTIONS));
+      void dispatch(endpoints.listDailyQuestions.initiate(undefined, FETCH_ONCE));
     }
   };
 }
@@ -36,14 +36,14 @@ export function refreshDailyCard(): AppThunk {
   };
 }
 
-export function refreshHub(): AppThunk {
+export function refreshGames(): AppThunk {
   return async (dispatch, getState) => {
     await Promise.all([
       dispatch(syncJournal()),
-      dispatch(endpoints.getCurrentChallenge.initiate(undefined, REFETCH_OPTIONS)),
-      dispatch(endpoints.listQuizzes.initiate(undefined, REFETCH_OPTIONS)),
+      dispatch(endpoints.getCurrentChallenge.initiate(undefined, FETCH_ONCE)),
+      dispatch(endpoints.listQuizzes.initiate(undefined, FETCH_ONCE)),
       selectIsSignedIn(getState()) &&
-        dispatch(endpoints.getLeaderboard.initiate(undefined, REFETCH_OPTIONS)),
+        dispatch(endpoints.getLeaderboard.initiate(undefined, FETCH_ONCE)),
     ]);
   };
 }

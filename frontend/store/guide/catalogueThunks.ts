@@ -3,6 +3,7 @@ import { convertToApiError } from '@/api/apiError';
 import { zListCrystalsResponse } from '@/api/generated/validators/zod.gen';
 import { readCatalogue, writeCatalogue, type Catalogue } from '@/database/catalogueRepository';
 import { showErrorToast } from '@/services/toast';
+import { saveRows } from '@/store/saveRows';
 import { createSingleFlightThunk } from '@/store/singleFlight';
 import type { AppThunk } from '@/store/types';
 import {
@@ -37,13 +38,13 @@ async function fetchCatalogue(
 }
 
 function replaceCatalogue(catalogue: Catalogue): AppThunk {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch) => {
     dispatch(catalogueLoaded(catalogue));
-    try {
-      await database.runTransaction((transaction) => writeCatalogue(transaction, catalogue));
-    } catch {
-      showErrorToast('We couldn’t save the guide to use offline. Is your phone’s storage full?');
-    }
+    await dispatch(
+      saveRows('We couldn’t save the guide to use offline.', (transaction) =>
+        writeCatalogue(transaction, catalogue),
+      ),
+    );
   };
 }
 

@@ -3,11 +3,11 @@ import { shopApi } from '@/api/shopApi';
 import { readFiredIds } from '@/database/notificationLogRepository';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectClockOffsetMs } from '@/store/live/serverClock';
+import { FETCH_ONCE } from '@/store/requestOptions';
 import { selectSettings } from '@/store/settingsSlice';
 import type { AppThunk } from '@/store/types';
 import { listOnNowAlerts } from '@/utils/reminders';
 import { presentNewNotifications } from './presentationThunks';
-import { FETCH_ONCE } from './queryOptions';
 import { reconcileReminders } from './reminderThunks';
 
 // A listener stores each response. These thunks also wait for its reminders, because the system

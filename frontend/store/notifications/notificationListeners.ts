@@ -4,7 +4,7 @@ import { generatedApi } from '@/api/generated/endpoints';
 import { shopApi } from '@/api/shopApi';
 import { isAccountChange, signedIn, signedOut } from '@/store/account/sessionSlice';
 import { selectStockAlertCrystalIds } from '@/store/collection/wishlistSlice';
-import { appStarted, isSyncTrigger, selectStartupStatus } from '@/store/lifecycleSlice';
+import { appStarted, isSyncTrigger, selectHasAppStarted } from '@/store/lifecycleSlice';
 import { selectSettings } from '@/store/settingsSlice';
 import type { RootState, StartListening } from '@/store/types';
 import { createDeadlineEvent, createSessionEvent, hasNewReservation } from '@/utils/liveEvents';
@@ -76,7 +76,7 @@ export function registerNotificationListeners(startListening: StartListening): v
   startListening({
     // During start-up the state is incomplete, and a sync would drop whatever has not loaded.
     predicate: (_action, state, previousState) =>
-      selectStartupStatus(state) === 'ready' &&
+      selectHasAppStarted(state) &&
       !isEqual(selectPreferences(state), selectPreferences(previousState)),
     effect: (_action, { dispatch }) => dispatch(syncNotifications()),
   });

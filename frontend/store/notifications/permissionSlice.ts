@@ -31,8 +31,8 @@ export const permissionSlice = createSlice({
   },
 });
 
-export const { permissionChecked, permissionAnswered, settingsOfferClosed } =
-  permissionSlice.actions;
+const { permissionChecked } = permissionSlice.actions;
+export const { permissionAnswered, settingsOfferClosed } = permissionSlice.actions;
 export const { selectIsPermissionGranted, selectIsSettingsOfferOpen } = permissionSlice.selectors;
 
 /** Reads the system permission without prompting. */

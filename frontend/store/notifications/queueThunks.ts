@@ -3,12 +3,12 @@ import { generatedApi } from '@/api/generated/endpoints';
 import { readInstallationId } from '@/database/installationRepository';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectStockAlertCrystalIds } from '@/store/collection/wishlistSlice';
+import { FETCH_ONCE } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import { isNotificationRecent } from '@/utils/queuedNotifications';
 import { invalidateDeviceRegistration, syncDeviceRegistration } from './deviceThunks';
 import { selectIsPermissionGranted } from './permissionSlice';
 import { presentNewNotifications } from './presentationThunks';
-import { FETCH_ONCE } from './queryOptions';
 
 /** Registers the wished crystals, and shows the alerts in the device's queue. */
 export function syncStockAlerts(): AppThunk {

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { deleteLogEntriesBefore } from '@/database/notificationLogRepository';
 import { loadSession } from '@/store/account/sessionThunks';
 import { loadCollectionRecords } from '@/store/collection/recordThunks';
-import { selectStartupStatus } from '@/store/lifecycleSlice';
+import { selectHasAppStarted } from '@/store/lifecycleSlice';
 import { loadCachedQueries } from '@/store/queryPersistence';
 import { loadSettings } from '@/store/settingsSlice';
 import type { AppThunk } from '@/store/types';
@@ -41,8 +41,12 @@ export function syncNotifications(): AppThunk {
  */
 export function runBackgroundSync(): AppThunk {
   return async (dispatch, getState) => {
-    for (const loadState of [loadSession, loadSettings, loadCachedQueries, loadCollectionRecords]) {
-      if (selectStartupStatus(getState()) === 'ready') break;
+    const hasAppStarted = (): boolean => selectHasAppStarted(getState());
+    const isSessionLoaded = hasAppStarted() || (await dispatch(loadSession()));
+    // A sync as a guest would cancel the customer's reservation reminders.
+    if (!isSessionLoaded) return;
+    for (const loadState of [loadSettings, loadCachedQueries, loadCollectionRecords]) {
+      if (hasAppStarted()) break;
       await dispatch(loadState());
     }
     await dispatch(syncNotifications());

@@ -3,6 +3,7 @@ import { quizApi } from '@/api/quizApi';
 import { enqueueAccountTask } from '@/store/account/accountQueue';
 import { selectCustomerId } from '@/store/account/sessionSlice';
 import { recordQuizResult } from '@/store/games/activityThunks';
+import { UNTRACKED } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import type { QuizSubmission, SubmissionOutcome } from '@/types/quiz';
 import { deleteSubmissions, updateSubmissions } from './storageThunks';
@@ -18,7 +19,7 @@ function postAttempt({
   return async (dispatch) => {
     const request = { id: quizId, body: { optionIndexes } };
     const { data: result, error } = await dispatch(
-      quizApi.endpoints.submitQuizAttempt.initiate(request, { track: false }),
+      quizApi.endpoints.submitQuizAttempt.initiate(request, UNTRACKED),
     );
     if (result) return { status: 'scored', result };
     const { status, message } = convertToApiError(error);

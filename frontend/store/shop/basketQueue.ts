@@ -1,6 +1,6 @@
 import { convertToApiError } from '@/api/apiError';
 import { showErrorToast } from '@/services/toast';
-import { selectSession } from '@/store/account/sessionSlice';
+import { selectSessionId } from '@/store/account/sessionSlice';
 import { createSerialQueue } from '@/store/serialQueue';
 import type { AppThunk } from '@/store/types';
 
@@ -15,8 +15,8 @@ export function enqueueBasketTask<Result>(
   task: AppThunk<Promise<Result>>,
 ): AppThunk<Promise<Result | null>> {
   return (dispatch, getState) => {
-    const sessionId = selectSession(getState())?.id;
-    const isSessionCurrent = (): boolean => selectSession(getState())?.id === sessionId;
+    const sessionId = selectSessionId(getState());
+    const isSessionCurrent = (): boolean => selectSessionId(getState()) === sessionId;
 
     async function runTask(): Promise<Result | null> {
       try {

@@ -2,6 +2,7 @@ import type { AddBasketLineApiArg, Basket } from '@/api/generated/endpoints';
 import { shopApi } from '@/api/shopApi';
 import { selectHasSessionExpired } from '@/store/account/sessionSlice';
 import { waitForSignIn } from '@/store/account/sessionThunks';
+import { UNTRACKED } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import {
   additionRequested,
@@ -21,7 +22,6 @@ type BasketThunk = AppThunk<Promise<Basket | null>>;
 type NewLine = Omit<AddBasketLineApiArg['body'], 'qty'>;
 
 const { endpoints, util } = shopApi;
-const UNTRACKED = { track: false };
 
 /** Caches the basket that `mutation` returns. */
 function storeBasketResponse(mutation: { unwrap(): Promise<Basket> }): AppThunk<Promise<Basket>> {

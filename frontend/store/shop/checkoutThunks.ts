@@ -1,6 +1,7 @@
 import type { Checkout } from '@/api/generated/endpoints';
 import { SHOP_TAGS, shopApi } from '@/api/shopApi';
 import { showErrorToast } from '@/services/toast';
+import { UNTRACKED } from '@/store/requestOptions';
 import type { AppThunk } from '@/store/types';
 import { trackUsageEvent } from '@/store/usageEvents';
 import { enqueueBasketTask } from './basketQueue';
@@ -12,7 +13,7 @@ import { enqueueBasketTask } from './basketQueue';
 export function startCheckout(priceChecksum: string): AppThunk<Promise<Checkout | null>> {
   return enqueueBasketTask(async (dispatch) => {
     const checkout = await dispatch(
-      shopApi.endpoints.startCheckout.initiate({ body: { priceChecksum } }, { track: false }),
+      shopApi.endpoints.startCheckout.initiate({ body: { priceChecksum } }, UNTRACKED),
     ).unwrap();
     dispatch(trackUsageEvent('checkout_started'));
     return checkout;

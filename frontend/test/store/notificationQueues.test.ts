@@ -7,8 +7,8 @@ import {
   setStockAlert,
 } from '@/store/collection/wishlistThunks';
 import { appForegrounded } from '@/store/lifecycleSlice';
-import { FETCH_ONCE } from '@/store/notifications/queryOptions';
 import { syncNotifications } from '@/store/notifications/syncThunks';
+import { FETCH_ONCE } from '@/store/requestOptions';
 import { FakeResponse } from '../support/fakeApiServer';
 import {
   createLiveDevice,

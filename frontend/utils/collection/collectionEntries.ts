@@ -11,7 +11,7 @@ export interface CollectionEntry {
   name: string;
 }
 
-export interface CollectionSummary {
+interface CollectionSummary {
   itemCount: number;
   kindCount: number;
   totalPaidMinor: number;
@@ -22,7 +22,7 @@ export function getCrystalName(crystalId: string, crystal: Crystal | undefined):
   return crystal?.name ?? crystalId.charAt(0).toUpperCase() + crystalId.slice(1).replace(/-/g, ' ');
 }
 
-export function getItemName(
+function getItemName(
   { customName, crystalId }: Pick<ItemFields, 'customName' | 'crystalId'>,
   crystal: Crystal | undefined,
 ): string {

@@ -2,6 +2,7 @@ import { splitSearchWords } from '@/utils/searchText';
 import type { CollectionEntry } from './collectionEntries';
 
 export type SortOrder = 'added' | 'name' | 'acquired' | 'price';
+type EntryComparator = (first: CollectionEntry, second: CollectionEntry) => number;
 
 const nameCollator = new Intl.Collator('en-GB', { numeric: true, sensitivity: 'base' });
 
@@ -10,14 +11,12 @@ function compareLatestFirst(first: string | null, second: string | null): number
   return (first ?? '') > (second ?? '') ? -1 : 1;
 }
 
-const COMPARATORS: Record<SortOrder, (first: CollectionEntry, second: CollectionEntry) => number> =
-  {
-    added: (first, second) => compareLatestFirst(first.item.createdAt, second.item.createdAt),
-    name: (first, second) => nameCollator.compare(first.name, second.name),
-    acquired: (first, second) => compareLatestFirst(first.item.acquiredOn, second.item.acquiredOn),
-    price: (first, second) =>
-      (second.item.pricePaidMinor ?? -1) - (first.item.pricePaidMinor ?? -1),
-  };
+const COMPARATORS: Record<SortOrder, EntryComparator> = {
+  added: (first, second) => compareLatestFirst(first.item.createdAt, second.item.createdAt),
+  name: (first, second) => nameCollator.compare(first.name, second.name),
+  acquired: (first, second) => compareLatestFirst(first.item.acquiredOn, second.item.acquiredOn),
+  price: (first, second) => (second.item.pricePaidMinor ?? -1) - (first.item.pricePaidMinor ?? -1),
+};
 
 /** Entries without the sorted value come last. Ties put the most recently added first. */
 export function sortEntries(entries: CollectionEntry[], sortOrder: SortOrder): CollectionEntry[] {
@@ -29,13 +28,13 @@ export function sortEntries(entries: CollectionEntry[], sortOrder: SortOrder): C
 // Normalising every item's notes again on each keystroke would dominate the search.
 const searchTextsByEntry = new WeakMap<CollectionEntry, string>();
 
+function createSearchText({ item, crystal, name }: CollectionEntry): string {
+  const texts = [name, item.notes, crystal?.name, ...(crystal?.aliases ?? [])];
+  return splitSearchWords(texts.join(' ')).join(' ');
+}
+
 function getSearchText(entry: CollectionEntry): string {
-  const { item, crystal, name } = entry;
-  const searchText =
-    searchTextsByEntry.get(entry) ??
-    splitSearchWords([name, item.notes, crystal?.name, ...(crystal?.aliases ?? [])].join(' ')).join(
-      ' ',
-    );
+  const searchText = searchTextsByEntry.get(entry) ?? createSearchText(entry);
   searchTextsByEntry.set(entry, searchText);
   return searchText;
 }

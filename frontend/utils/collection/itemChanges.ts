@@ -1,4 +1,5 @@
 import type { CollectionItem, ItemFields } from '@/types/collection';
+import { getNextTimestamp } from '@/utils/timestamps';
 import { recordItemChange } from './backupMerge';
 
 export const EMPTY_ITEM_FIELDS: ItemFields = {
@@ -15,15 +16,6 @@ export function getItemFields(item: CollectionItem): ItemFields {
   return { crystalId, customName, photoIds, notes, acquiredOn, pricePaidMinor };
 }
 
-/** Returns `now`, or 1 ms after `previousVersion` if the device's clock is not past it. */
-export function getNextUpdatedAt(
-  previousVersion: { updatedAt: string } | undefined,
-  now: Date,
-): string {
-  const earliestTime = previousVersion ? Date.parse(previousVersion.updatedAt) + 1 : 0;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
-}
-
 /** Returns the version that follows `storedItem`, or the first version if there is none. */
 export function createItemVersion(
   id: string,
@@ -31,7 +23,7 @@ export function createItemVersion(
   storedItem: CollectionItem | undefined,
   now: Date,
 ): CollectionItem {
-  const updatedAt = getNextUpdatedAt(storedItem, now);
+  const updatedAt = getNextTimestamp(storedItem?.updatedAt, now);
   const item = recordItemChange({
     ...fields,
     id,
@@ -45,7 +37,7 @@ export function createItemVersion(
 
 /** A tombstone is kept for ever, so it holds none of the user's text. */
 export function createItemTombstone(storedItem: CollectionItem, now: Date): CollectionItem {
-  const updatedAt = getNextUpdatedAt(storedItem, now);
+  const updatedAt = getNextTimestamp(storedItem.updatedAt, now);
   const item = recordItemChange({
     ...storedItem,
     ...EMPTY_ITEM_FIELDS,

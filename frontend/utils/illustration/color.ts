@@ -8,7 +8,7 @@ export type ColorRamp = (tone: number) => string;
 
 const TONE_STEP_COUNT = 16;
 
-// Background hues for stones that have no hue of their own.
+// Background hues for crystals that have no hue of their own.
 const PAPER_HUE = 90;
 const GREEN_HUE = 175;
 const SLATE_HUE = 225;
@@ -52,12 +52,12 @@ export function isPaleColor(color: string): boolean {
   return l - c * 0.3 > 75;
 }
 
-export interface BackgroundColors {
+interface BackgroundColors {
   center: string;
   edge: string;
 }
 
-/** Tints the background with `bodyColor`, at a lightness that sets off white and black stones. */
+/** Tints the background with `bodyColor`, at a lightness that sets off white and black crystals. */
 export function getBackgroundColors(bodyColor: string, isDarkTheme: boolean): BackgroundColors {
   const { l, c, h } = colord(bodyColor).toLch();
   const isPale = isPaleColor(bodyColor);

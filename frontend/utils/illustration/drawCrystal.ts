@@ -1,4 +1,5 @@
 import type { Habit } from '@/api/generated/endpoints';
+import { createRandom } from '@/utils/random';
 import { drawAcicular } from './habits/acicular';
 import { drawBotryoidal } from './habits/botryoidal';
 import { drawBranching } from './habits/branching';
@@ -17,7 +18,6 @@ import { drawRosette } from './habits/rosette';
 import { drawShell } from './habits/shell';
 import { drawBanded, drawFibrous, drawGranular, drawMassive, drawVeined } from './habits/tumbled';
 import { createMaterial } from './material';
-import { createRandom } from './random';
 import { createScene, type Scene } from './scene';
 import type { DrawShapes, IllustratedCrystal } from './types';
 import { findVariant, type Variant } from './variants';

@@ -1,5 +1,5 @@
+import { getCyclicItem } from '@/utils/sequence';
 import { interpolatePoint, type Point } from './geometry/point';
-import { getCyclicItem } from './sequence';
 
 export type PointFormatter = (point: Point) => string;
 

@@ -7,7 +7,7 @@ export const VIEW_BOX_SIZE = 4000;
 /** The fraction of the view box that the longer side of a specimen occupies. */
 const SPECIMEN_FRACTION = 0.75;
 
-export interface ScenePath {
+interface ScenePath {
   data: string;
   fill?: Paint;
   stroke?: Paint;

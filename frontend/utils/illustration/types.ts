@@ -1,7 +1,7 @@
 import type { Crystal } from '@/api/generated/endpoints';
+import type { Random } from '@/utils/random';
 import type { Point } from './geometry/point';
 import type { Material } from './material';
-import type { Random } from './random';
 import type { Variant } from './variants';
 
 export type IllustratedCrystal = Pick<Crystal, 'id' | 'habit' | 'lustre' | 'illustrationColours'>;

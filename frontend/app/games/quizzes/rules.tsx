@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useHasWeekClosed } from '@/hooks/useHasWeekClosed';
-import { openWebsiteLink } from '@/store/shopLinks';
+import { openWebsiteLink } from '@/store/linkThunks';
 import { listPrizeQuizRules } from '@/utils/prizeQuizRules';
 
 export default function PrizeQuizRulesScreen(): ReactNode {

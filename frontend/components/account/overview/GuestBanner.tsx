@@ -5,7 +5,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { openWebsiteLink } from '@/store/shopLinks';
+import { openWebsiteLink } from '@/store/linkThunks';
 
 export function GuestBanner(): ReactNode {
   const dispatch = useAppDispatch();

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { saveBirthDate } from '@/store/account/birthDateThunks';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { selectIsOffline } from '@/store/lifecycleSlice';
-import { updateSettings } from '@/store/settingsSlice';
 import { formatFullDate } from '@/utils/dateFormatting';
 import { parseLocalDate } from '@/utils/localDate';
 
@@ -34,7 +34,7 @@ export function BirthDateCard({ birthDate }: BirthDateCardProps): ReactNode {
           <TextButton
             label="Remove"
             accessibilityLabel="Remove date of birth"
-            onPress={() => dispatch(updateSettings({ birthDate: null }))}
+            onPress={() => dispatch(saveBirthDate(null))}
           />
         }
       />
@@ -48,7 +48,7 @@ export function BirthDateCard({ birthDate }: BirthDateCardProps): ReactNode {
             label="Save to my account"
             variant="secondary"
             isDisabled={isOffline}
-            onPress={() => dispatch(updateSettings({ birthDate }))}
+            onPress={() => dispatch(saveBirthDate(birthDate))}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { showErrorToast, showSuccessToast } from '@/services/toast';
 import { deleteCollectionItem } from '@/store/collection/collectionThunks';
 import type { CollectionEntry } from '@/utils/collection/collectionEntries';
-import { describeStorageError } from '@/utils/collection/storageError';
+import { describeStorageError } from '@/utils/storageError';
 
 interface ItemActionBarProps {
   entry: CollectionEntry;

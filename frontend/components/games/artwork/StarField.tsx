@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { createRandom } from '@/utils/illustration/random';
-import { createSequence } from '@/utils/illustration/sequence';
+import { createRandom } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { createEllipsePath, createStarPath } from '@/utils/svgPaths';
 
 const VIEW_BOX_WIDTH = 320;

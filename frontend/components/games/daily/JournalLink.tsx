@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectDraws } from '@/store/games/journalSlice';
-import { formatJournalStatus } from '@/utils/hubStatus';
+import { formatJournalStatus } from '@/utils/gameStatus';
 
 /** Renders nothing before the first draw. */
 export function JournalLink(): ReactNode {

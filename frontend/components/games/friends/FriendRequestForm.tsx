@@ -9,6 +9,7 @@ import { ControlledTextField } from '@/components/ui/ControlledTextField';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showSuccessToast } from '@/services/toast';
+import { UNTRACKED } from '@/store/requestOptions';
 import { extractInviteCode } from '@/utils/inviteCode';
 
 const MAX_CODE_LENGTH = 40;
@@ -35,7 +36,7 @@ export function FriendRequestForm({ onSent }: FriendRequestFormProps): ReactNode
 
   const submitForm = handleSubmit(async (body) => {
     const { data: friend, error } = await dispatch(
-      friendsApi.endpoints.sendFriendRequest.initiate({ body }, { track: false }),
+      friendsApi.endpoints.sendFriendRequest.initiate({ body }, UNTRACKED),
     );
     if (!friend) return setError('inviteCode', { message: convertToApiError(error).message });
     playSuccessHaptic();

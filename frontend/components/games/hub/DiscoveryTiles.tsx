@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useToday';
 import { selectDraws } from '@/store/games/journalSlice';
 import { selectCrystals } from '@/store/guide/catalogueSlice';
 import { selectSettings } from '@/store/settingsSlice';
-import { formatJournalStatus, formatMoonStatus, formatStarSignStatus } from '@/utils/hubStatus';
+import { formatJournalStatus, formatMoonStatus, formatZodiacStatus } from '@/utils/gameStatus';
 import { parseLocalDate } from '@/utils/localDate';
 import { getMoonDay } from '@/utils/moonCalendar';
 import { getZodiacSign } from '@/utils/zodiac';
@@ -42,7 +42,7 @@ export function DiscoveryTiles(): ReactNode {
       </HubTile>
       <HubTile
         title="Star sign"
-        status={formatStarSignStatus(birthDate, crystals)}
+        status={formatZodiacStatus(birthDate, crystals)}
         href="/games/star-sign"
         artwork={createSignArtwork(getZodiacSign(birthDate ?? today))}
       />

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useHasWeekClosed } from '@/hooks/useHasWeekClosed';
 import { selectCustomerId } from '@/store/account/sessionSlice';
 import { selectRecordedActivity } from '@/store/games/activitySlice';
-import { formatLeaderboardStatus, formatQuizStatus } from '@/utils/hubStatus';
+import { formatLeaderboardStatus, formatQuizStatus } from '@/utils/gameStatus';
 import { HubTile } from './HubTile';
 
 export function WeeklyTiles(): ReactNode {

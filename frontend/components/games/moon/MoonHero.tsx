@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -6,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatWeekdayDate } from '@/utils/dateFormatting';
+import { formatShortWeekdayDate, formatWeekdayDate } from '@/utils/dateFormatting';
 import {
   formatDaysUntil,
   formatMoonDetail,
@@ -36,7 +35,7 @@ export function MoonHero({ moonDay, today, onSelectDate }: MoonHeroProps): React
         </View>
         <View aria-live="polite" className="min-w-36 flex-1 gap-0.5">
           <Text variant="overline" color="accent" maxFontSizeMultiplier={1.4}>
-            {isSameDay(moonDay.instant, today) ? 'Today' : format(moonDay.instant, 'EEE d MMM')}
+            {isSameDay(moonDay.instant, today) ? 'Today' : formatShortWeekdayDate(moonDay.instant)}
           </Text>
           <Text
             role="heading"

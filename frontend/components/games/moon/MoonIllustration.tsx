@@ -2,7 +2,6 @@ import { useId, type ReactNode } from 'react';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { GradientDefinition } from '@/components/guide/illustration/GradientDefinition';
 import { createRadialGradient } from '@/utils/illustration/gradients';
-import { createSequence } from '@/utils/illustration/sequence';
 import {
   CRATER_RAYS_PATH,
   CRATERS_PATH,
@@ -11,6 +10,7 @@ import {
   MOON_COLORS,
 } from '@/utils/moonArtwork';
 import { getIlluminatedFraction } from '@/utils/moonPhase';
+import { createSequence } from '@/utils/sequence';
 
 const { highlight, surface, limb, mare, shadow } = MOON_COLORS;
 

@@ -5,7 +5,7 @@ import { useGetShopSettingsQuery } from '@/api/shopSettingsApi';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { openWebsiteLink } from '@/store/shopLinks';
+import { openWebsiteLink } from '@/store/linkThunks';
 
 export function DeliveryAndReturns(): ReactNode {
   const dispatch = useAppDispatch();

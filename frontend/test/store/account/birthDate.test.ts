@@ -1,7 +1,7 @@
-import { syncBirthDate } from '@/store/account/birthDateThunks';
+import { saveBirthDate, syncBirthDate } from '@/store/account/birthDateThunks';
 import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
 import { signIn, signOut } from '@/store/account/sessionThunks';
-import { selectSettings, updateSettings } from '@/store/settingsSlice';
+import { selectSettings } from '@/store/settingsSlice';
 import { startApp } from '@/store/startup';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse, startFakeApiServer } from '@/test/support/fakeApiServer';
@@ -32,7 +32,7 @@ async function switchAccount(customerId) {
   await dispatchAndSync(signIn({ email: customerId, password: 'password' }));
 }
 
-const enterBirthDate = (birthDate = BIRTH_DATE) => dispatchAndSync(updateSettings({ birthDate }));
+const enterBirthDate = (birthDate = BIRTH_DATE) => dispatchAndSync(saveBirthDate(birthDate));
 const getDisplayedBirthDate = () => selectSettings(store.getState()).birthDate;
 
 async function enterBirthDateOffline() {

@@ -2,8 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import { accountApi } from '@/api/accountApi';
 import { insertDraw } from '@/database/dailyDrawRepository';
 import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
+import { selectOwnerId } from '@/store/account/sessionSlice';
 import { setStockAlert } from '@/store/collection/wishlistThunks';
-import { selectDraws, selectJournalOwnerId } from '@/store/games/journalSlice';
+import { selectDraws } from '@/store/games/journalSlice';
 import { updateJournal } from '@/store/games/journalThunks';
 import { syncJournal } from '@/store/games/syncThunks';
 import { syncStockAlerts } from '@/store/notifications/queueThunks';
@@ -86,7 +87,7 @@ it('registers the device again when the same alert is turned back on', async () 
 
 it('does not bring erased draws back at the next sync', async () => {
   const { store } = await createDevice();
-  const ownerId = selectJournalOwnerId(store.getState());
+  const ownerId = selectOwnerId(store.getState());
   const draw = { ownerId, date: '2026-06-01', crystalId: 'amethyst', questionId: null };
   await store.dispatch(updateJournal(ownerId, (transaction) => insertDraw(transaction, draw)));
 

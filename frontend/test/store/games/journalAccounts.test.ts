@@ -1,5 +1,7 @@
+import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
+import { selectOwnerId } from '@/store/account/sessionSlice';
 import { declineGuestDraws, importGuestDraws, saveDrawAnswer } from '@/store/games/drawThunks';
-import { selectImportableDrawCount, selectJournalOwnerId } from '@/store/games/journalSlice';
+import { selectImportableDrawCount } from '@/store/games/journalSlice';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
@@ -38,7 +40,7 @@ async function switchAccountDuringRequest(route, response) {
   fakeApi.handlers[route] = originalHandler;
   await device.signOut();
   const signInPromise = device.signIn('isla');
-  await waitUntil(() => expect(selectJournalOwnerId(device.getState())).toBe('customer:isla'));
+  await waitUntil(() => expect(selectOwnerId(device.getState())).toBe('customer:isla'));
   deferredHandler.sendResponse(response);
   await signInPromise;
 }
@@ -185,4 +187,22 @@ it('keeps both answers when an answered guest draw of the same date joins the ac
   await device.signIn('rowan');
 
   expect(device.listDraws()).toMatchObject([{ answer: 'Written offline\n\nWritten as a guest' }]);
+});
+
+it('does not upload unsynced draws in a sync that starts during a data deletion', async () => {
+  const handleUpload = fakeApi.handlers['POST /daily-draws'];
+  fakeApi.handlers['POST /daily-draws'] = new FakeResponse(502, 'Bad Gateway');
+  await device.drawCards([NEW_DATE]);
+  const deletionHandler = createDeferredHandler();
+  fakeApi.handlers['DELETE /me/data'] = deletionHandler;
+  const pendingDeletion = device.dispatch(deleteCustomerData());
+  await deletionHandler.waitForRequest();
+  fakeApi.drawsByCustomerId.rowan = [];
+  fakeApi.handlers['POST /daily-draws'] = handleUpload;
+
+  const pendingSync = device.syncJournal();
+  deletionHandler.sendResponse(new FakeResponse(204));
+  await Promise.all([pendingDeletion, pendingSync]);
+
+  expect(fakeApi.drawsByCustomerId.rowan).toEqual([]);
 });

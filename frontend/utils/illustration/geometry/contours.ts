@@ -1,5 +1,5 @@
-import type { Random } from '../random';
-import { createSequence, getCyclicItem } from '../sequence';
+import type { Random } from '@/utils/random';
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { interpolatePoint, movePoint, toRadians, type Point } from './point';
 
 /** Returns one item for each of `count` angles, in degrees, evenly spaced around a circle. */

@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import type { Random } from '@/utils/random';
 import { createRing } from './contours';
 import { toRadians } from './point';
 import type { Plane } from './polyhedron';

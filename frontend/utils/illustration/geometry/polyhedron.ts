@@ -1,4 +1,4 @@
-import { getCyclicItem } from '../sequence';
+import { getCyclicItem } from '@/utils/sequence';
 import type { Point } from './point';
 import {
   combineVectors,

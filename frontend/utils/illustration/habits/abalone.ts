@@ -1,3 +1,4 @@
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { createEllipse, createNoise, createRing } from '../geometry/contours';
 import {
   getBounds,
@@ -11,7 +12,6 @@ import {
 import { createLinearGradient, createRadialGradient } from '../gradients';
 import { getRockColor } from '../parts/hostRock';
 import { drawGlow, drawGroundShadow, HIGHLIGHT_GRADIENT } from '../parts/lighting';
-import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 const APEX: Point = [-24, 17];

@@ -1,9 +1,9 @@
+import { createSequence } from '@/utils/sequence';
 import { createEllipse } from '../geometry/contours';
 import { movePoint, type Point } from '../geometry/point';
 import { createGlowGradient, createRadialGradient } from '../gradients';
 import { drawHostRock } from '../parts/hostRock';
 import { drawGlow } from '../parts/lighting';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 /** From back to front. Nearer needles point at the viewer, so they look shorter and wider. */

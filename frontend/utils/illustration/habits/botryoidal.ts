@@ -1,10 +1,10 @@
+import { createSequence } from '@/utils/sequence';
 import { createEllipse, jitterPoint } from '../geometry/contours';
 import { movePoint, rotatePoints, translatePoints, type Point } from '../geometry/point';
 import { createRadialGradient } from '../gradients';
 import type { Material } from '../material';
 import { drawHostRock } from '../parts/hostRock';
 import { drawGroundShadow, HIGHLIGHT_COLOR } from '../parts/lighting';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Gradient, Shape } from '../types';
 
 interface Globule {

@@ -1,8 +1,8 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { jitterPoint, roughenLine } from '../geometry/contours';
 import { interpolatePoint, movePoint, translatePoints, type Point } from '../geometry/point';
 import { drawHostRock } from '../parts/hostRock';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 const MAX_DEPTH = 4;

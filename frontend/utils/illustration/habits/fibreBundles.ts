@@ -1,7 +1,7 @@
+import { createSequence } from '@/utils/sequence';
 import { movePoint, scalePoints, type Point } from '../geometry/point';
 import { createLinearGradient } from '../gradients';
 import { drawGroundShadow, HIGHLIGHT_COLOR } from '../parts/lighting';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 /** From back to front. */

@@ -1,9 +1,9 @@
+import { createSequence } from '@/utils/sequence';
 import type { ColorRamp } from '../color';
 import { createEllipse } from '../geometry/contours';
 import { rotatePoints, translatePoints, type Point } from '../geometry/point';
 import { createLinearGradient } from '../gradients';
 import { drawGroundShadow } from '../parts/lighting';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 // The right half of each symmetrical outline, from top to bottom. A repeated point is a corner.

@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import {
   closeContour,
   createNoise,
@@ -19,8 +21,6 @@ import { drawDruse } from '../parts/druse';
 import { getRockColor } from '../parts/hostRock';
 import { drawGroundShadow, drawSparkle, HIGHLIGHT_COLOR } from '../parts/lighting';
 import { createBands, drawLaminae } from '../patterns/bands';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 /** Returns the outline of the layer at `scale`, where 1 is the rim of the cut face. */

@@ -1,10 +1,10 @@
+import type { Random } from '@/utils/random';
 import { createBladeForm, createColumnForm, createPointForm } from '../geometry/crystalForms';
 import { createPolyhedron, type Plane, type Polyhedron } from '../geometry/polyhedron';
 import { drawFacetedCrystals } from '../parts/facetedCrystals';
 import { createCrossStriations, createLengthStriations } from '../parts/faceTextures';
 import { drawHostRock } from '../parts/hostRock';
 import { drawFootprintShadow } from '../parts/lighting';
-import type { Random } from '../random';
 import type { DrawingContext, Shape } from '../types';
 
 interface Prism {

@@ -1,8 +1,8 @@
+import { createSequence } from '@/utils/sequence';
 import { createRing, jitterPoint } from '../geometry/contours';
 import { interpolatePoint, rotatePoints, translatePoints, type Point } from '../geometry/point';
 import { createRadialGradient } from '../gradients';
 import { drawHostRock } from '../parts/hostRock';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 
 /** From the outermost to the innermost. */

@@ -1,7 +1,7 @@
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { movePoint, getBounds, type Point } from '../geometry/point';
 import { createLinearGradient } from '../gradients';
 import { drawGroundShadow, HIGHLIGHT_COLOR } from '../parts/lighting';
-import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { drawAbalone } from './abalone';
 

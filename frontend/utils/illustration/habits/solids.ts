@@ -1,3 +1,4 @@
+import type { Random } from '@/utils/random';
 import {
   createCubeForm,
   createDodecahedronForm,
@@ -18,7 +19,6 @@ import {
 import { drawHostRock } from '../parts/hostRock';
 import { distortShape } from '../parts/distortion';
 import { drawFootprintShadow } from '../parts/lighting';
-import type { Random } from '../random';
 import type { DrawingContext, Shape } from '../types';
 import {
   CUBE_LAYOUTS,

@@ -1,4 +1,4 @@
-import { drawPolishedStones } from '../parts/polishedStones';
+import { drawTumbledCrystals } from '../parts/tumbledCrystals';
 import { drawLayers } from '../patterns/bands';
 import {
   drawClouds,
@@ -36,7 +36,7 @@ const PATTERN_DRAW_FUNCTIONS: Partial<Record<Variant, DrawShapes>> = {
 function drawTumbled(context: DrawingContext, drawDefaultPattern: DrawShapes): Shape[] {
   const drawPattern =
     (context.variant && PATTERN_DRAW_FUNCTIONS[context.variant]) ?? drawDefaultPattern;
-  return drawPolishedStones(context, drawPattern(context));
+  return drawTumbledCrystals(context, drawPattern(context));
 }
 
 export function drawMassive(context: DrawingContext): Shape[] {

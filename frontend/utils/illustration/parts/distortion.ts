@@ -1,6 +1,6 @@
+import { createSequence } from '@/utils/sequence';
 import { closeContour } from '../geometry/contours';
 import { interpolatePoint, type Point } from '../geometry/point';
-import { createSequence } from '../sequence';
 import type { Shape } from '../types';
 
 const MAX_SEGMENT_LENGTH = 5;

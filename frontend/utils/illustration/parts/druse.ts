@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { getCyclicItem } from '@/utils/sequence';
 import type { ColorRamp } from '../color';
 import { jitterPoint } from '../geometry/contours';
 import {
@@ -8,8 +10,6 @@ import {
   toRadians,
   type Point,
 } from '../geometry/point';
-import type { Random } from '../random';
-import { getCyclicItem } from '../sequence';
 import type { Shape } from '../types';
 
 interface Facet {

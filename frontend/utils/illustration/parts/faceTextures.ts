@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { closeContour } from '../geometry/contours';
 import {
   getBounds,
@@ -8,8 +10,6 @@ import {
 } from '../geometry/point';
 import { sliceFace, type Face, type Polyhedron } from '../geometry/polyhedron';
 import { getCrossProduct, getDotProduct } from '../geometry/vector';
-import type { Random } from '../random';
-import { createSequence, getCyclicItem } from '../sequence';
 
 /** Returns the fine lines on one face of `polyhedron`. */
 export type FaceTexture = (random: Random, face: Face, polyhedron: Polyhedron) => Point[][];

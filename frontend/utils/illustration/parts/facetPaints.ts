@@ -1,6 +1,6 @@
+import { createSequence } from '@/utils/sequence';
 import { createLinearGradient, createRadialGradient } from '../gradients';
 import type { Material } from '../material';
-import { createSequence } from '../sequence';
 import type { Gradient } from '../types';
 import { HIGHLIGHT_COLOR } from './lighting';
 

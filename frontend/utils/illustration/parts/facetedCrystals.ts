@@ -1,7 +1,7 @@
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { samplePoint } from '../geometry/contours';
 import { getBounds, getCentroid, scalePoints, type Point } from '../geometry/point';
 import { projectVertex, type Face, type Polyhedron } from '../geometry/polyhedron';
-import { createSequence, getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { createFacetPaints, type FacetPaints } from './facetPaints';
 import type { FaceTexture } from './faceTextures';

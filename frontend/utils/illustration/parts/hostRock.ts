@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { createColorRamp, type ColorRamp } from '../color';
 import {
   closeContour,
@@ -11,8 +13,6 @@ import {
 } from '../geometry/contours';
 import { getCentroid, movePoint, translatePoints, type Point } from '../geometry/point';
 import { createLinearGradient } from '../gradients';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { drawGroundShadow, drawShadow } from './lighting';
 

@@ -1,3 +1,4 @@
+import { createSequence, getCyclicItem } from '@/utils/sequence';
 import { createEllipse } from '../geometry/contours';
 import {
   getAngle,
@@ -8,7 +9,6 @@ import {
 } from '../geometry/point';
 import { createGlowGradient, createLinearGradient, createRadialGradient } from '../gradients';
 import type { Material } from '../material';
-import { createSequence, getCyclicItem } from '../sequence';
 import type { Paint, Shape } from '../types';
 import { drawGlow, HIGHLIGHT_COLOR, HIGHLIGHT_GRADIENT } from './lighting';
 
@@ -48,7 +48,7 @@ function drawCrescent(outline: Point[], crescent: Crescent, fill: Paint, opacity
   return { contours: [contour], isSmooth: true, fill, opacity };
 }
 
-/** Shades a tumbled stone, whose `outline` is centred on the origin, so that it looks rounded. */
+/** Shades a tumbled crystal, whose `outline` is centred on the origin, so that it looks rounded. */
 export function drawPolish(
   { getPrimary, gloss, clarity, isPale }: Material,
   outline: Point[],

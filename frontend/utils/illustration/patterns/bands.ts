@@ -1,7 +1,7 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { createNoise } from '../geometry/contours';
 import { rotatePoints, type Point } from '../geometry/point';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { curvePoints } from './surface';
 

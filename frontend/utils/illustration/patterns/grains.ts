@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import {
   closeContour,
   createBlob,
@@ -10,8 +12,6 @@ import {
 import { movePoint, rotatePoints, type Point } from '../geometry/point';
 import { createGlowGradient, createLinearGradient } from '../gradients';
 import { createSparkle, drawGlow } from '../parts/lighting';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { curvePoints, scatterPoints } from './surface';
 

@@ -1,9 +1,9 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { createEllipse, createNoise, createRing } from '../geometry/contours';
 import { movePoint, rotatePoints, type Point } from '../geometry/point';
 import { createGlowGradient, createLinearGradient } from '../gradients';
 import { drawGlow, HIGHLIGHT_GRADIENT } from '../parts/lighting';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { createPatches, drawMottling } from './grains';
 import { curvePoints, scatterPoints } from './surface';

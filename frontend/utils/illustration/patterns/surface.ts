@@ -1,7 +1,7 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { jitterPoint } from '../geometry/contours';
 import { movePoint, type Point } from '../geometry/point';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 
 /** A pattern covers a disc of this radius around the origin. */
 export const PATTERN_RADIUS = 52;

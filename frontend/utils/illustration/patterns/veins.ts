@@ -1,7 +1,7 @@
+import type { Random } from '@/utils/random';
+import { createSequence } from '@/utils/sequence';
 import { roughenLine } from '../geometry/contours';
 import { movePoint, type Point } from '../geometry/point';
-import type { Random } from '../random';
-import { createSequence } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { createPatches, drawMottling, drawSpecks } from './grains';
 import { curvePoints, PATTERN_RADIUS, scatterPoints } from './surface';

@@ -1,3 +1,5 @@
+import type { Random } from '@/utils/random';
+import { getCyclicItem } from '@/utils/sequence';
 import { createRing, jitterPoint } from '../geometry/contours';
 import {
   getBounds,
@@ -6,14 +8,12 @@ import {
   rotatePoints,
   type Point,
 } from '../geometry/point';
-import type { Random } from '../random';
-import { getCyclicItem } from '../sequence';
 import type { DrawingContext, Shape } from '../types';
 import { drawGroundShadow } from './lighting';
 import { drawPolish } from './polish';
 
-/** Strokes thinner than this would be invisible on the smaller stone. */
-const MIN_SMALL_STONE_STROKE_WIDTH = 0.8;
+/** Strokes thinner than this would be invisible on the smaller crystal. */
+const MIN_SMALL_CRYSTAL_STROKE_WIDTH = 0.8;
 
 /** Replaces each corner with two (Chaikin's algorithm). */
 function cutCorners(points: Point[], fraction: number): Point[] {
@@ -47,7 +47,11 @@ function getBase(outline: Point[]): Point {
   return [0, center[1] + height / 2 - 2];
 }
 
-function drawStone({ material }: DrawingContext, outline: Point[], pattern: Shape[]): Shape[] {
+function drawTumbledCrystal(
+  { material }: DrawingContext,
+  outline: Point[],
+  pattern: Shape[],
+): Shape[] {
   return [
     ...drawGroundShadow(getBase(outline), getBounds(outline).width * 0.52),
     { contours: [outline], isSmooth: true, fill: material.getPrimary(0) },
@@ -56,21 +60,21 @@ function drawStone({ material }: DrawingContext, outline: Point[], pattern: Shap
   ];
 }
 
-/** Draws a stone at full size, with `pattern` turned, then shrinks it so that it rests at `base`. */
-function drawSmallStone(context: DrawingContext, base: Point, pattern: Shape[]): Shape[] {
+/** Draws a crystal at full size, with `pattern` turned, then shrinks it so that it rests at `base`. */
+function drawSmallCrystal(context: DrawingContext, base: Point, pattern: Shape[]): Shape[] {
   const outline = createTumbledOutline(context.random);
   const scale = context.random.nextFloat(0.32, 0.42);
   const center = movePoint(base, -90, getBase(outline)[1] * scale);
   const placePoints = (points: Point[]): Point[] =>
     points.map((point) => [center[0] + point[0] * scale, center[1] + point[1] * scale]);
   const turnedPattern = pattern
-    .filter(({ fill, strokeWidth = 0 }) => fill || strokeWidth >= MIN_SMALL_STONE_STROKE_WIDTH)
+    .filter(({ fill, strokeWidth = 0 }) => fill || strokeWidth >= MIN_SMALL_CRYSTAL_STROKE_WIDTH)
     .map((shape) => ({
       ...shape,
       contours: shape.contours.map((points) => rotatePoints(points, 130)),
     }));
   const clip = placePoints(outline);
-  return drawStone(context, outline, turnedPattern).map((shape) => ({
+  return drawTumbledCrystal(context, outline, turnedPattern).map((shape) => ({
     ...shape,
     contours: shape.contours.map(placePoints),
     strokeWidth: shape.strokeWidth && shape.strokeWidth * 0.55,
@@ -78,13 +82,13 @@ function drawSmallStone(context: DrawingContext, base: Point, pattern: Shape[]):
   }));
 }
 
-/** Draws a tumbled stone that bears `pattern`, and often a smaller one in front of it. */
-export function drawPolishedStones(context: DrawingContext, pattern: Shape[]): Shape[] {
+/** Draws a tumbled crystal that bears `pattern`, and often a smaller one in front of it. */
+export function drawTumbledCrystals(context: DrawingContext, pattern: Shape[]): Shape[] {
   const outline = createTumbledOutline(context.random);
-  const largeStone = drawStone(context, outline, pattern);
-  const smallStoneSide = context.random.nextItem([-1, 0, 1]);
-  if (smallStoneSide === 0) return largeStone;
+  const largeCrystal = drawTumbledCrystal(context, outline, pattern);
+  const smallCrystalSide = context.random.nextItem([-1, 0, 1]);
+  if (smallCrystalSide === 0) return largeCrystal;
 
-  const smallStoneBase: Point = [smallStoneSide * 35, getBase(outline)[1] + 7];
-  return [...largeStone, ...drawSmallStone(context, smallStoneBase, pattern)];
+  const smallCrystalBase: Point = [smallCrystalSide * 35, getBase(outline)[1] + 7];
+  return [...largeCrystal, ...drawSmallCrystal(context, smallCrystalBase, pattern)];
 }

@@ -8,7 +8,7 @@ import { formatLocalDate, parseLocalDate } from './localDate';
 import { getNextFullMoon } from './moonPhase';
 import { getZodiacSign, listBirthstones } from './zodiac';
 
-// Each function returns the line of status under one tile of the Fun hub.
+// Each function returns the line of status under one tile of the games screen.
 
 /** `quizList` is undefined unless the device has the open week's quizzes. */
 export function formatQuizStatus(quizList: QuizList | undefined, results: QuizResult[]): string {
@@ -41,7 +41,7 @@ export function formatMoonStatus(today: string): string {
 }
 
 /** "Leo · Peridot" */
-export function formatStarSignStatus(birthDate: string | null, crystals: Crystal[]): string {
+export function formatZodiacStatus(birthDate: string | null, crystals: Crystal[]): string {
   if (birthDate === null) return 'And your birthstone';
   const signLabel = ZODIAC_LABELS[getZodiacSign(birthDate)];
   const [birthstone] = listBirthstones(crystals, birthDate);

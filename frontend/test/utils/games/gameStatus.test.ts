@@ -1,4 +1,4 @@
-import { formatLeaderboardStatus, formatMoonStatus, formatQuizStatus } from '@/utils/hubStatus';
+import { formatLeaderboardStatus, formatMoonStatus, formatQuizStatus } from '@/utils/gameStatus';
 
 const quizList = {
   items: [

@@ -1,2 +1,0 @@
-/** Makes `initiate` send one request and keep no subscription. */
-export const FETCH_ONCE = { subscribe: false, forceRefetch: true };
