@@ -44,6 +44,15 @@ describe('merging', () => {
     expect(draws).toMatchObject([{ questionId: 'first', answer: 'Tea\n\nRain' }]);
   });
 
+  it('keeps a second answer that is a suffix of the first', async () => {
+    const { rowan } = await startGamesServer();
+    await rowan.syncDraws([buildDraw({ questionId: 'first', answer: 'My piano' })]);
+
+    const { draws } = await rowan.syncDraws([buildDraw({ questionId: 'second', answer: 'no' })]);
+
+    expect(draws).toMatchObject([{ answer: 'My piano\n\nno' }]);
+  });
+
   it('appends the second answer once when its upload is repeated', async () => {
     const { rowan } = await startGamesServer();
     const secondDraw = buildDraw({ questionId: 'second', answer: 'Rain' });
