@@ -1,12 +1,13 @@
 import { pino } from 'pino';
 import { createAppContext } from '../src/config/context.ts';
 import { runServer } from '../src/lifecycle.ts';
-import { hasCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
+import { listCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';
-import { seedStaff, TEST_STAFF } from './staff.ts';
+import { seedStaff } from './staff.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from './testLogins.ts';
+import { TEST_STAFF } from './testStaff.ts';
 import { startFakeWebsite } from './website/startFakeWebsite.ts';
 
 const context = createAppContext(createDevEnvironment(process.env));
@@ -24,7 +25,7 @@ for (const { email } of Object.values(TEST_CUSTOMERS)) {
 }
 console.log(`Test staff: ${TEST_STAFF.email} / ${TEST_STAFF.password}`);
 console.log(`Test claim code: ${TEST_LIVE_RESERVATION_CODE}`);
-if (!hasCrystalPhotos(context) && !context.environment.PHOTO_DIRECTORY) {
+if (listCrystalPhotos(context).length === 0 && !context.environment.PHOTO_DIRECTORY) {
   console.log('No photographs are stored. Run "npm run import:photos" to download them.');
 }
 await runServer(context);

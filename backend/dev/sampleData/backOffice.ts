@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../src/config/context.ts';
-import { customers } from '../../src/models/customer.model.ts';
 import { usageCounts } from '../../src/models/usageCount.model.ts';
 import { addBasketLine } from '../../src/services/basketUpdate.service.ts';
 import { startCheckout } from '../../src/services/checkout.service.ts';
@@ -10,10 +9,10 @@ import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
 import { upsertProduct } from '../../src/services/product.service.ts';
 import { adjustStock } from '../../src/services/stockAdjustment.service.ts';
 import { addCalendarDays } from '../../src/utils/calendarDate.ts';
-import { generateShortCode } from '../../src/utils/secretToken.ts';
 import { formatShopDate } from '../../src/utils/shopTime.ts';
 import { usageEventNameSchema } from '../../src/validators/usageEvent.validator.ts';
 import { createPastContext } from './pastContext.ts';
+import { seedSampleCustomer } from './sampleCustomer.ts';
 
 const WISHLIST_CRYSTAL_IDS = ['moldavite', 'sugilite', 'phenakite', 'tanzanite', 'charoite'];
 const DEVICE_COUNT = 14;
@@ -44,16 +43,7 @@ function seedUsageCounts(context: AppContext): void {
 function seedFlaggedOrder(context: AppContext): void {
   const now = context.getNow().toISOString();
   const customer = { id: 'customer-bryony', email: 'bryony@example.com', displayName: 'Bryony' };
-  context.database
-    .insert(customers)
-    .values({
-      ...customer,
-      passwordHash: 'unusable',
-      inviteCode: generateShortCode(),
-      createdAt: now,
-      updatedAt: now,
-    })
-    .run();
+  seedSampleCustomer(context, customer);
   const product = {
     id: 'smoky-quartz-sceptre',
     crystalId: 'smoky-quartz',

@@ -1,19 +1,19 @@
 import { subDays } from 'date-fns/subDays';
-import { and, desc, gt, lte } from 'drizzle-orm';
+import { and, desc, lte } from 'drizzle-orm';
 import type { AppContext } from '../../src/config/context.ts';
 import { runTransaction } from '../../src/config/database.ts';
-import { customers } from '../../src/models/customer.model.ts';
 import { friendships } from '../../src/models/friend.model.ts';
 import { products } from '../../src/models/product.model.ts';
 import { syncDailyDraws } from '../../src/services/dailyDraw.service.ts';
 import { submitQuizAttempt } from '../../src/services/quizAttempt.service.ts';
 import { ensureCurrentQuizzes } from '../../src/services/quizRotation.service.ts';
+import { isProductInStock } from '../../src/services/stock.service.ts';
 import { getCurrentWeek } from '../../src/services/week.service.ts';
 import { setWeeklyPrize } from '../../src/services/weeklyPrize.service.ts';
-import { generateShortCode } from '../../src/utils/secretToken.ts';
 import { formatShopDate, IN_SHOP_TIME_ZONE } from '../../src/utils/shopTime.ts';
 import { TEST_CUSTOMERS } from '../testLogins.ts';
 import { createPastContext } from './pastContext.ts';
+import { seedSampleCustomer } from './sampleCustomer.ts';
 
 const ROWAN_ID = TEST_CUSTOMERS.rowan.id;
 
@@ -49,21 +49,11 @@ const SAMPLE_FRIENDS = [
   { displayName: 'Priya', streakDayCount: 1, quizCount: 1, score: 2 },
 ];
 
-/** Creates a customer who cannot sign in, and returns their id. */
-function createSampleCustomer(context: AppContext, displayName: string): string {
-  const username = displayName.toLowerCase();
-  const createdAt = context.getNow().toISOString();
-  const customer = {
-    id: `friend-${username}`,
-    email: `friend-${username}@example.com`,
-    displayName,
-    passwordHash: 'unusable',
-    inviteCode: generateShortCode(),
-    createdAt,
-    updatedAt: createdAt,
-  };
-  context.database.insert(customers).values(customer).run();
-  return customer.id;
+/** Returns the customer id. */
+function seedFriendAccount(context: AppContext, displayName: string): string {
+  const id = `friend-${displayName.toLowerCase()}`;
+  seedSampleCustomer(context, { id, email: `${id}@example.com`, displayName });
+  return id;
 }
 
 /** Writes the rows directly, because a real request would queue a notification. */
@@ -113,7 +103,7 @@ function seedWeeklyPrize(context: AppContext): void {
   const product = context.database
     .select({ id: products.id })
     .from(products)
-    .where(and(isPublic, gt(products.stockOnHand, products.reservedStock)))
+    .where(and(isPublic, isProductInStock))
     .orderBy(desc(products.stockOnHand))
     .get();
   if (!product) return;
@@ -125,12 +115,12 @@ export function seedGames(context: AppContext): void {
   runTransaction(context.database, () => {
     seedStreak(context, ROWAN_ID, SAMPLE_DRAWS.length);
     for (const friend of SAMPLE_FRIENDS) {
-      const friendId = createSampleCustomer(context, friend.displayName);
+      const friendId = seedFriendAccount(context, friend.displayName);
       seedFriendship(context, friendId, 'accepted');
       seedStreak(context, friendId, friend.streakDayCount);
       seedQuizAttempts(context, friendId, friend);
     }
-    seedFriendship(context, createSampleCustomer(context, 'Ffion'), 'incoming');
+    seedFriendship(context, seedFriendAccount(context, 'Ffion'), 'incoming');
     seedWeeklyPrize(context);
   });
 }

@@ -1,7 +1,5 @@
-import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { openDatabase } from '../config/database.ts';
-import { getDatabasePath } from '../config/paths.ts';
+import { openDataDirectory } from '../config/context.ts';
 import {
   createStaffAccount,
   findStaffByEmail,
@@ -57,8 +55,7 @@ async function runCommand(options: Options): Promise<void> {
   const dataDirectory = resolveDataDirectory();
   console.log(`Data directory: ${dataDirectory}`);
   const email = await readOption('email', options.email, staffEmailSchema);
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const database = openDatabase(getDatabasePath(dataDirectory));
+  const { database } = openDataDirectory(dataDirectory);
   const context = { database, getNow: () => new Date() };
   try {
     await (options.reset ? resetPassword(context, email) : createAccount(context, email, options));

@@ -1,8 +1,7 @@
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { openDatabase, runTransaction } from '../config/database.ts';
-import { getDatabasePath, getMediaDirectory } from '../config/paths.ts';
+import { openDataDirectory } from '../config/context.ts';
+import { runTransaction } from '../config/database.ts';
 import {
   photoImportEnvironmentSchema,
   type PhotoImportEnvironment,
@@ -10,22 +9,13 @@ import {
 import { CommonsError, createCommonsClient } from '../services/commonsClient.service.ts';
 import { importCommonsPhotos } from '../services/commonsPhotoImport.service.ts';
 import { loadCrystalContent, readCrystalFiles } from '../services/crystalContent.service.ts';
-import { createDiskMediaStorage } from '../services/mediaStorage.service.ts';
-import { readPhotoManifest, type PhotoImportContext } from '../services/photoManifest.service.ts';
+import { readPhotoManifest } from '../services/photoManifest.service.ts';
 import { createProgressReporter, formatImportSummary } from './photoImportOutput.ts';
-
-function createImportContext(dataDirectory: string): PhotoImportContext {
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  return {
-    database: openDatabase(getDatabasePath(dataDirectory)),
-    mediaStorage: createDiskMediaStorage(getMediaDirectory(dataDirectory)),
-  };
-}
 
 /** Resolves to the process exit code. */
 async function runImport(environment: PhotoImportEnvironment): Promise<number> {
   const dataDirectory = path.resolve(environment.DATA_DIRECTORY);
-  const context = createImportContext(dataDirectory);
+  const context = openDataDirectory(dataDirectory);
   // The download order needs popularity tiers, and the server may never have started here.
   runTransaction(context.database, () => loadCrystalContent(context, readCrystalFiles()));
 

@@ -1,7 +1,7 @@
 import { Presets, SingleBar } from 'cli-progress';
 import type { PhotoImportResult } from '../services/commonsPhotoImport.service.ts';
 
-export interface ProgressReporter {
+interface ProgressReporter {
   reportProgress: (completedCount: number, totalCount: number) => void;
   reportPause: (resumeAt: Date) => void;
   stopProgress: () => void;

@@ -4,13 +4,13 @@ import promptForPassword from '@inquirer/password';
 import type { z } from 'zod';
 import { staffPasswordSchema } from '../validators/staff.validator.ts';
 
-function findProblem(schema: z.ZodType<string>, value: string): string | undefined {
+function findIssueMessage(schema: z.ZodType<string>, value: string): string | undefined {
   return schema.safeParse(value).error?.issues[0]?.message;
 }
 
 function parseValue(name: string, value: string, schema: z.ZodType<string>): string {
-  const problem = findProblem(schema, value);
-  if (problem) throw new Error(`Invalid ${name}: ${problem}.`);
+  const issueMessage = findIssueMessage(schema, value);
+  if (issueMessage) throw new Error(`Invalid ${name}: ${issueMessage}.`);
   return schema.parse(value);
 }
 
@@ -24,7 +24,7 @@ export async function readOption(
   if (!process.stdin.isTTY) throw new Error(`--${name} is required outside a terminal.`);
   const answer = await promptForText({
     message: `Staff ${name}:`,
-    validate: (text) => findProblem(schema, text) ?? true,
+    validate: (text) => findIssueMessage(schema, text) ?? true,
   });
   return schema.parse(answer);
 }
@@ -37,7 +37,7 @@ export async function readPassword(): Promise<string> {
   }
   const password = await promptForPassword({
     message: 'Password:',
-    validate: (text) => findProblem(staffPasswordSchema, text) ?? true,
+    validate: (text) => findIssueMessage(staffPasswordSchema, text) ?? true,
   });
   const confirmation = await promptForPassword({ message: 'Password again:' });
   if (confirmation !== password) throw new Error('The two passwords differ. Nothing was changed.');

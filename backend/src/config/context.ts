@@ -15,13 +15,21 @@ export interface AppContext {
   getNow: () => Date;
 }
 
-/** Opens the database and media storage in `environment.DATA_DIRECTORY`. */
+/** Opens the database and media storage in `dataDirectory`, creating them if they do not exist. */
+export function openDataDirectory(
+  dataDirectory: string,
+): Pick<AppContext, 'database' | 'mediaStorage'> {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  return {
+    database: openDatabase(getDatabasePath(dataDirectory)),
+    mediaStorage: createDiskMediaStorage(getMediaDirectory(dataDirectory)),
+  };
+}
+
 export function createAppContext(environment: Environment): AppContext {
-  mkdirSync(environment.DATA_DIRECTORY, { recursive: true, mode: 0o700 });
   return {
     environment,
-    database: openDatabase(getDatabasePath(environment.DATA_DIRECTORY)),
-    mediaStorage: createDiskMediaStorage(getMediaDirectory(environment.DATA_DIRECTORY)),
+    ...openDataDirectory(environment.DATA_DIRECTORY),
     logger: createLogger(environment.LOG_LEVEL),
     getNow: () => new Date(),
   };

@@ -1,6 +1,8 @@
 import SQLite from 'better-sqlite3';
+import { count, type SQL } from 'drizzle-orm';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { MIGRATIONS_DIRECTORY } from './paths.ts';
 
 export type Database = BetterSQLite3Database & { $client: SQLite.Database };
@@ -56,4 +58,8 @@ const getTransactionRunner = memoizeByDatabase((database) =>
 /** Runs the synchronous `task` atomically. A nested call becomes a savepoint. */
 export function runTransaction<Result>(database: Database, task: () => Result): Result {
   return getTransactionRunner(database).immediate(task) as Result;
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()!.rowCount;
 }

@@ -16,7 +16,6 @@ const environmentSchema = z.object({
   ),
   WEBSITE_API_KEY: secretSchema,
   PHOTO_DIRECTORY: z.string().optional(),
-  PHOTO_IMPORT_CONTACT: z.string().optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

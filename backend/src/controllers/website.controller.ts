@@ -1,8 +1,5 @@
 import { receiveWebhook } from '../services/webhook.service.ts';
-import {
-  releaseWebsiteReservation,
-  type WebsiteReservation,
-} from '../services/websiteReservation.service.ts';
+import { releaseWebsiteReservation } from '../services/websiteReservation.service.ts';
 import { getWebsiteCheckout, reserveWebsiteStock } from '../services/websiteSale.service.ts';
 import type { IdParams } from '../validators/common.validator.ts';
 import { parseInput } from '../validators/parseInput.ts';
@@ -14,6 +11,7 @@ import {
 import type {
   CheckoutTokenParams,
   WebsiteCheckout,
+  WebsiteReservation,
   WebsiteReservationRequest,
 } from '../validators/website.validator.ts';
 import type { ApiRequest } from './request.ts';

@@ -1,6 +1,8 @@
 import { index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import type { NameReportStatus } from '../validators/nameReport.validator.ts';
 import { customers } from './customer.model.ts';
+
+export type NameReportResolution = 'hidden' | 'dismissed';
+export type NameReportStatus = 'open' | NameReportResolution;
 
 export const nameReports = sqliteTable(
   'name_reports',

@@ -26,7 +26,7 @@ export const stockMovements = sqliteTable(
   ],
 );
 
-export type ReservationOwnerType = 'order' | 'prize' | 'liveReservation' | 'website';
+type ReservationOwnerType = 'order' | 'prize' | 'liveReservation' | 'website';
 
 /** Units that are on hand but not for sale. Releasing a reservation deletes its row. */
 export const stockReservations = sqliteTable(

@@ -6,7 +6,7 @@ import { runTransaction } from '../config/database.ts';
 import { customers, type CustomerRow } from '../models/customer.model.ts';
 import { refreshTokens } from '../models/refreshToken.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { verifyPassword } from '../utils/password.ts';
+import { authenticateAccount } from '../utils/password.ts';
 import { generateToken, hashToken } from '../utils/secretToken.ts';
 import type { Credentials, SignInResult, TokenPair } from '../validators/auth.validator.ts';
 import { createAccessToken } from './accessToken.service.ts';
@@ -70,14 +70,11 @@ export async function signIn(
   context: AppContext,
   { email, password }: Credentials,
 ): Promise<SignInResult> {
-  const passwordHash =
-    findCustomerByEmail(context, email)?.passwordHash ?? findAnyPasswordHash(context);
-  const isPasswordCorrect = await verifyPassword(password, passwordHash);
-  // A webhook can change the password or delete the account while bcrypt runs.
-  const customer = findCustomerByEmail(context, email);
-  if (!isPasswordCorrect || !customer || customer.passwordHash !== passwordHash) {
-    throw new ApiError(401, 'INVALID_CREDENTIALS', 'That email and password don’t match.');
-  }
+  const customer = await authenticateAccount(
+    () => findCustomerByEmail(context, email),
+    password,
+    findAnyPasswordHash(context),
+  );
   return runTransaction(context.database, () => {
     deleteExpiredTokens(context, customer.id);
     const session = { customerId: customer.id, sessionId: randomUUID(), parentTokenHash: null };
@@ -115,11 +112,8 @@ export function rotateTokens(context: AppContext, refreshToken: string): TokenPa
 /** Revokes every token of the sign-in that `refreshToken` belongs to. */
 export function signOut(context: AppContext, refreshToken: string): void {
   const token = findValidToken(context, refreshToken);
-  if (token)
-    context.database
-      .delete(refreshTokens)
-      .where(eq(refreshTokens.sessionId, token.sessionId))
-      .run();
+  if (!token) return;
+  context.database.delete(refreshTokens).where(eq(refreshTokens.sessionId, token.sessionId)).run();
 }
 
 export function revokeRefreshTokens(context: AppContext, customerId: string): void {

@@ -8,7 +8,7 @@ import type {
   BackupPage,
   BackupSummary,
 } from '../validators/backup.validator.ts';
-import { getItemVersions, listItems, saveItems } from './backupItem.service.ts';
+import { getBackupItemVersions, listBackupItems, saveBackupItems } from './backupItem.service.ts';
 import { deleteCustomerPhotos } from './backupPhoto.service.ts';
 import { listWishlistItems, saveWishlistItems } from './backupWishlist.service.ts';
 
@@ -26,7 +26,7 @@ export function mergeBackup(
       .onConflictDoUpdate({ target: backups.customerId, set: { backedUpAt } })
       .run();
     return {
-      items: saveItems(context, customerId, changes.items),
+      items: saveBackupItems(context, customerId, changes.items),
       wishlist: saveWishlistItems(context, customerId, changes.wishlist),
       backedUpAt,
     };
@@ -40,7 +40,7 @@ export function getBackupPage(
   cursor: string | undefined,
 ): BackupPage {
   return {
-    ...listItems(context, customerId, cursor),
+    ...listBackupItems(context, customerId, cursor),
     wishlist: cursor ? [] : listWishlistItems(context, customerId),
   };
 }
@@ -53,7 +53,7 @@ export function getBackupSummary(context: AppContext, customerId: string): Backu
     .get();
   return {
     backedUpAt: backup?.backedUpAt ?? null,
-    itemVersions: getItemVersions(context, customerId),
+    itemVersions: getBackupItemVersions(context, customerId),
     wishlistVersions: Object.fromEntries(
       listWishlistItems(context, customerId)
         .filter(({ deletedAt }) => deletedAt === null)

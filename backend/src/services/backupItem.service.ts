@@ -6,6 +6,7 @@ import { backupItems } from '../models/backup.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { assertWithinBackupLimit } from '../utils/backupLimit.ts';
 import { mergeItems, recordItemChange } from '../utils/backupMerge.ts';
+import { createPageLimit, slicePage } from '../utils/pagination.ts';
 import {
   MAX_PHOTO_RECORD_COUNT,
   type BackupItem,
@@ -71,7 +72,7 @@ function saveItem(context: AppContext, customerId: string, input: BackupItemInpu
 }
 
 /** Returns the merged version of each input. Call it in a transaction, since it can throw part-way. */
-export function saveItems(
+export function saveBackupItems(
   context: AppContext,
   customerId: string,
   inputs: BackupItemInput[],
@@ -88,22 +89,26 @@ export function saveItems(
 }
 
 /** Pages by id, which never changes, so a concurrent backup cannot make a restore skip an item. */
-export function listItems(context: AppContext, customerId: string, cursor = ''): Page<BackupItem> {
+export function listBackupItems(
+  context: AppContext,
+  customerId: string,
+  cursor = '',
+): Page<BackupItem> {
   const rows = context.database
     .select(itemColumns)
     .from(backupItems)
     .where(and(eq(customerIdColumn, customerId), gt(backupItems.id, cursor)))
     .orderBy(backupItems.id)
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .all();
-  return {
-    items: rows.slice(0, PAGE_SIZE),
-    nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1]!.id : null,
-  };
+  return slicePage(rows, PAGE_SIZE, (row) => row.id);
 }
 
 /** Returns the `updatedAt` of each item by id, omitting tombstones. */
-export function getItemVersions(context: AppContext, customerId: string): Record<string, string> {
+export function getBackupItemVersions(
+  context: AppContext,
+  customerId: string,
+): Record<string, string> {
   const rows = context.database
     .select({ id: backupItems.id, updatedAt: backupItems.updatedAt })
     .from(backupItems)

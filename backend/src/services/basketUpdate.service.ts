@@ -17,7 +17,8 @@ import {
   storePointsToRedeem,
   updateBasketLine,
 } from './basketStorage.service.ts';
-import { closeLiveReservation, requireLiveSession } from './liveReservation.service.ts';
+import { closeLiveReservation } from './liveReservation.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
 import {
   assertPrizeRedeemable,
   findPrize,

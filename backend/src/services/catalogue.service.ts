@@ -1,7 +1,7 @@
 import type { AppContext } from '../config/context.ts';
 import { crystals } from '../models/crystal.model.ts';
 import type { Crystal, CrystalPhoto } from '../validators/crystal.validator.ts';
-import { formatCrystalPhoto, listCrystalPhotos } from './crystalPhoto.service.ts';
+import { listCrystalPhotos, serializeCrystalPhoto } from './crystalPhoto.service.ts';
 
 const nameCollator = new Intl.Collator('en-GB');
 
@@ -9,7 +9,7 @@ function groupPhotosByCrystalId(context: AppContext): Map<string, CrystalPhoto[]
   const photosByCrystalId = new Map<string, CrystalPhoto[]>();
   for (const row of listCrystalPhotos(context)) {
     const photos = photosByCrystalId.get(row.crystalId) ?? [];
-    photosByCrystalId.set(row.crystalId, [...photos, formatCrystalPhoto(context, row)]);
+    photosByCrystalId.set(row.crystalId, [...photos, serializeCrystalPhoto(context, row)]);
   }
   return photosByCrystalId;
 }

@@ -7,7 +7,7 @@ import { crystals } from '../models/crystal.model.ts';
 import { crystalPhotos } from '../models/crystalPhoto.model.ts';
 import { listCrystals } from './catalogue.service.ts';
 
-export interface SerializedCatalogue {
+interface SerializedCatalogue {
   json: Buffer;
   gzippedJson: Buffer;
   etag: string;

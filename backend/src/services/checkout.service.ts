@@ -14,7 +14,7 @@ import { createPendingOrder, type CreatedOrder } from './orderCreation.service.t
 import { applyOrderEvent } from './orderEvent.service.ts';
 import { releaseExpiredReservations } from './reservationRelease.service.ts';
 
-export interface PayableCheckout {
+interface PayableCheckout {
   order: Order;
   customer: Pick<CustomerRow, 'id' | 'email' | 'displayName'>;
 }

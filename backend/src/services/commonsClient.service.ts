@@ -8,7 +8,7 @@ const RETRYABLE_STATUSES = [429, 503];
 /** An expected failure of a Commons request. `message` is one line. */
 export class CommonsError extends Error {}
 
-export interface CommonsClientOptions {
+interface CommonsClientOptions {
   apiUrl: string;
   /** An email address or URL at which Wikimedia can reach the operator. */
   contact?: string;

@@ -23,16 +23,7 @@ export function listCrystalPhotos(context: AppContext, crystalId?: string): Crys
     .all();
 }
 
-export function hasCrystalPhotos(context: AppContext): boolean {
-  const photo = context.database
-    .select({ id: crystalPhotos.id })
-    .from(crystalPhotos)
-    .where(isNull(crystalPhotos.removedAt))
-    .get();
-  return photo !== undefined;
-}
-
-export function formatCrystalPhoto(context: AppContext, row: CrystalPhotoRow): CrystalPhoto {
+export function serializeCrystalPhoto(context: AppContext, row: CrystalPhotoRow): CrystalPhoto {
   return {
     url: getImageUrl(context, row.imageId),
     thumbnailUrl: getThumbnailUrl(context, row.imageId),

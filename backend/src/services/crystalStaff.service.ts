@@ -1,12 +1,13 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { crystals } from '../models/crystal.model.ts';
 import { crystalPhotos } from '../models/crystalPhoto.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { splitSearchWords } from '../utils/searchText.ts';
+import { getSearchKey, splitSearchWords } from '../utils/searchText.ts';
 import type { CrystalContent } from '../validators/crystal.validator.ts';
-import { countRows, createSearchCondition } from './staffSearch.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
 import { findCrystalThumbnailUrl } from './staffThumbnail.service.ts';
 
 export type CrystalFilter = 'withoutPhoto' | 'edited';
@@ -53,7 +54,7 @@ export function searchCrystals(
   );
   const popularityOrder = filter === 'withoutPhoto' ? [sql`${content} ->> 'popularityTier'`] : [];
   const totalCount = countRows(database, crystals, isMatch);
-  const page = selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+  return selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
     database
       .select({ id, content, staffEditedAt, photoCount })
       .from(crystals)
@@ -61,27 +62,18 @@ export function searchCrystals(
       .orderBy(...popularityOrder, nameOrder)
       .limit(limit)
       .offset(offset)
-      .all(),
+      .all()
+      .map((row) => ({ ...row, thumbnailUrl: findCrystalThumbnailUrl(context, row.id) })),
   );
-  const items = page.items.map((row) => ({
-    ...row,
-    thumbnailUrl: findCrystalThumbnailUrl(context, row.id),
-  }));
-  return { ...page, items };
 }
 
-/** Names that differ only in case, accents, punctuation or spacing have the same key. */
-export function getCrystalNameKey(name: string): string {
-  return splitSearchWords(name).join('');
-}
-
-/** Maps the name key of every id, alias and name to its entry. */
+/** Maps the search key of every id, alias and name to its entry. */
 export function indexCrystalsByName({ database }: AppContext): Map<string, CrystalContent> {
   const rows = database.select().from(crystals).all();
-  const crystalsByName = new Map(rows.map(({ id, content }) => [getCrystalNameKey(id), content]));
+  const crystalsByName = new Map(rows.map(({ id, content }) => [getSearchKey(id), content]));
   for (const { content } of rows) {
     for (const name of [content.name, ...content.aliases]) {
-      crystalsByName.set(getCrystalNameKey(name), content);
+      crystalsByName.set(getSearchKey(name), content);
     }
   }
   return crystalsByName;
@@ -96,7 +88,7 @@ export function createCrystalId(name: string): string {
 function assertNamesUnique(context: AppContext, content: CrystalContent): void {
   const crystalsByName = indexCrystalsByName(context);
   for (const name of [content.name, ...content.aliases]) {
-    const owner = crystalsByName.get(getCrystalNameKey(name));
+    const owner = crystalsByName.get(getSearchKey(name));
     if (!owner || owner.id === content.id) continue;
     const code = name === content.name ? 'CRYSTAL_NAME_IN_USE' : 'CRYSTAL_ALIAS_IN_USE';
     throw new ApiError(409, code, `The entry for ${owner.name} already uses “${name}”.`);

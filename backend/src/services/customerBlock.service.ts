@@ -3,7 +3,12 @@ import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { customerBlocks } from '../models/friend.model.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
+import {
+  createCursorCondition,
+  createPage,
+  createPageLimit,
+  FIRST_PAGE_CURSOR,
+} from '../utils/pagination.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { PublicCustomer } from '../validators/friend.validator.ts';
@@ -23,7 +28,7 @@ const getPageQuery = memoizeByDatabase((database) => {
     .innerJoin(customers, isBlockedCustomer)
     .where(and(eq(customerId, sql.placeholder('customerId')), isAfterCursor))
     .orderBy(desc(createdAt), desc(blockedCustomerId))
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .prepare();
 });
 

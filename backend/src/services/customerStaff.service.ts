@@ -1,5 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { chatHandles } from '../models/chatHandle.model.ts';
 import { customers, type CustomerRow } from '../models/customer.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
@@ -18,7 +19,7 @@ import {
 } from './liveReservationAssignment.service.ts';
 import { queueReservationNotification } from './liveReservationStaff.service.ts';
 import { appendPointsEntry, type NewPointsEntry } from './points.service.ts';
-import { countRows, createSearchCondition } from './staffSearch.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
 
 export type CustomerProfile = Pick<
   CustomerRow,

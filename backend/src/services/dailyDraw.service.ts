@@ -9,6 +9,7 @@ import {
   getLatestLocalDate,
 } from '../utils/calendarDate.ts';
 import { mergeAnswers } from '../utils/drawAnswer.ts';
+import { createPageLimit, slicePage } from '../utils/pagination.ts';
 import { createPlaceholders } from '../utils/placeholders.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type {
@@ -36,7 +37,7 @@ const getStatements = memoizeByDatabase((database) => {
       .from(dailyDraws)
       .where(and(isCustomer, lt(dailyDraws.date, date)))
       .orderBy(desc(dailyDraws.date))
-      .limit(PAGE_SIZE + 1)
+      .limit(createPageLimit(PAGE_SIZE))
       .prepare(),
     selectFromDate: database
       .select(drawColumns)
@@ -59,8 +60,7 @@ export function listDailyDraws(
   cursor: string = MAX_DATE,
 ): Page<DailyDraw> {
   const draws = getStatements(context.database).selectBeforeDate.all({ customerId, date: cursor });
-  const cursorDraw = draws.length > PAGE_SIZE ? draws[PAGE_SIZE - 1] : undefined;
-  return { items: draws.slice(0, PAGE_SIZE), nextCursor: cursorDraw?.date ?? null };
+  return slicePage(draws, PAGE_SIZE, (draw) => draw.date);
 }
 
 function assertDateHasBegun(date: string, now: Date): void {

@@ -1,6 +1,6 @@
-import { count, isNull, ne } from 'drizzle-orm';
+import { isNull, ne } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { memoizeByDatabase } from '../config/database.ts';
+import { countRows, memoizeByDatabase } from '../config/database.ts';
 import { dailyQuestions } from '../models/dailyQuestion.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { readContentFile } from '../utils/contentFiles.ts';
@@ -41,12 +41,8 @@ export function loadDailyQuestions(context: AppContext, questions: DailyQuestion
 }
 
 function assertQuestionCapacity(context: AppContext, questionId: string): void {
-  const otherQuestions = context.database
-    .select({ count: count() })
-    .from(dailyQuestions)
-    .where(ne(dailyQuestions.id, questionId))
-    .get();
-  if (otherQuestions && otherQuestions.count >= MAX_DAILY_QUESTION_COUNT) {
+  const isOtherQuestion = ne(dailyQuestions.id, questionId);
+  if (countRows(context.database, dailyQuestions, isOtherQuestion) >= MAX_DAILY_QUESTION_COUNT) {
     const message = `There are already ${MAX_DAILY_QUESTION_COUNT} daily questions. Edit one instead.`;
     throw new ApiError(409, 'TOO_MANY_QUESTIONS', message);
   }

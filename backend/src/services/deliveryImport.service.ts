@@ -2,8 +2,9 @@ import type { AppContext } from '../config/context.ts';
 import { runTransaction } from '../config/database.ts';
 import { products, type ProductRow } from '../models/product.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
+import { getSearchKey } from '../utils/searchText.ts';
 import { LATE_EARLY_ACCESS_MESSAGE } from '../validators/productStaff.validator.ts';
-import { getCrystalNameKey, indexCrystalsByName } from './crystalStaff.service.ts';
+import { indexCrystalsByName } from './crystalStaff.service.ts';
 import type { ReleaseTimes } from './deliveryStaff.service.ts';
 import { findProduct, writeProduct } from './product.service.ts';
 import { editProduct } from './productStaff.service.ts';
@@ -23,7 +24,7 @@ export interface DeliveryValues {
 
 export type DeliveryField = keyof DeliveryValues;
 
-export interface DeliveryRow {
+interface DeliveryRow {
   rowNumber: number;
   values: DeliveryValues;
 }
@@ -145,7 +146,7 @@ export function planDeliveryImport(context: AppContext, delivery: ParsedDelivery
 
   for (const row of delivery.rows) {
     const { code, crystalName } = row.values;
-    const crystal = crystalsByName.get(getCrystalNameKey(crystalName ?? ''));
+    const crystal = crystalsByName.get(getSearchKey(crystalName ?? ''));
     if (crystalName && !crystal) {
       const message = 'Use the stone’s name in the guide, or leave this blank';
       errors.push({ rowNumber: row.rowNumber, field: 'crystalName', message });

@@ -13,7 +13,7 @@ export interface ReleaseTimes {
 }
 
 /** The products that share a delivery name. Its times are the earliest of theirs. */
-export interface DeliverySummary extends ReleaseTimes {
+interface DeliverySummary extends ReleaseTimes {
   name: string;
   productCount: number;
   availableQty: number;

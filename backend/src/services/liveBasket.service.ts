@@ -3,7 +3,7 @@ import type { AppContext } from '../config/context.ts';
 import { getSubtotalMinor } from '../utils/basketRules.ts';
 import type { LiveBasket } from '../validators/liveReservation.validator.ts';
 import { getBasket } from './basket.service.ts';
-import { requireLiveSession } from './liveReservation.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
 
 /** Groups the customer's live reservations by session, earliest deadline first. */
 export function listLiveBaskets(context: AppContext, customerId: string): LiveBasket[] {

@@ -11,6 +11,7 @@ import {
 import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { deleteReservedLine } from './basketStorage.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
 import { getShopSettings } from './shopSettings.service.ts';
 import {
   isInPendingOrder,
@@ -37,15 +38,6 @@ const getExpiredQuery = memoizeByDatabase((database) =>
 
 export function getLiveReservationOwner(reservationId: string): ReservationOwner {
   return { ownerType: 'liveReservation', ownerId: reservationId };
-}
-
-export function requireLiveSession(context: AppContext, liveSessionId: string): LiveSessionRow {
-  const isSession = eq(liveSessions.id, liveSessionId);
-  const session = context.database.select().from(liveSessions).where(isSession).get();
-  if (!session) {
-    throw new ApiError(404, 'LIVE_SESSION_NOT_FOUND', 'We could not find that live sale.');
-  }
-  return session;
 }
 
 export function requireLiveReservation(

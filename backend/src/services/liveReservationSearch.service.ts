@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { and, count, desc, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { liveReservations, type LiveReservationRow } from '../models/liveReservation.model.ts';
 import { liveSessions } from '../models/liveSession.model.ts';
@@ -14,7 +15,7 @@ import {
 import { requireCustomer } from './customerLookup.service.ts';
 import { isLiveReservationActive, requireLiveReservation } from './liveReservation.service.ts';
 import { requireProduct } from './product.service.ts';
-import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
+import { createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 
 const EXPIRY_WARNING_HOURS = 24;

@@ -7,7 +7,7 @@ import type { ProductRow } from '../models/product.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { formatPrice } from '../utils/money.ts';
 import { generateShortCode } from '../utils/secretToken.ts';
-import { IN_SHOP_TIME_ZONE } from '../utils/shopTime.ts';
+import { formatShopTime, IN_SHOP_TIME_ZONE } from '../utils/shopTime.ts';
 import type { NewLiveReservation } from '../validators/liveReservation.validator.ts';
 import { requireCustomer } from './customerLookup.service.ts';
 import {
@@ -15,7 +15,6 @@ import {
   getLiveReservationDeadline,
   getLiveReservationOwner,
   requireLiveReservation,
-  requireLiveSession,
   updateLiveReservation,
 } from './liveReservation.service.ts';
 import {
@@ -23,6 +22,7 @@ import {
   findChatHandleOwnerId,
   linkChatHandle,
 } from './liveReservationAssignment.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
 import { queueCustomerNotification } from './notification.service.ts';
 import { requireProduct, upsertProduct } from './product.service.ts';
 import { releaseExpiredReservations } from './reservationRelease.service.ts';
@@ -89,12 +89,12 @@ export function queueReservationNotification(
   { id, productId, qty, unitPriceMinor, expiresAt }: LiveReservationRow,
 ): void {
   const { title } = requireProduct(context, productId);
-  const deadline = format(expiresAt, "h:mm aaa 'on' EEEE d MMMM", IN_SHOP_TIME_ZONE);
+  const expiryDate = format(expiresAt, 'EEEE d MMMM', IN_SHOP_TIME_ZONE);
   queueCustomerNotification(context, customerId, {
     kind: 'liveReservation',
     targetId: id,
     title: `You claimed ${qty > 1 ? `${qty} × ${title}` : title}`,
-    body: `It’s in your basket at ${formatPrice(qty * unitPriceMinor)}. Check out by ${deadline.replace(':00', '')}.`,
+    body: `It’s in your basket at ${formatPrice(qty * unitPriceMinor)}. Check out by ${formatShopTime(expiresAt)} on ${expiryDate}.`,
   });
 }
 

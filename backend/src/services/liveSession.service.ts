@@ -8,7 +8,8 @@ import { runTransaction } from '../config/database.ts';
 import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import type { LiveSessionInput } from '../validators/liveSession.validator.ts';
-import { requireLiveSession, updateLiveReservationDeadlines } from './liveReservation.service.ts';
+import { updateLiveReservationDeadlines } from './liveReservation.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
 import { requireProduct } from './product.service.ts';
 
 const MAX_DURATION_HOURS = 6;

@@ -2,7 +2,12 @@ import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
 import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
-import { createCursorCondition, createPage, FIRST_PAGE_CURSOR } from '../utils/pagination.ts';
+import {
+  createCursorCondition,
+  createPage,
+  createPageLimit,
+  FIRST_PAGE_CURSOR,
+} from '../utils/pagination.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type {
@@ -38,7 +43,7 @@ const getStatements = memoizeByDatabase((database) => {
       .from(liveSessions)
       .where(and(eq(status, 'ended'), isNotNull(replayUrl), createCursorCondition(startsAt, id)))
       .orderBy(desc(startsAt), desc(id))
-      .limit(REPLAY_PAGE_SIZE + 1)
+      .limit(createPageLimit(REPLAY_PAGE_SIZE))
       .prepare(),
   };
 });

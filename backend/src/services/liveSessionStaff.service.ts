@@ -1,13 +1,14 @@
 import { and, desc, not } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { liveSessions, type LiveSessionRow } from '../models/liveSession.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
 import { liveSessionInputSchema } from '../validators/liveSession.validator.ts';
-import { requireLiveSession } from './liveReservation.service.ts';
 import { sumLiveReservations } from './liveReservationSearch.service.ts';
 import { isLiveSessionOpen, updateLiveSession } from './liveSession.service.ts';
-import { countRows, createSearchCondition } from './staffSearch.service.ts';
+import { requireLiveSession } from './liveSessionLookup.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
 
 type ClosedLiveSession = LiveSessionRow & ReturnType<typeof sumLiveReservations>;
 
@@ -20,7 +21,7 @@ export function searchClosedLiveSessions(
   const { id, title, startsAt } = liveSessions;
   const isMatch = and(not(isLiveSessionOpen), createSearchCondition(database, [title], search));
   const totalCount = countRows(database, liveSessions, isMatch);
-  const page = selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
+  return selectNumberedPage(pageNumber, totalCount, (limit, offset) =>
     database
       .select()
       .from(liveSessions)
@@ -28,10 +29,9 @@ export function searchClosedLiveSessions(
       .orderBy(desc(startsAt), id)
       .limit(limit)
       .offset(offset)
-      .all(),
+      .all()
+      .map((row) => ({ ...row, ...sumLiveReservations(context, row.id) })),
   );
-  const items = page.items.map((row) => ({ ...row, ...sumLiveReservations(context, row.id) }));
-  return { ...page, items };
 }
 
 // Each change below applies to the stored list, so two staff can edit it at once.

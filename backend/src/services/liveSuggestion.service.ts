@@ -5,7 +5,7 @@ import { products, type ProductRow } from '../models/product.model.ts';
 import { isLiveReservationActive } from './liveReservation.service.ts';
 import { createSearchCondition } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
-import { countAvailableUnits } from './stock.service.ts';
+import { countAvailableUnits, isProductInStock } from './stock.service.ts';
 import { describeStockOwners } from './stockOwner.service.ts';
 
 export type LiveProduct = Pick<ProductRow, 'id' | 'title' | 'priceMinor' | 'isPublished'> & {
@@ -20,7 +20,7 @@ interface SuggestionOptions {
   excludedIds?: string[];
 }
 
-export function describeLiveProduct(context: AppContext, product: ProductRow): LiveProduct {
+export function serializeLiveProduct(context: AppContext, product: ProductRow): LiveProduct {
   const { id, title, priceMinor, isPublished } = product;
   const availableQty = countAvailableUnits(product);
   const availability =
@@ -37,7 +37,7 @@ export function suggestLiveProducts(
   search: string,
   { maxCount, excludedIds = [] }: SuggestionOptions,
 ): LiveProduct[] {
-  const { id, title, crystalId, deliveryName, stockOnHand, reservedStock } = products;
+  const { id, title, crystalId, deliveryName } = products;
   const isMatch = createSearchCondition(context.database, [title, crystalId, deliveryName], search);
   return context.database
     .select()
@@ -46,13 +46,13 @@ export function suggestLiveProducts(
     .orderBy(
       desc(sql`lower(${title}) = lower(${search})`),
       desc(sql`instr(' ' || lower(${title}), ' ' || lower(${search})) > 0`),
-      desc(sql`${stockOnHand} > ${reservedStock}`),
+      desc(isProductInStock),
       desc(products.earlyAccessFrom),
       id,
     )
     .limit(maxCount)
     .all()
-    .map((product) => describeLiveProduct(context, product));
+    .map((product) => serializeLiveProduct(context, product));
 }
 
 /** Lists the handles that have an active reservation but no customer yet. */

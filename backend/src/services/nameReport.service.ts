@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { and, desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { nameReports, type NameReportRow } from '../models/nameReport.model.ts';
+import {
+  nameReports,
+  type NameReportResolution,
+  type NameReportRow,
+  type NameReportStatus,
+} from '../models/nameReport.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import {
   DEFAULT_LIST_QUERY,
@@ -9,7 +14,6 @@ import {
   type ListQuery,
   type NumberedPage,
 } from '../utils/numberedPage.ts';
-import type { NameReportResolution, NameReportStatus } from '../validators/nameReport.validator.ts';
 import { findBlockedCustomer } from './customerBlock.service.ts';
 import { requireFriend } from './friend.service.ts';
 import { HIDDEN_NAME_REPLACEMENT } from './publicCustomer.service.ts';

@@ -36,7 +36,7 @@ const STATUS_BY_STATE: Record<OrderState, Pick<Order, 'status' | 'cancellationRe
   replaced: { status: 'cancelled', cancellationReason: 'replaced' },
 };
 
-export type PendingOrderRow = OrderRow & { expiresAt: string; checkoutToken: string };
+type PendingOrderRow = OrderRow & { expiresAt: string; checkoutToken: string };
 
 const getStatements = memoizeByDatabase((database) => {
   const hasCustomer = eq(orders.customerId, sql.placeholder('customerId'));

@@ -9,7 +9,7 @@ import { refundOrder, restockAndRefundOrder } from './orderRefund.service.ts';
 import { releaseOrderStock } from './stockReservation.service.ts';
 
 /** The website reports the first three. The backend raises the others. */
-export type OrderEvent = 'paid' | 'shipped' | 'cancelled' | 'expired' | 'replaced';
+type OrderEvent = 'paid' | 'shipped' | 'cancelled' | 'expired' | 'replaced';
 
 interface Transition {
   nextState: OrderState;
@@ -104,7 +104,8 @@ export function applyOrderEvent(context: AppContext, orderId: string, event: Ord
       shippedAt: order.shippedAt ?? (event === 'shipped' ? now : null),
       cancelledAt: isPaid ? null : (order.cancelledAt ?? now),
     });
-    if (order.origin === 'app') transition.effects.forEach((effect) => effect(context, order));
+    if (order.origin !== 'app') return;
+    for (const applyEffect of transition.effects) applyEffect(context, order);
   });
 }
 

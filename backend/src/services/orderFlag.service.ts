@@ -1,4 +1,4 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { runTransaction } from '../config/database.ts';
 import { orders, type OrderFlag, type OrderRow } from '../models/order.model.ts';
@@ -8,12 +8,6 @@ import { requireOrder } from './order.service.ts';
 import { debitOrderPoints } from './orderPayment.service.ts';
 import { requireProduct } from './product.service.ts';
 import { countAvailableUnits, recordStockMovement } from './stock.service.ts';
-
-/** Lists the orders that await staff, oldest flag first. */
-export function listFlaggedOrders(context: AppContext): OrderRow[] {
-  const isFlagged = isNotNull(orders.flaggedAt);
-  return context.database.select().from(orders).where(isFlagged).orderBy(orders.flaggedAt).all();
-}
 
 export function clearOrderFlag(context: AppContext, orderId: string, resolutionNote: string): void {
   context.database

@@ -1,9 +1,10 @@
 import { and, desc, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { orders, type OrderRow } from '../models/order.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
+import { createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 
 const CONDITIONS_BY_FILTER = {
   flagged: isNotNull(orders.flaggedAt),

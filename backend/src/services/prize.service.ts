@@ -20,9 +20,9 @@ import {
 const PRIZE_LIFETIME_HOURS = 90 * 24;
 /** The least time left to use a prize that a cancellation returns or staff substitute. */
 const MIN_REMAINING_HOURS = 14 * 24;
-const REDEEMABLE_STATUSES: PrizeStatus[] = ['awarded', 'inBasket'];
+export const REDEEMABLE_STATUSES: PrizeStatus[] = ['awarded', 'inBasket'];
 
-export type PrizeAward = Pick<PrizeRow, 'customerId' | 'kind' | 'productId' | 'idempotencyKey'>;
+type PrizeAward = Pick<PrizeRow, 'customerId' | 'kind' | 'productId' | 'idempotencyKey'>;
 
 const getStatements = memoizeByDatabase((database) => ({
   selectById: database

@@ -1,12 +1,13 @@
 import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { customers } from '../models/customer.model.ts';
 import { prizes, type PrizeRow } from '../models/prize.model.ts';
 import { products } from '../models/product.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { rejectUnknownPrize } from './prize.service.ts';
+import { REDEEMABLE_STATUSES, rejectUnknownPrize } from './prize.service.ts';
 import { productSummaryColumns } from './productSummary.service.ts';
-import { countRows, createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
+import { createSearchCondition, selectRelatedColumn } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 
 export type PrizeFilter = 'unassigned' | 'redeemable' | 'redeemed' | 'expired';
@@ -17,13 +18,13 @@ export type StaffPrize = PrizeRow & {
   thumbnailUrl: string | null;
 };
 
-const isOpen = inArray(prizes.status, ['awarded', 'inBasket']);
+const isRedeemable = inArray(prizes.status, REDEEMABLE_STATUSES);
 const isWinner = eq(customers.id, prizes.customerId);
 const isPrizeProduct = eq(products.id, prizes.productId);
 
 const CONDITIONS_BY_FILTER: Record<PrizeFilter, SQL | undefined> = {
-  unassigned: and(isOpen, isNull(prizes.productId)),
-  redeemable: and(isOpen, isNotNull(prizes.productId)),
+  unassigned: and(isRedeemable, isNull(prizes.productId)),
+  redeemable: and(isRedeemable, isNotNull(prizes.productId)),
   redeemed: eq(prizes.status, 'redeemed'),
   expired: eq(prizes.status, 'expired'),
 };

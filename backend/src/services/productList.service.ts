@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gt, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, type Database } from '../config/database.ts';
 import { products, productSearchPrefixes } from '../models/product.model.ts';
@@ -9,6 +9,7 @@ import type { Page } from '../validators/common.validator.ts';
 import type { Cursor } from '../validators/cursor.validator.ts';
 import type { Delivery, Product, ProductQuery } from '../validators/product.validator.ts';
 import { parseProductSearch } from './productSearch.service.ts';
+import { isProductInStock } from './stock.service.ts';
 import {
   getVisibilityParameters,
   isProductVisible,
@@ -37,17 +38,17 @@ const CONDITIONS_BY_FILTER = {
   priceBelowMinor: isBelowPriceLimit,
   // Matches the same rows as `priceBelowMinor`, but makes SQLite start from the price index.
   usePriceIndex: sql`${products}.rowid in (select rowid from ${products} where ${isBelowPriceLimit})`,
-  inStockOnly: gt(products.stockOnHand, products.reservedStock),
+  inStockOnly: isProductInStock,
 };
 
 type FilterName = keyof typeof CONDITIONS_BY_FILTER;
 const FILTER_NAMES = Object.keys(CONDITIONS_BY_FILTER) as FilterName[];
 
-interface ListQuery {
+interface PreparedListQuery {
   all: (parameters: Record<string, unknown>) => VisibleProductRow[];
 }
 
-function prepareListQuery(database: Database, filterNames: FilterName[]): ListQuery {
+function prepareListQuery(database: Database, filterNames: FilterName[]): PreparedListQuery {
   const isSearch = filterNames.includes('searchPrefix');
   const select = database.select(productColumns);
   // SQLite keeps the table order of a cross join, so a search reads its index first.
@@ -71,10 +72,10 @@ function prepareListQuery(database: Database, filterNames: FilterName[]): ListQu
     .prepare();
 }
 
-const getListQueries = memoizeByDatabase(() => new Map<string, ListQuery>());
+const getListQueries = memoizeByDatabase(() => new Map<string, PreparedListQuery>());
 
 /** Each combination of filters has its own statement, so that SQLite picks the index for it. */
-function getListQuery(database: Database, filterNames: FilterName[]): ListQuery {
+function getListQuery(database: Database, filterNames: FilterName[]): PreparedListQuery {
   const queries = getListQueries(database);
   const key = filterNames.join();
   const query = queries.get(key) ?? prepareListQuery(database, filterNames);

@@ -10,7 +10,7 @@ const PREFIX_LENGTHS = [1, 2, 4, 8];
 const MAX_TERM_LENGTH = 24;
 const FREQUENCY_SAMPLE_SIZE = 100;
 
-export interface ProductSearch {
+interface ProductSearch {
   /** Selects candidates from the search index. */
   prefix: string;
   /** A candidate matches if each of these starts one of its terms. */

@@ -12,7 +12,7 @@ import {
 
 export const MAX_PRODUCT_IMAGE_COUNT = 10;
 
-export type ProductChanges = Partial<Omit<ProductUpsert, 'id' | 'stock'>>;
+type ProductChanges = Partial<Omit<ProductUpsert, 'id' | 'stock'>>;
 
 /** Creates a product whose id is `code`, or a random id if `code` is null. */
 export function addProduct(

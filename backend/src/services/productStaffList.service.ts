@@ -1,8 +1,9 @@
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { products, type ProductRow } from '../models/product.model.ts';
 import { selectNumberedPage, type ListQuery, type NumberedPage } from '../utils/numberedPage.ts';
-import { countRows, createSearchCondition } from './staffSearch.service.ts';
+import { createSearchCondition } from './staffSearch.service.ts';
 import { findStaffThumbnailUrl } from './staffThumbnail.service.ts';
 import { countAvailableUnits, rejectUnknownProduct } from './stock.service.ts';
 

@@ -8,7 +8,7 @@ import { ensureCurrentQuizzes } from './quizRotation.service.ts';
 import { getCurrentWeek } from './week.service.ts';
 import { findWeeklyPrizeProduct } from './weeklyPrize.service.ts';
 
-export const QUIZ_LABELS: Record<QuizKind, Pick<Quiz, 'title' | 'description'>> = {
+const QUIZ_TEXT_BY_KIND: Record<QuizKind, Pick<Quiz, 'title' | 'description'>> = {
   prize: {
     title: 'Weekly prize quiz',
     description: 'Every answer is somewhere in the guide. The top scores go into the prize draw.',
@@ -28,12 +28,12 @@ export const QUIZ_LABELS: Record<QuizKind, Pick<Quiz, 'title' | 'description'>> 
 };
 
 function serializeQuiz(context: AppContext, { id, weekKey, kind, questions }: QuizRow): Quiz {
-  if (kind !== 'prize') return { id, kind, ...QUIZ_LABELS[kind], questions };
+  if (kind !== 'prize') return { id, kind, ...QUIZ_TEXT_BY_KIND[kind], questions };
   const product = findWeeklyPrizeProduct(context, weekKey);
   return {
     id,
     kind,
-    ...QUIZ_LABELS[kind],
+    ...QUIZ_TEXT_BY_KIND[kind],
     // Any other field, even crystalId, could reveal the answer.
     questions: questions.map(({ prompt, options }) => ({ prompt, options })),
     maxAttemptCount: MAX_PRIZE_ATTEMPT_COUNT,

@@ -12,7 +12,7 @@ import { getCurrentWeek } from './week.service.ts';
 /** Each score reveals something about the answers, and unlimited attempts would reveal them all. */
 export const MAX_PRIZE_ATTEMPT_COUNT = 3;
 
-export type QuizSubmission = Pick<QuizAttempt, 'quizId' | 'optionIndexes'>;
+type QuizSubmission = Pick<QuizAttempt, 'quizId' | 'optionIndexes'>;
 
 const getEntryQuery = memoizeByDatabase((database) => {
   const isCustomer = eq(quizEntries.customerId, sql.placeholder('customerId'));

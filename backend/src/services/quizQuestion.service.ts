@@ -1,9 +1,9 @@
 import { and, eq, gt, isNull, like } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
-import { crystals } from '../models/crystal.model.ts';
 import { quizQuestions, type QuizQuestionRow } from '../models/quizQuestion.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { readContentFile } from '../utils/contentFiles.ts';
+import { createPageLimit, slicePage } from '../utils/pagination.ts';
 import { splitSearchWords } from '../utils/searchText.ts';
 import type { Page } from '../validators/common.validator.ts';
 import {
@@ -11,10 +11,11 @@ import {
   type QuizKind,
   type QuizQuestionContent,
 } from '../validators/quizQuestion.validator.ts';
+import { findCrystal } from './crystalStaff.service.ts';
 
 const PAGE_SIZE = 50;
 
-export interface QuizQuestionFilter {
+interface QuizQuestionFilter {
   kind?: QuizKind;
   search?: string;
   cursor?: string;
@@ -57,15 +58,14 @@ export function saveQuizQuestion(
   kind: QuizKind,
   question: QuizQuestionContent,
 ): void {
-  const { database } = context;
-  if (!database.select().from(crystals).where(eq(crystals.id, question.crystalId)).get()) {
+  if (!findCrystal(context, question.crystalId)) {
     throw new ApiError(404, 'CRYSTAL_NOT_FOUND', 'Choose a crystal that is in the guide.');
   }
   const row = {
     ...buildQuestionRow(kind, question),
     staffEditedAt: context.getNow().toISOString(),
   };
-  database
+  context.database
     .insert(quizQuestions)
     .values(row)
     .onConflictDoUpdate({ target: quizQuestions.id, set: row })
@@ -99,8 +99,7 @@ export function listQuizQuestions(
       ),
     )
     .orderBy(quizQuestions.id)
-    .limit(PAGE_SIZE + 1)
+    .limit(createPageLimit(PAGE_SIZE))
     .all();
-  const cursorRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return { items: rows.slice(0, PAGE_SIZE), nextCursor: cursorRow?.id ?? null };
+  return slicePage(rows, PAGE_SIZE, (row) => row.id);
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, gte, notExists } from 'drizzle-orm';
+import { and, count, desc, eq, gte, notExists } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { crystals } from '../models/crystal.model.ts';
 import { products } from '../models/product.model.ts';
@@ -8,6 +8,7 @@ import { addCalendarDays } from '../utils/calendarDate.ts';
 import { formatShopDate } from '../utils/shopTime.ts';
 import type { UsageEventName } from '../validators/usageEvent.validator.ts';
 import { findCrystalThumbnailUrl } from './staffThumbnail.service.ts';
+import { isProductInStock } from './stock.service.ts';
 
 const USAGE_DAY_COUNT = 28;
 
@@ -24,7 +25,7 @@ export interface DailyUsage {
 
 /** Ranks the crystals that have nothing for sale by their stock alert subscriptions. */
 export function listOutOfStockDemand(context: AppContext, maxCount: number): CrystalDemand[] {
-  const isForSale = and(products.isPublished, gt(products.stockOnHand, products.reservedStock));
+  const isForSale = and(products.isPublished, isProductInStock);
   const productsForSale = context.database
     .select({ id: products.id })
     .from(products)

@@ -12,7 +12,7 @@ const COPY_CONCURRENCY = 4;
 
 export type SnapshotContext = Pick<AppContext, 'database' | 'mediaStorage'>;
 
-export interface SnapshotResult {
+interface SnapshotResult {
   /** The backup photos that the source database lists and the source media storage has lost. */
   missingKeys: string[];
 }

@@ -3,9 +3,8 @@ import { and, count, eq, max } from 'drizzle-orm';
 import { runTransaction } from '../config/database.ts';
 import { staffAccounts, staffSessions, type StaffAccountRow } from '../models/staff.model.ts';
 import { ApiError } from '../utils/ApiError.ts';
-import { hashPassword, verifyPassword } from '../utils/password.ts';
+import { authenticateAccount, hashPassword, verifyPassword } from '../utils/password.ts';
 import type { Credentials } from '../validators/auth.validator.ts';
-import type { NewStaffAccount } from '../validators/staff.validator.ts';
 import {
   createActiveSessionCondition,
   revokeAllStaffSessions,
@@ -50,7 +49,7 @@ export function listStaff({ database, getNow }: StaffContext): StaffSummary[] {
 
 export async function createStaffAccount(
   { database, getNow }: StaffContext,
-  { email, name, password }: NewStaffAccount,
+  { email, name, password }: Credentials & Pick<Staff, 'name'>,
 ): Promise<Staff> {
   const passwordHash = await hashPassword(password);
   return database
@@ -64,13 +63,7 @@ export async function verifyStaffCredentials(
   context: StaffContext,
   { email, password }: Credentials,
 ): Promise<Staff> {
-  const passwordHash = findStaffByEmail(context, email)?.passwordHash;
-  const isPasswordCorrect = await verifyPassword(password, passwordHash);
-  // The password can be reset, or the account removed, while bcrypt runs.
-  const account = findStaffByEmail(context, email);
-  if (!isPasswordCorrect || !account || account.passwordHash !== passwordHash) {
-    throw new ApiError(401, 'INVALID_CREDENTIALS', 'That email and password don’t match.');
-  }
+  const account = await authenticateAccount(() => findStaffByEmail(context, email), password);
   return { id: account.id, email, name: account.name };
 }
 

@@ -1,10 +1,10 @@
-import { and, count, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { memoizeByDatabase, type Database } from '../config/database.ts';
-import { splitSearchWords } from '../utils/searchText.ts';
+import { getSearchKey, splitSearchWords } from '../utils/searchText.ts';
 
 function joinSearchText(...values: unknown[]): string {
-  return values.map((value) => splitSearchWords(String(value ?? '')).join('')).join(' ');
+  return values.map((value) => getSearchKey(String(value ?? ''))).join(' ');
 }
 
 // SQLite's own LIKE and lower() fold only ASCII.
@@ -31,8 +31,4 @@ export function createSearchCondition(
 /** A search column from another table. Unlike a join, it costs nothing while there is no search. */
 export function selectRelatedColumn(column: SQLiteColumn, isRelatedRow: SQL): SQL {
   return sql`(select ${column} from ${column.table} where ${isRelatedRow})`;
-}
-
-export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
-  return database.select({ rowCount: count() }).from(table).where(condition).get()!.rowCount;
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase } from '../config/database.ts';
 import { products, type ProductRow } from '../models/product.model.ts';
@@ -9,12 +9,15 @@ import { queueStockAlerts } from './stockAlert.service.ts';
 
 export type StockLevel = Pick<ProductRow, 'stockOnHand' | 'reservedStock'>;
 
-export interface StockMovement {
+interface StockMovement {
   productId: string;
   type: StockMovementType;
   stockDelta: number;
   orderId?: string;
 }
+
+/** Matches the products for which `countAvailableUnits` is above 0. */
+export const isProductInStock = gt(products.stockOnHand, products.reservedStock);
 
 const getStatements = memoizeByDatabase((database) => {
   const isProduct = eq(products.id, sql.placeholder('productId'));

@@ -4,7 +4,7 @@ import { ApiError } from '../utils/ApiError.ts';
 import { getAvailableStock, recordStockMovement, runWithStockAlerts } from './stock.service.ts';
 import { releaseWebsiteReservation } from './websiteReservation.service.ts';
 
-export interface StockAdjustment {
+interface StockAdjustment {
   productId: string;
   stockDelta: number;
   type: 'websiteAdjustment' | 'staffAdjustment';

@@ -12,6 +12,10 @@ const getUpsertStatement = memoizeByDatabase((database) =>
 );
 
 /**
+ * The server's side of the app's `PushGateway`. `PushGateway.registerDevice` subscribes a device
+ * through `registerDevice`, this function queues its alerts, and `deliverStockAlerts` returns them
+ * for `PushGateway.presentLocal` to show.
+ *
  * Call it when a product arrives in stock or its available stock goes from 0 to above 0, except
  * when an abandoned checkout releases its reservation. It writes one row however many devices
  * subscribe, because `deliverStockAlerts` decides each device's alerts when that device fetches.

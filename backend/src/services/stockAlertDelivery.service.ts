@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gt, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { products } from '../models/product.model.ts';
@@ -14,6 +14,7 @@ import { formatPrice } from '../utils/money.ts';
 import { formatShopDate } from '../utils/shopTime.ts';
 import type { QueuedNotification } from '../validators/notification.validator.ts';
 import { recordDeviceActivity } from './device.service.ts';
+import { isProductInStock } from './stock.service.ts';
 import { getVisibilityParameters, isProductVisible } from './visibleProduct.service.ts';
 
 const RESTOCK_MAX_AGE_DAYS = 14;
@@ -50,7 +51,7 @@ const getStatements = memoizeByDatabase((database) => {
         and(
           eq(stockAlertSubscriptions.deviceId, deviceId),
           isProductVisible,
-          gt(products.stockOnHand, products.reservedStock),
+          isProductInStock,
           gte(availableAt, stockAlertSubscriptions.subscribedAt),
           gte(availableAt, sql.placeholder('cutoff')),
         ),

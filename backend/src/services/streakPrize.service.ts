@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
-import { and, count, eq, gt, isNull, max } from 'drizzle-orm';
+import { and, eq, gt, isNull, max } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
+import { countRows } from '../config/database.ts';
 import { streakMilestones } from '../models/dailyDraw.model.ts';
 import { addCalendarDays } from '../utils/calendarDate.ts';
 import type { DailyDraw, StreakPrizeOutcome } from '../validators/dailyDraw.validator.ts';
@@ -15,12 +16,8 @@ const MILESTONE_DAY_COUNT = 7;
 const MIN_PRIZE_INTERVAL_HOURS = 6 * 24;
 
 function countMilestonesAfter(context: AppContext, customerId: string, date: string): number {
-  const milestones = context.database
-    .select({ count: count() })
-    .from(streakMilestones)
-    .where(and(eq(streakMilestones.customerId, customerId), gt(streakMilestones.date, date)))
-    .get();
-  return milestones?.count ?? 0;
+  const isMatch = and(eq(streakMilestones.customerId, customerId), gt(streakMilestones.date, date));
+  return countRows(context.database, streakMilestones, isMatch);
 }
 
 /**

@@ -4,23 +4,13 @@ import { lte, sql } from 'drizzle-orm';
 import type { AppContext } from '../config/context.ts';
 import { memoizeByDatabase, runTransaction } from '../config/database.ts';
 import { stockReservations } from '../models/stock.model.ts';
+import type {
+  WebsiteReservation,
+  WebsiteReservationRequest,
+} from '../validators/website.validator.ts';
 import { deleteReservation, listReservations, reserveStock } from './stockReservation.service.ts';
 
 const WEBSITE_RESERVATION_MINUTES = 30;
-
-export interface WebsiteReservation {
-  id: string;
-  productId: string;
-  qty: number;
-  expiresAt: string;
-}
-
-interface NewWebsiteReservation {
-  /** Repeating an id renews its reservation of `productId`. Several products may share one id. */
-  id?: string;
-  productId: string;
-  qty: number;
-}
 
 const getExpiredReservationsQuery = memoizeByDatabase((database) =>
   database
@@ -46,7 +36,7 @@ export function releaseWebsiteReservation(
 /** Reserves stock for a sale on the website. Throws a 409 if it is not available. */
 export function createWebsiteReservation(
   context: AppContext,
-  { id = randomUUID(), productId, qty }: NewWebsiteReservation,
+  { id = randomUUID(), productId, qty }: WebsiteReservationRequest,
 ): WebsiteReservation {
   const expiresAt = addMinutes(context.getNow(), WEBSITE_RESERVATION_MINUTES).toISOString();
   runTransaction(context.database, () => {

@@ -2,13 +2,14 @@ import type { AppContext } from '../config/context.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import type {
   WebsiteCheckout,
+  WebsiteReservation,
   WebsiteReservationRequest,
 } from '../validators/website.validator.ts';
 import { findCheckoutByToken } from './checkout.service.ts';
 import { findProduct } from './product.service.ts';
 import { releaseExpiredReservations } from './reservationRelease.service.ts';
 import { getAvailableStock } from './stock.service.ts';
-import { createWebsiteReservation, type WebsiteReservation } from './websiteReservation.service.ts';
+import { createWebsiteReservation } from './websiteReservation.service.ts';
 
 const CHECKOUT_RETURN_URL = 'fernstone://checkout-result';
 

@@ -33,7 +33,7 @@ export async function convertImage(
   configureOutput: (image: Sharp) => Sharp,
 ): Promise<Buffer> {
   await assertSupportedImage(source);
-  // Some phone cameras write JPEGs that decode correctly but with warnings.
+  // Some device cameras write JPEGs that decode correctly but with warnings.
   const image = sharp(source, { autoOrient: true, failOn: 'error' });
   return configureOutput(image).toBuffer().catch(rejectInvalidImage);
 }

@@ -21,20 +21,27 @@ export function createPageLimit(pageSize: number): Placeholder {
   return sql.raw(String(pageSize + 1)) as unknown as Placeholder;
 }
 
+/** `rows` come from a query limited by `createPageLimit(pageSize)`. */
+export function slicePage<Row>(
+  rows: Row[],
+  pageSize: number,
+  getCursor: (row: Row) => string,
+): Page<Row> {
+  const cursorRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return { items: rows.slice(0, pageSize), nextCursor: cursorRow ? getCursor(cursorRow) : null };
+}
+
 interface PageOptions<Row, Item> {
   pageSize: number;
   getSortKey: (row: Row) => [timestamp: string, id: string | number];
   serializeRow: (row: Row) => Item;
 }
 
-/** `rows` come from a query limited by `createPageLimit(pageSize)`. */
+/** As `slicePage`, for a query that uses `createCursorCondition`. */
 export function createPage<Row, Item>(
   rows: Row[],
   { pageSize, getSortKey, serializeRow }: PageOptions<Row, Item>,
 ): Page<Item> {
-  const cursorRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
-  return {
-    items: rows.slice(0, pageSize).map(serializeRow),
-    nextCursor: cursorRow ? formatCursor(...getSortKey(cursorRow)) : null,
-  };
+  const page = slicePage(rows, pageSize, (row) => formatCursor(...getSortKey(row)));
+  return { items: page.items.map(serializeRow), nextCursor: page.nextCursor };
 }

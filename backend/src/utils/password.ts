@@ -1,4 +1,5 @@
 import bcrypt from 'bcrypt';
+import { ApiError } from './ApiError.ts';
 
 const BCRYPT_COST = 10;
 const BCRYPT_CHECKSUM_LENGTH = 31;
@@ -16,4 +17,23 @@ export function verifyPassword(
 ): Promise<boolean> {
   // PHP writes $2y$ for the algorithm that the bcrypt package accepts only as $2b$.
   return bcrypt.compare(password, passwordHash.replace(/^\$2y\$/, '$$2b$$'));
+}
+
+/**
+ * Resolves to the result of `findAccount` if `password` is its password, and otherwise throws a 401.
+ * If there is no account, `fallbackHash` sets how long the refusal takes.
+ */
+export async function authenticateAccount<Account extends { passwordHash: string }>(
+  findAccount: () => Account | undefined,
+  password: string,
+  fallbackHash?: string,
+): Promise<Account> {
+  const passwordHash = findAccount()?.passwordHash ?? fallbackHash;
+  const isPasswordCorrect = await verifyPassword(password, passwordHash);
+  // The password can change, or the account be deleted, while bcrypt runs.
+  const account = findAccount();
+  if (!isPasswordCorrect || !account || account.passwordHash !== passwordHash) {
+    throw new ApiError(401, 'INVALID_CREDENTIALS', 'That email and password don’t match.');
+  }
+  return account;
 }

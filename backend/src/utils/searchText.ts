@@ -9,3 +9,8 @@ export function splitSearchWords(text: string): string[] {
     .split(/[^\p{Letter}\p{Number}]+/u)
     .filter(Boolean);
 }
+
+/** Texts that differ only in case, accents, punctuation or spacing have the same key. */
+export function getSearchKey(text: string): string {
+  return splitSearchWords(text).join('');
+}

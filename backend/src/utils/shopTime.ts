@@ -16,6 +16,11 @@ export function formatShopDate(instant: Date): string {
   return format(instant, 'yyyy-MM-dd', IN_SHOP_TIME_ZONE);
 }
 
+/** Returns "7 pm" or "7:30 pm" in the shop's time zone. */
+export function formatShopTime(timestamp: string): string {
+  return format(timestamp, 'h:mm aaa', IN_SHOP_TIME_ZONE).replace(':00', '');
+}
+
 /** An ISO 8601 week, Monday to Sunday, in the shop's time zone. */
 export interface ShopWeek {
   /** For example "2026-W53". Week keys sort as text. */

@@ -26,10 +26,16 @@ export const basketLineSchema = lineSchema
     isSoldOut: z.boolean(),
     previousUnitPriceMinor: z.int().nullable().describe('Set when the price has changed.'),
     liveSessionId: z.string().nullable(),
-    liveReservationId: z.string().nullable().describe('Set for a claim, whose `qty` is fixed.'),
+    liveReservationId: z
+      .string()
+      .nullable()
+      .describe('Set for a live reservation, whose `qty` is fixed.'),
     prizeId: z.string().nullable(),
     prizeKind: prizeKindSchema.nullable(),
-    expiresAt: z.iso.datetime().nullable().describe('The deadline of a claim or a prize.'),
+    expiresAt: z.iso
+      .datetime()
+      .nullable()
+      .describe('The deadline of a live reservation or a prize.'),
   })
   .meta({ id: 'BasketLine' });
 export type BasketLine = z.infer<typeof basketLineSchema>;
@@ -51,7 +57,6 @@ const pendingOrderSchema = z
     matchesBasket: z.boolean().describe('True if checkout resumes it; false if it replaces it.'),
   })
   .meta({ id: 'PendingOrder' });
-export type PendingOrder = z.infer<typeof pendingOrderSchema>;
 
 export const basketSchema = z
   .object({

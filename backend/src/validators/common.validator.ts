@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { findHealthClaim } from '../utils/healthClaims.ts';
 
+// Golden Healer is a crystal's trade name, not a health claim.
+const TRADE_NAME_PATTERN = /\bgolden[\s-]+healers?\b/gi;
+
 /** SQLite returns an unpaired surrogate altered, so a stored id would no longer match its own row. */
 export const idSchema = z
   .string()
@@ -14,6 +17,11 @@ export type IdParams = z.infer<typeof idParamsSchema>;
 /** Accepts any UTC offset and outputs the stored form: UTC with milliseconds, which sorts as text. */
 export const timestampInputSchema = z.iso
   .datetime({ offset: true })
+  // An offset can move 9999-12-31 into the year "+010000", which sorts before every other year.
+  .refine(
+    (timestamp) => new Date(timestamp).getUTCFullYear() !== 10_000,
+    'Invalid input: expected a four-digit year in UTC',
+  )
   .transform((timestamp) => new Date(timestamp).toISOString());
 
 export const httpsUrlSchema = z
@@ -40,6 +48,11 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<P
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export function rejectHealthClaim(text: string, refinement: z.RefinementCtx): void {
+  const phrase = findHealthClaim(text.replace(TRADE_NAME_PATTERN, ''));
+  if (phrase) refinement.addIssue(`“${phrase}” reads as a health claim. Please reword it.`);
+}
+
 /** Returns the schema for required text that the shop publishes. It rejects health claims. */
 export function createPublishedTextSchema(maxLength: number): z.ZodString {
   return z
@@ -47,8 +60,5 @@ export function createPublishedTextSchema(maxLength: number): z.ZodString {
     .trim()
     .min(1, 'Fill this in')
     .max(maxLength, `Keep this to ${maxLength} characters`)
-    .superRefine((text, refinement) => {
-      const phrase = findHealthClaim(text);
-      if (phrase) refinement.addIssue(`“${phrase}” reads as a health claim. Please reword it.`);
-    });
+    .superRefine(rejectHealthClaim);
 }

@@ -120,7 +120,7 @@ export const folkloreThemeSchema = z
   ])
   .meta({ id: 'FolkloreTheme' });
 
-export const careRatingSchema = z
+const careRatingSchema = z
   .enum(['safe', 'brief', 'avoid'])
   .meta({ id: 'CareRating', description: 'Tolerated exposure: any, brief only, or none.' });
 

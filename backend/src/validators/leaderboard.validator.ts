@@ -10,7 +10,6 @@ const leaderboardEntrySchema = z
     rank: z.int().describe('Equal points share a rank: 1, 1, 3.'),
   })
   .meta({ id: 'LeaderboardEntry' });
-export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
 
 const leaderboardRuleSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const notificationKindSchema = z
+const notificationKindSchema = z
   .enum(['stockAlert', 'liveReservation', 'prize', 'friend'])
   .meta({ id: 'NotificationKind' });
 export type NotificationKind = z.infer<typeof notificationKindSchema>;

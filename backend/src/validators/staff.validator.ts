@@ -17,15 +17,7 @@ export const staffPasswordSchema = z
     'Use a shorter password',
   );
 
-export const newStaffAccountSchema = z.object({
-  email: staffEmailSchema,
-  name: staffNameSchema,
-  password: staffPasswordSchema,
-});
-export type NewStaffAccount = z.infer<typeof newStaffAccountSchema>;
-
 export const passwordChangeSchema = z.object({
   currentPassword: z.string().min(1).max(1000),
   newPassword: staffPasswordSchema,
 });
-export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -28,3 +28,4 @@ export const websiteReservationSchema = z.object({
   qty: z.int(),
   expiresAt: z.iso.datetime(),
 });
+export type WebsiteReservation = z.infer<typeof websiteReservationSchema>;

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { requireLiveSession } from '../../src/services/liveReservation.service.ts';
 import {
   cancelLiveSession,
   endLiveSession,
@@ -8,6 +7,7 @@ import {
   updateLiveSession,
 } from '../../src/services/liveSession.service.ts';
 import { getNextLiveSession } from '../../src/services/liveSessionList.service.ts';
+import { requireLiveSession } from '../../src/services/liveSessionLookup.service.ts';
 import { liveSessionInputSchema } from '../../src/validators/liveSession.validator.ts';
 import { createEndedLiveSession, createLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
@@ -162,4 +162,10 @@ describe('maximum duration', () => {
       });
     },
   );
+});
+
+it('accepts the trade name Golden Healer in a session title', () => {
+  const result = liveSessionInputSchema.safeParse({ ...INPUT, title: 'Golden Healer night' });
+
+  expect(result.success).toBe(true);
 });

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { customers } from '../../src/models/customer.model.ts';
 import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { listFlaggedOrders } from '../../src/services/orderFlag.service.ts';
 import { releaseCustomerReservations } from '../../src/services/reservationRelease.service.ts';
 import { getAvailableStock } from '../../src/services/stock.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
@@ -10,6 +9,7 @@ import { createPrize } from '../support/prizeFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startWithPendingOrder } from './support/pendingOrder.ts';
 import { startShopServer } from './support/shopServer.ts';
+import { listFlaggedOrders } from './support/shopState.ts';
 
 function deleteOnlyCustomer(context, customer) {
   releaseCustomerReservations(context, customer.id);

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { requireOrder } from '../../src/services/order.service.ts';
 import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { listFlaggedOrders, resolveFlaggedOrder } from '../../src/services/orderFlag.service.ts';
+import { resolveFlaggedOrder } from '../../src/services/orderFlag.service.ts';
 import { getAvailableStock } from '../../src/services/stock.service.ts';
 import { adjustPoints, createOrder } from '../support/orderFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startWithPendingOrder } from './support/pendingOrder.ts';
-import { adjustWebsiteStock, advanceTime } from './support/shopState.ts';
+import { adjustWebsiteStock, advanceTime, listFlaggedOrders } from './support/shopState.ts';
 
 /** The order was paid after it expired, by when its unit had sold and only 100 points remained. */
 async function startWithFlaggedOrder() {

@@ -36,6 +36,18 @@ describe('webhook validation', () => {
     expect(response.body.message).toMatch(/^body\.type.*order\.cancelled/);
   });
 
+  it('refuses a publicFrom whose offset moves it past the year 9999', async () => {
+    const { sendWebhook } = await startWebsiteServer();
+    const publicFrom = '9999-12-31T23:59:59-05:00';
+    const product = { id: 'geode', title: 'Geode', priceMinor: 100, stock: 1, publicFrom };
+
+    const response = await sendWebhook(
+      buildEvent('product.upserted', { ...product, earlyAccessFrom: '2020-01-01T00:00:00Z' }),
+    );
+
+    expect(response.body.message).toContain(`body.data.publicFrom = "${publicFrom}"`);
+  });
+
   it('names an invalid field and its value', async () => {
     const { sendWebhook } = await startWebsiteServer();
 

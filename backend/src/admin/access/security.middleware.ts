@@ -23,7 +23,7 @@ export function createSecurityHeadersMiddleware(environment: Environment): Reque
         styleSrc: ["'self'"],
         // The website may keep product images on any https host.
         imgSrc: ["'self'", 'data:', 'https:', ...imageOrigins],
-        // On plain http, this would send a phone's stylesheets and forms to an https port.
+        // On plain http, this would send requests for stylesheets and forms to an https port.
         upgradeInsecureRequests: isHttps ? [] : null,
       },
     },

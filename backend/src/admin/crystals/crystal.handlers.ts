@@ -56,8 +56,8 @@ export function handleShowNewCrystal(_request: AdminRequest, response: AdminResp
   renderEntry(response, createForm(NEW_CRYSTAL_VALUES));
 }
 
-export function handleAddCrystal(request: AdminRequest, response: AdminResponse): Promise<void> {
-  return submitForm(request, response, {
+export function handleAddCrystal(_request: AdminRequest, response: AdminResponse): Promise<void> {
+  return submitForm(response, {
     schema: createCrystalFormSchema(),
     save: (content) => {
       addCrystal(response.locals.context, content);
@@ -85,7 +85,7 @@ export function handleEditCrystal(
   const { context } = response.locals;
   const crystal = requireCrystal(context, request.params.id);
   const targetPath = getCrystalPath(crystal.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: createCrystalFormSchema(crystal),
     storedValues: formatCrystalValues(crystal),
     save: (content) => {

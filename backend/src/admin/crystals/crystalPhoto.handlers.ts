@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { AppContext } from '../../config/context.ts';
 import {
-  formatCrystalPhoto,
   listCrystalPhotos,
   removeCrystalPhoto,
+  serializeCrystalPhoto,
 } from '../../services/crystalPhoto.service.ts';
 import {
   moveCrystalPhotoUp,
@@ -12,8 +12,8 @@ import {
   uploadCrystalPhoto,
 } from '../../services/crystalPhotoStaff.service.ts';
 import { requireCrystal } from '../../services/crystalStaff.service.ts';
+import { rejectHealthClaim } from '../../validators/common.validator.ts';
 import { photoCreditSchema } from '../../validators/photoCredit.validator.ts';
-import { rejectHealthClaim } from '../../validators/productStaff.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createOptionalField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
@@ -41,7 +41,11 @@ function getPhotosPath(crystalId: string): string {
   return `${getCrystalPath(crystalId)}/photos`;
 }
 
-function buildResult(context: AppContext, crystalId: string, message: string): SubmissionResult {
+function buildPhotosResult(
+  context: AppContext,
+  crystalId: string,
+  message: string,
+): SubmissionResult {
   const targetPath = getPhotosPath(crystalId);
   const description = `Changed the photos of ${requireCrystal(context, crystalId).name}`;
   const audit = { category: 'crystal', description, targetPath } as const;
@@ -54,7 +58,7 @@ function renderPhotos(response: AdminResponse, crystalId: string, refusedForm?: 
   const rows = listCrystalPhotos(context, crystalId);
   response.render('crystals/photos', {
     crystal,
-    photos: rows.map((row) => ({ id: row.id, ...formatCrystalPhoto(context, row) })),
+    photos: rows.map((row) => ({ id: row.id, ...serializeCrystalPhoto(context, row) })),
     form: refusedForm ?? createForm({ ...SHOP_CREDIT, title: crystal.name }),
   });
 }
@@ -68,7 +72,7 @@ function renderCredit(
   const row = requireCrystalPhoto(context, params.id, Number(params.photoId));
   response.render('crystals/credit', {
     crystal: requireCrystal(context, params.id),
-    photo: formatCrystalPhoto(context, row),
+    photo: serializeCrystalPhoto(context, row),
     form: refusedForm ?? createForm(row),
   });
 }
@@ -83,10 +87,10 @@ export function handleAddPhoto(
 ): Promise<void> {
   const { context } = response.locals;
   const { id } = requireCrystal(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: uploadFormSchema,
     prepare: ({ photos, ...credit }) => uploadCrystalPhoto(context, id, photos[0]!.buffer, credit),
-    save: () => buildResult(context, id, 'Photo added.'),
+    save: () => buildPhotosResult(context, id, 'Photo added.'),
     fieldsByErrorCode: PHOTO_FIELDS_BY_ERROR_CODE,
     renderRefusal: (form) => renderPhotos(response, id, form),
   });
@@ -99,11 +103,11 @@ export function handleShowCredit(request: PhotoRequest, response: AdminResponse)
 export function handleEditCredit(request: PhotoRequest, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
   const photo = requireCrystalPhoto(context, request.params.id, Number(request.params.photoId));
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: creditFormSchema,
     save: (credit) => {
       updatePhotoCredit(context, photo.id, credit);
-      return buildResult(context, photo.crystalId, 'Credit saved.');
+      return buildPhotosResult(context, photo.crystalId, 'Credit saved.');
     },
     renderRefusal: (form) => renderCredit(request, response, form),
   });
@@ -115,7 +119,7 @@ export function handleMovePhotoUp({ params }: PhotoRequest, response: AdminRespo
     redirectPath: getPhotosPath(params.id),
     save: () => {
       moveCrystalPhotoUp(context, requireCrystalPhoto(context, params.id, Number(params.photoId)));
-      return buildResult(context, params.id, 'Photo moved up.');
+      return buildPhotosResult(context, params.id, 'Photo moved up.');
     },
   });
 }
@@ -127,7 +131,7 @@ export function handleRemovePhoto({ params }: PhotoRequest, response: AdminRespo
     save: () => {
       const photo = requireCrystalPhoto(context, params.id, Number(params.photoId));
       removeCrystalPhoto(context, photo.id);
-      return buildResult(context, params.id, 'Photo removed.');
+      return buildPhotosResult(context, params.id, 'Photo removed.');
     },
   });
 }

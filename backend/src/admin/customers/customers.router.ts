@@ -23,7 +23,7 @@ import { submitAction, submitForm } from '../forms/submitForm.ts';
 import { formatCount } from '../rendering/filters.ts';
 
 const pointsFormSchema = z.object({
-  // A phone's numeric keypad has no minus sign.
+  // A mobile device's numeric keypad has no minus sign.
   direction: z.enum(['add', 'subtract']),
   pointCount: createIntegerField(pointsDeltaSchema.min(1)),
   reason: pointsReasonSchema,
@@ -70,7 +70,7 @@ function handleShowCustomer(request: AdminRequest<'id'>, response: AdminResponse
 function handleAdjustPoints(request: AdminRequest<'id'>, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
   const { id: customerId } = requireCustomer(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: pointsFormSchema,
     save: ({ direction, pointCount, reason }) => {
       const pointsDelta = direction === 'add' ? pointCount : -pointCount;
@@ -90,7 +90,7 @@ function handleAdjustPoints(request: AdminRequest<'id'>, response: AdminResponse
 function handleLinkChatHandle(request: AdminRequest<'id'>, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
   const { id: customerId } = requireCustomer(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: chatHandleFormSchema,
     save: ({ chatHandle }) => {
       const movedCount = addCustomerChatHandle(context, customerId, chatHandle);

@@ -22,13 +22,13 @@ export function formatShopTimeInput(timestamp: string | Date): string {
 
 /** Lists the instants at which the shop's clock shows `localTime`: none or two at a clock change. */
 function listInstants(localTime: string): Date[] {
-  const utcReading = new Date(`${localTime}Z`);
-  const nearbyOffsets = [-24, 24].map((hours) =>
-    tzOffset(SHOP_TIME_ZONE, addHours(utcReading, hours)),
+  const localTimeAsUtc = new Date(`${localTime}Z`);
+  const candidateOffsets = [-24, 24].map((hours) =>
+    tzOffset(SHOP_TIME_ZONE, addHours(localTimeAsUtc, hours)),
   );
-  return [...new Set(nearbyOffsets)]
-    .filter((offset) => tzOffset(SHOP_TIME_ZONE, subMinutes(utcReading, offset)) === offset)
-    .map((offset) => subMinutes(utcReading, offset));
+  return [...new Set(candidateOffsets)]
+    .filter((offset) => tzOffset(SHOP_TIME_ZONE, subMinutes(localTimeAsUtc, offset)) === offset)
+    .map((offset) => subMinutes(localTimeAsUtc, offset));
 }
 
 /**

@@ -58,11 +58,11 @@ function saveAndRedirect(response: AdminResponse, save: () => SubmissionResult):
 
 /** Handles a posted form. A refusal renders it again with what was typed and its errors. */
 export async function submitForm<Input extends object, Prepared = undefined>(
-  request: Request,
   response: AdminResponse,
   options: FormOptions<Input, Prepared>,
 ): Promise<void> {
   const { schema, storedValues, prepare, save, fieldsByErrorCode, renderRefusal } = options;
+  const request = response.req;
   const { input, form } = parseForm(schema, request.body);
   if (!input) {
     response.status(400);

@@ -23,7 +23,7 @@ function renderQuestion(response: AdminResponse, form: FormState, questionId?: s
 }
 
 function submitQuestion(response: AdminResponse, questionId?: string): Promise<void> {
-  return submitForm(response.req, response, {
+  return submitForm(response, {
     schema: questionFormSchema,
     save: (question) => {
       saveDailyQuestion(response.locals.context, { ...question, id: questionId ?? randomUUID() });

@@ -41,7 +41,7 @@ export function submitProductChoice(
   page: PickerPage,
   save: (product: ProductRow) => SubmissionResult,
 ): Promise<void> {
-  return submitForm(response.req, response, {
+  return submitForm(response, {
     schema: choiceFormSchema,
     save: ({ productId }) => save(requireProduct(response.locals.context, productId)),
     fieldsByErrorCode: { INSUFFICIENT_STOCK: 'productId' },

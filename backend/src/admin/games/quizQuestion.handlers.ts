@@ -44,7 +44,7 @@ function renderQuestion(
 
 function submitQuestion(response: AdminResponse, stored?: QuizQuestionRow): Promise<void> {
   const id = stored?.id ?? randomUUID();
-  return submitForm(response.req, response, {
+  return submitForm(response, {
     schema: createNestedFormSchema(
       (values) => ({
         id,

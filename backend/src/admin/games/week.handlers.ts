@@ -75,7 +75,7 @@ export function handleShowChallenge({ params }: WeekRequest, response: AdminResp
 export function handleSetChallenge(request: WeekRequest, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
   const week = getWeekPlan(context, request.params.weekKey);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: challengeFormSchema,
     save: (challenge) => {
       scheduleChallenge(context, { ...challenge, weekKey: week.weekKey });

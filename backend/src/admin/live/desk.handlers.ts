@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { requireLiveSession } from '../../services/liveReservation.service.ts';
 import {
   getLiveReservationDetail,
   searchLiveReservations,
@@ -7,14 +6,15 @@ import {
   type LiveReservationDetail,
 } from '../../services/liveReservationSearch.service.ts';
 import { recordLiveReservation } from '../../services/liveReservationStaff.service.ts';
+import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
 import { formatPrice } from '../../utils/money.ts';
 import { qtySchema } from '../../validators/basket.validator.ts';
+import { rejectHealthClaim } from '../../validators/common.validator.ts';
 import {
   newLiveReservationSchema,
   type NewLiveReservation,
 } from '../../validators/liveReservation.validator.ts';
 import { priceMinorSchema } from '../../validators/product.validator.ts';
-import { rejectHealthClaim } from '../../validators/productStaff.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createIntegerField, createMoneyField, createOptionalField } from '../forms/fields.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
@@ -22,7 +22,7 @@ import { parseListQuery, searchSchema } from '../forms/listQuery.ts';
 import { submitForm, type SubmissionResult } from '../forms/submitForm.ts';
 import { getSessionPath } from './livePaths.ts';
 import { createPickerField, listBuyerOptions, listProductOptions } from './pickerOptions.ts';
-import { createReservationAuditEntry } from './reservation.handlers.ts';
+import { buildReservationAuditEntry } from './reservation.handlers.ts';
 
 function createReservationFormSchema(liveSessionId: string): z.ZodType<NewLiveReservation> {
   return z
@@ -57,7 +57,7 @@ function renderDesk(request: AdminRequest<'id'>, response: AdminResponse, form: 
   });
 }
 
-function describeRecordedReservation(reservation: LiveReservationDetail): SubmissionResult {
+function buildReservationResult(reservation: LiveReservationDetail): SubmissionResult {
   const { liveSessionId, buyerName, productTitle, qty, code } = reservation;
   const total = formatPrice(qty * reservation.unitPriceMinor);
   const summary = `${qty > 1 ? `${qty} × ` : ''}${productTitle} for ${total}`;
@@ -66,7 +66,7 @@ function describeRecordedReservation(reservation: LiveReservationDetail): Submis
     redirectPath: getSessionPath(liveSessionId),
     message: `${buyerName} claimed ${summary}. ${nextStep}`,
     copyText: code ?? undefined,
-    audit: createReservationAuditEntry(reservation, `Recorded a claim of ${summary}`),
+    audit: buildReservationAuditEntry(reservation, `Recorded a claim of ${summary}`),
   };
 }
 
@@ -79,11 +79,11 @@ export function handleRecordReservation(
   response: AdminResponse,
 ): Promise<void> {
   const { context } = response.locals;
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: createReservationFormSchema(request.params.id),
     save: (input) => {
       const { id } = recordLiveReservation(context, input);
-      return describeRecordedReservation(getLiveReservationDetail(context, id));
+      return buildReservationResult(getLiveReservationDetail(context, id));
     },
     fieldsByErrorCode: { CUSTOMER_NOT_FOUND: 'buyer', INSUFFICIENT_STOCK: 'product' },
     renderRefusal: (form) => renderDesk(request, response, form),

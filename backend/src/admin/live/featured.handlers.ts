@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import type { LiveSessionRow } from '../../models/liveSession.model.ts';
-import { requireLiveSession } from '../../services/liveReservation.service.ts';
+import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
 import {
   addFeaturedProducts,
   moveFeaturedProductFirst,
   removeFeaturedProduct,
 } from '../../services/liveSessionStaff.service.ts';
-import { describeLiveProduct, suggestLiveProducts } from '../../services/liveSuggestion.service.ts';
+import {
+  serializeLiveProduct,
+  suggestLiveProducts,
+} from '../../services/liveSuggestion.service.ts';
 import { requireProduct } from '../../services/product.service.ts';
 import { idSchema } from '../../validators/common.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
@@ -16,7 +19,7 @@ import { parseListQuery } from '../forms/listQuery.ts';
 import { submitAction, submitForm, type SubmissionResult } from '../forms/submitForm.ts';
 import { formatCount } from '../rendering/filters.ts';
 import { getSessionPath } from './livePaths.ts';
-import { createSessionAuditEntry } from './session.handlers.ts';
+import { buildSessionAuditEntry } from './session.handlers.ts';
 
 type ProductRequest = AdminRequest<'id' | 'productId'>;
 
@@ -32,7 +35,7 @@ function getFeaturedPath(session: LiveSessionRow): string {
 
 function buildFeaturedResult(session: LiveSessionRow, message: string): SubmissionResult {
   const description = `Changed the featured pieces of “${session.title}”`;
-  const audit = createSessionAuditEntry(session, description);
+  const audit = buildSessionAuditEntry(session, description);
   return { redirectPath: getFeaturedPath(session), message, audit };
 }
 
@@ -47,7 +50,7 @@ function renderFeatured(
     session,
     form,
     featuredProducts: session.featuredProductIds.map((productId) =>
-      describeLiveProduct(context, requireProduct(context, productId)),
+      serializeLiveProduct(context, requireProduct(context, productId)),
     ),
     candidates: suggestLiveProducts(context, parseListQuery(request).search, {
       maxCount: MAX_CANDIDATE_COUNT,
@@ -66,7 +69,7 @@ export function handleAddFeatured(
 ): Promise<void> {
   const { context } = response.locals;
   const session = requireLiveSession(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: additionFormSchema,
     save: ({ productIds }) => {
       addFeaturedProducts(context, session.id, productIds);

@@ -19,13 +19,13 @@ import {
 } from './reservation.handlers.ts';
 import {
   handleCancelSession,
+  handleEditSession,
   handleEndSession,
   handleListSessions,
   handleScheduleSession,
-  handleShowDetails,
   handleShowNewSession,
+  handleShowSession,
   handleStartSession,
-  handleUpdateDetails,
 } from './session.handlers.ts';
 
 // The fixed paths come first, because /live/:id would also match them.
@@ -41,8 +41,8 @@ export const liveRouter = Router()
   .post('/live/claims/:id/undo', handleCancelReservation)
   .get('/live/:id', handleShowDesk)
   .post('/live/:id', handleRecordReservation)
-  .get('/live/:id/details', handleShowDetails)
-  .post('/live/:id/details', handleUpdateDetails)
+  .get('/live/:id/details', handleShowSession)
+  .post('/live/:id/details', handleEditSession)
   .post('/live/:id/start', handleStartSession)
   .post('/live/:id/end', handleEndSession)
   .post('/live/:id/cancel', handleCancelSession)

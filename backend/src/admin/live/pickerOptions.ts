@@ -15,7 +15,7 @@ import { chatHandleSchema } from '../../validators/liveReservation.validator.ts'
 
 const MAX_SUGGESTION_COUNT = 4;
 
-export interface PickerOption {
+interface PickerOption {
   /** The fields that the option stands for, as a query string. */
   value: string;
   label: string;

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import type { NewAuditEntry } from '../../services/audit.service.ts';
-import { requireLiveSession } from '../../services/liveReservation.service.ts';
 import {
   getLiveReservationDetail,
   searchLiveReservations,
@@ -12,6 +11,7 @@ import {
   cancelLiveReservation,
   extendLiveReservation,
 } from '../../services/liveReservationStaff.service.ts';
+import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
 import { IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
@@ -30,7 +30,7 @@ const FILTER_LABELS: Record<LiveReservationFilter, string> = {
 
 const extensionFormSchema = z.object({ expiresAt: createShopTimeField() });
 
-export function createReservationAuditEntry(
+export function buildReservationAuditEntry(
   { id, customerId }: LiveReservationDetail,
   description: string,
 ): NewAuditEntry {
@@ -69,7 +69,7 @@ export function handleExtendReservation(
 ): Promise<void> {
   const { context } = response.locals;
   const reservation = getLiveReservationDetail(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: extensionFormSchema,
     save: ({ expiresAt }) => {
       extendLiveReservation(context, reservation.id, expiresAt);
@@ -77,7 +77,7 @@ export function handleExtendReservation(
       return {
         redirectPath: getReservationPath(reservation.id),
         message: `${description}.`,
-        audit: createReservationAuditEntry(reservation, description),
+        audit: buildReservationAuditEntry(reservation, description),
       };
     },
     fieldsByErrorCode: { DEADLINE_NOT_LATER: 'expiresAt' },
@@ -98,7 +98,7 @@ export function handleCancelReservation(
       cancelLiveReservation(context, id);
       return {
         message: `${productTitle} is no longer held for ${buyerName}.`,
-        audit: createReservationAuditEntry(reservation, `Undid the claim of ${productTitle}`),
+        audit: buildReservationAuditEntry(reservation, `Undid the claim of ${productTitle}`),
       };
     },
   });

@@ -1,7 +1,6 @@
 import type { AppContext } from '../../config/context.ts';
 import type { LiveSessionRow } from '../../models/liveSession.model.ts';
 import type { NewAuditEntry } from '../../services/audit.service.ts';
-import { requireLiveSession } from '../../services/liveReservation.service.ts';
 import {
   cancelLiveSession,
   endLiveSession,
@@ -10,6 +9,7 @@ import {
   updateLiveSession,
 } from '../../services/liveSession.service.ts';
 import { listUpcomingLiveSessions } from '../../services/liveSessionList.service.ts';
+import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
 import { searchClosedLiveSessions } from '../../services/liveSessionStaff.service.ts';
 import { liveSessionInputSchema } from '../../validators/liveSession.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
@@ -32,7 +32,7 @@ function formatSessionValues({ title, startsAt, watchUrl, replayUrl }: LiveSessi
   return { title, startsAt: formatShopTimeInput(startsAt), watchUrl, replayUrl };
 }
 
-export function createSessionAuditEntry(
+export function buildSessionAuditEntry(
   session: LiveSessionRow,
   description: string,
 ): NewAuditEntry {
@@ -52,10 +52,10 @@ export function handleShowNewSession(_request: AdminRequest, response: AdminResp
 }
 
 export function handleScheduleSession(
-  request: AdminRequest,
+  _request: AdminRequest,
   response: AdminResponse,
 ): Promise<void> {
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: sessionFormSchema,
     save: (input) => {
       const session = scheduleLiveSession(response.locals.context, input);
@@ -63,7 +63,7 @@ export function handleScheduleSession(
       return {
         redirectPath: getSessionPath(session.id),
         message: `${description}.`,
-        audit: createSessionAuditEntry(session, description),
+        audit: buildSessionAuditEntry(session, description),
       };
     },
     fieldsByErrorCode: { START_TIME_PASSED: 'startsAt' },
@@ -71,19 +71,19 @@ export function handleScheduleSession(
   });
 }
 
-export function handleShowDetails(request: AdminRequest<'id'>, response: AdminResponse): void {
+export function handleShowSession(request: AdminRequest<'id'>, response: AdminResponse): void {
   const session = requireLiveSession(response.locals.context, request.params.id);
   const form = createEditForm(formatSessionValues(session));
   response.render('live/details', { session, form });
 }
 
-export function handleUpdateDetails(
+export function handleEditSession(
   request: AdminRequest<'id'>,
   response: AdminResponse,
 ): Promise<void> {
   const { context } = response.locals;
   const session = requireLiveSession(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     // The form has a start time only while the session can be moved.
     schema: sessionFormSchema.extend({
       startsAt: createShopTimeField(session.startsAt).optional(),
@@ -98,7 +98,7 @@ export function handleUpdateDetails(
       return {
         redirectPath: `${getSessionPath(session.id)}/details`,
         message: `${description}.`,
-        audit: createSessionAuditEntry(session, description),
+        audit: buildSessionAuditEntry(session, description),
       };
     },
     fieldsByErrorCode: { START_TIME_PASSED: 'startsAt' },
@@ -119,7 +119,7 @@ function createStatusHandler(
       save: () => {
         const isChanged = changeStatus(context, session.id).status !== session.status;
         const description = `${auditVerb} “${session.title}”`;
-        return { message, audit: isChanged ? createSessionAuditEntry(session, description) : [] };
+        return { message, audit: isChanged ? buildSessionAuditEntry(session, description) : [] };
       },
     });
   };

@@ -64,7 +64,7 @@ function handleResolveOrder(request: AdminRequest<'id'>, response: AdminResponse
   const { context } = response.locals;
   const order = requireOrder(context, request.params.id);
   const orderPath = `/admin/orders/${encodeURIComponent(order.id)}`;
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: flagResolutionSchema,
     save: (resolution) => {
       resolveFlaggedOrder(context, order.id, resolution);

@@ -45,7 +45,7 @@ export function handleRescheduleDelivery(
   const { context } = response.locals;
   const delivery = requireDelivery(context, request.params.name);
   const targetPath = getDeliveryPath(delivery.name);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: createTimesFormSchema(delivery),
     storedValues: formatTimeValues(delivery),
     save: (times) => {

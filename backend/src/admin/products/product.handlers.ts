@@ -45,9 +45,9 @@ export function handleShowNewProduct(_request: AdminRequest, response: AdminResp
   renderNewProduct(response, createForm({ stock: 1, isPublished: true, publicFrom }));
 }
 
-export function handleAddProduct(request: AdminRequest, response: AdminResponse): Promise<void> {
+export function handleAddProduct(_request: AdminRequest, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: newProductFormSchema.and(createTimesFormSchema()),
     prepare: ({ photos }) => storeProductPhotos(context, photos),
     save: ({ code, photos, ...input }, imageIds) => {
@@ -77,7 +77,7 @@ export function handleEditProduct(
   const { context } = response.locals;
   const product = requireProduct(context, request.params.id);
   const targetPath = getProductPath(product.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: productFormSchema.and(createTimesFormSchema(product)),
     storedValues: formatProductValues(product),
     save: (changes) => {
@@ -101,7 +101,7 @@ export function handleAdjustStock(
   const { context } = response.locals;
   const { id: productId, title } = requireProduct(context, request.params.id);
   const targetPath = getProductPath(productId);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: stockFormSchema,
     save: ({ direction, qty, note }) => {
       const stockDelta = direction === 'add' ? qty : -qty;

@@ -33,7 +33,7 @@ export function handleAddProductPhotos(
 ): Promise<void> {
   const { context } = response.locals;
   const { id } = requireProduct(context, request.params.id);
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: photosFormSchema,
     prepare: ({ photos }) => storeProductPhotos(context, photos),
     save: (_input, imageIds) => {

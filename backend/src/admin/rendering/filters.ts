@@ -3,7 +3,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatPrice } from '../../utils/money.ts';
-import { IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
+import { formatShopTime, IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
 
 const numberFormat = new Intl.NumberFormat('en-GB');
 const relativeTimeFormat = new Intl.RelativeTimeFormat('en-GB', { numeric: 'auto' });
@@ -22,13 +22,8 @@ export function formatDate(timestamp: string, pattern = 'EEE d MMM yyyy'): strin
   return format(timestamp, pattern, IN_SHOP_TIME_ZONE);
 }
 
-/** Returns "7 pm" or "7:30 pm". */
-export function formatTime(timestamp: string): string {
-  return formatDate(timestamp, 'h:mm aaa').replace(':00', '');
-}
-
 export function formatDateTime(timestamp: string, datePattern?: string): string {
-  return `${formatDate(timestamp, datePattern)}, ${formatTime(timestamp)}`;
+  return `${formatDate(timestamp, datePattern)}, ${formatShopTime(timestamp)}`;
 }
 
 /** Returns "in 2 hours" within a day, and otherwise counts dates: "tomorrow", "3 days ago". */
@@ -59,7 +54,6 @@ export const templateFilters = {
   formatNumber,
   formatPrice,
   formatRelativeTime,
-  formatTime,
   getInitial,
   setQueryParameter,
 };

@@ -18,9 +18,9 @@ function handleShowSettings(_request: AdminRequest, response: AdminResponse): vo
   response.render('settings/shop', { form });
 }
 
-function handleUpdateSettings(request: AdminRequest, response: AdminResponse): Promise<void> {
+function handleEditSettings(request: AdminRequest, response: AdminResponse): Promise<void> {
   const { context } = response.locals;
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: settingsFormSchema,
     storedValues: getShopSettings(context),
     save: (settings) => {
@@ -38,4 +38,4 @@ function handleUpdateSettings(request: AdminRequest, response: AdminResponse): P
 
 export const settingsRouter = Router()
   .get('/settings', handleShowSettings)
-  .post('/settings', handleUpdateSettings);
+  .post('/settings', handleEditSettings);

@@ -58,7 +58,7 @@ function handleShowPasswordForm(_request: AdminRequest, response: AdminResponse)
 
 function handleChangePassword(request: AdminRequest, response: AdminResponse): Promise<void> {
   const { context, staff } = response.locals;
-  return submitForm(request, response, {
+  return submitForm(response, {
     schema: passwordChangeSchema,
     prepare: async ({ currentPassword, newPassword }) => {
       await assertStaffPassword(context, staff, currentPassword);

@@ -18,7 +18,7 @@ import { redeemLiveReservationCode } from '../../../src/services/liveReservation
 import { cancelLiveReservation } from '../../../src/services/liveReservationStaff.service.ts';
 import { requireOrder } from '../../../src/services/order.service.ts';
 import { applyOrderEvent } from '../../../src/services/orderEvent.service.ts';
-import { listFlaggedOrders, resolveFlaggedOrder } from '../../../src/services/orderFlag.service.ts';
+import { resolveFlaggedOrder } from '../../../src/services/orderFlag.service.ts';
 import { assignPrizeProduct, shipPrize } from '../../../src/services/prizeStaff.service.ts';
 import { getAvailableStock } from '../../../src/services/stock.service.ts';
 import { createWebsiteReservation } from '../../../src/services/websiteReservation.service.ts';
@@ -29,7 +29,7 @@ import { createPrize } from '../../support/prizeFactory.ts';
 import { updateProduct } from '../../support/productFactory.ts';
 import { assertCheckoutWithinLimits } from './shopInvariants.ts';
 import { listRows } from './shopSimulation.ts';
-import { adjustWebsiteStock, advanceTime } from './shopState.ts';
+import { adjustWebsiteStock, advanceTime, listFlaggedOrders } from './shopState.ts';
 
 const ORDER_EVENTS = ['paid', 'paid', 'shipped', 'cancelled'];
 const DURATIONS = [

@@ -1,4 +1,6 @@
 import { milliseconds } from 'date-fns/milliseconds';
+import { isNotNull } from 'drizzle-orm';
+import { orders } from '../../../src/models/order.model.ts';
 import { restocks } from '../../../src/models/stockAlert.model.ts';
 import { releaseExpiredReservations } from '../../../src/services/reservationRelease.service.ts';
 import { adjustStock } from '../../../src/services/stockAdjustment.service.ts';
@@ -24,4 +26,9 @@ export async function listAlertedProductIds(context, action) {
   await action();
   const rows = context.database.select().from(restocks).all();
   return rows.map((row) => row.productId);
+}
+
+export function listFlaggedOrders({ database }) {
+  const isFlagged = isNotNull(orders.flaggedAt);
+  return database.select().from(orders).where(isFlagged).orderBy(orders.flaggedAt).all();
 }

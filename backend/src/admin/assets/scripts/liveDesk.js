@@ -73,7 +73,7 @@ function enhancePicker(picker) {
     else focusNextField(searchInput);
   });
   searchInput.addEventListener('input', () => {
-    // Keeps the matches above a phone's keyboard.
+    // Keeps the matches above the on-screen keyboard.
     if (matchMedia('(pointer: coarse)').matches) picker.scrollIntoView();
     refreshOptions(picker, searchInput);
   });

@@ -17,7 +17,7 @@ function requestConfirmation(button) {
 
 function copyAdjacentText(button) {
   getSelection().selectAllChildren(button.previousElementSibling);
-  // navigator.clipboard does not exist on plain http, which a phone uses in development.
+  // navigator.clipboard does not exist on plain http, which a device uses in development.
   if (!document.execCommand('copy')) return;
   getSelection().removeAllRanges();
   for (const otherButton of document.querySelectorAll('[data-copy]')) {

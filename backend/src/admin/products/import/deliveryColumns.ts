@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { DeliveryField, DeliveryValues } from '../../../services/deliveryImport.service.ts';
-import { splitSearchWords } from '../../../utils/searchText.ts';
+import { getSearchKey } from '../../../utils/searchText.ts';
 import { priceMinorSchema } from '../../../validators/product.validator.ts';
 import { staffProductShape } from '../../../validators/productStaff.validator.ts';
 import { createIntegerField, createMoneyField, createOptionalField } from '../../forms/fields.ts';
@@ -60,19 +60,15 @@ export const DELIVERY_COLUMNS: Record<DeliveryField, DeliveryColumn> = {
 
 export const DELIVERY_FIELDS = Object.keys(DELIVERY_COLUMNS) as DeliveryField[];
 
-function getHeadingKey(heading: string): string {
-  return splitSearchWords(heading).join('');
-}
-
 const FIELDS_BY_HEADING_KEY = new Map(
   DELIVERY_FIELDS.flatMap((field) => {
     const { heading, aliases } = DELIVERY_COLUMNS[field];
-    return [heading, ...aliases].map((name) => [getHeadingKey(name), field] as const);
+    return [heading, ...aliases].map((name) => [getSearchKey(name), field] as const);
   }),
 );
 
 export function findDeliveryField(heading: string): DeliveryField | undefined {
-  return FIELDS_BY_HEADING_KEY.get(getHeadingKey(heading));
+  return FIELDS_BY_HEADING_KEY.get(getSearchKey(heading));
 }
 
 const DECIMAL_COMMA_PATTERN = /^(\d+|\d{1,3}(\.\d{3})+),\d\d?$/;

@@ -12,7 +12,7 @@ import {
 } from './deliveryColumns.ts';
 import { readDeliveryTable, rejectDeliveryFile, type TableRow } from './deliveryTable.ts';
 
-export interface DeliveryFile extends ParsedDelivery {
+interface DeliveryFile extends ParsedDelivery {
   ignoredHeadings: string[];
   /** Returns the text of the cell that `error` refers to, or of its whole row. */
   getErrorValue: (error: RowError) => string;

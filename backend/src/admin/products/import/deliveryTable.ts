@@ -20,7 +20,7 @@ export interface TableRow {
   cells: string[];
 }
 
-export interface DeliveryTable {
+interface DeliveryTable {
   header: TableRow;
   rows: TableRow[];
 }
@@ -65,7 +65,9 @@ function normalizeCell(cell: string): string {
 /** Returns the first of `candidates` that has the most known headings. */
 function selectHeader<Row extends { cells: string[] }>(candidates: Row[]): Row {
   const headingCounts = candidates.map(({ cells }) => cells.filter(findDeliveryField).length);
-  return candidates[headingCounts.indexOf(Math.max(1, ...headingCounts))] ?? rejectMissingHeader();
+  const maxHeadingCount = Math.max(0, ...headingCounts);
+  if (maxHeadingCount === 0) rejectMissingHeader();
+  return candidates[headingCounts.indexOf(maxHeadingCount)]!;
 }
 
 /** Quoting is off here, because a quoted cell is a syntax error under the wrong delimiter. */

@@ -86,8 +86,11 @@ export function handlePreviewImport(request: AdminRequest, response: AdminRespon
   }
 }
 
-export function handleConfirmImport(request: AdminRequest, response: AdminResponse): Promise<void> {
-  return submitForm(request, response, {
+export function handleConfirmImport(
+  _request: AdminRequest,
+  response: AdminResponse,
+): Promise<void> {
+  return submitForm(response, {
     schema: confirmationFormSchema,
     save: ({ fileName, fileContent }) => {
       const plan = importDelivery(response.locals.context, parseDeliveryFile(fileContent));

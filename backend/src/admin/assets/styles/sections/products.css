@@ -51,7 +51,7 @@
   }
 }
 
-/* Status, stock and price share one line, so that a phone shows more rows. */
+/* Status, stock and price share one line, so that a narrow viewport shows more rows. */
 @media (max-width: 720px) {
   .product-table .table tr {
     grid-template-columns: 1fr auto auto;
