@@ -2,7 +2,7 @@ import { renderAccount } from '@/test/support/renderAccount';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setDeviceTime } from '@/test/support/deviceClock';
 import { SERVER_FAILURE } from '@/test/support/fakeShopServer';
-import { pressButton } from '@/test/support/renderShop';
+import { pressButton } from '@/test/support/pressButton';
 import { buildCustomer } from '@/test/support/session';
 import { buildBasket, buildOrder, buildPage, buildPrize } from '@/test/support/shopFactories';
 

@@ -1,9 +1,10 @@
-import { pressButton, renderShop } from '@/test/support/renderShop';
+import { renderShop } from '@/test/support/renderShop';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectHasPendingEdits } from '@/store/shop/basketEditsSlice';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { UNAUTHENTICATED } from '@/test/support/fakeShopServer';
+import { pressButton } from '@/test/support/pressButton';
 import {
   buildBasket,
   buildOneLineBasket,

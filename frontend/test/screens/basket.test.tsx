@@ -1,7 +1,9 @@
-import { pressButton, renderShop, restartOffline } from '@/test/support/renderShop';
+import { renderShop } from '@/test/support/renderShop';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { SERVER_FAILURE } from '@/test/support/fakeShopServer';
+import { pressButton } from '@/test/support/pressButton';
+import { restartOffline } from '@/test/support/renderApp';
 import {
   buildBasket,
   buildOneLineBasket,

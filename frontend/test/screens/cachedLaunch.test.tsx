@@ -1,4 +1,4 @@
-import { renderApp } from '@/test/support/renderApp';
+import { restartApp } from '@/test/support/renderApp';
 import { screen } from '@testing-library/react-native';
 import { readLaunchCrystals } from '@/test/support/launchCatalogue';
 import { renderGuide } from '@/test/support/renderGuide';
@@ -7,11 +7,10 @@ import { renderGuide } from '@/test/support/renderGuide';
 const UNRESPONSIVE_HANDLERS = new Proxy({}, { get: () => () => new Promise(() => undefined) });
 
 it('launches to a screenful of the cached guide without any response', async () => {
-  const { fakeApi, services } = await renderGuide(readLaunchCrystals());
-  await screen.unmountAsync();
-  fakeApi.handlers = UNRESPONSIVE_HANDLERS;
+  const app = await renderGuide(readLaunchCrystals());
+  app.fakeApi.handlers = UNRESPONSIVE_HANDLERS;
 
-  await renderApp(services);
+  await restartApp(app);
 
   const rowCount = screen.getAllByRole('link').length;
   expect(rowCount).toBeGreaterThan(5);

@@ -1,9 +1,10 @@
-import { pressButton, renderShop } from '@/test/support/renderShop';
+import { renderShop } from '@/test/support/renderShop';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { appBackgrounded, appForegrounded } from '@/store/lifecycleSlice';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { UNAUTHENTICATED } from '@/test/support/fakeShopServer';
+import { pressButton } from '@/test/support/pressButton';
 import { buildBasket, buildOneLineBasket, buildOrder } from '@/test/support/shopFactories';
 import { submitSignInForm } from '@/test/support/signInForm';
 

@@ -1,6 +1,7 @@
-import { renderApp } from '@/test/support/renderApp';
+import { renderApp, restartApp } from '@/test/support/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCrystal, buildCrystalPhoto } from '@/test/support/crystalFactory';
+import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse, startFakeApiServer } from '@/test/support/fakeApiServer';
 import { createCatalogueHandler } from '@/test/support/fakeCatalogue';
 import { renderGuide } from '@/test/support/renderGuide';
@@ -8,10 +9,6 @@ import { createTestServices } from '@/test/support/testServices';
 
 const AMETHYST = buildCrystal({ name: 'Amethyst' });
 const SERVER_ERROR = new FakeResponse(503, { code: 'UNAVAILABLE', message: 'Back in a moment.' });
-
-function createPendingResponse() {
-  return new Promise(() => undefined);
-}
 
 describe('first launch', () => {
   async function launchOffline() {
@@ -24,7 +21,7 @@ describe('first launch', () => {
   }
 
   it('shows a skeleton during the download', async () => {
-    const fakeApi = await startFakeApiServer({ 'GET /crystals': createPendingResponse });
+    const fakeApi = await startFakeApiServer({ 'GET /crystals': createDeferredHandler() });
 
     await renderApp(await createTestServices(fakeApi));
 
@@ -60,11 +57,10 @@ describe('first launch', () => {
 });
 
 it('shows the cached catalogue before the server responds', async () => {
-  const { fakeApi, services } = await renderGuide([AMETHYST]);
-  await screen.unmountAsync();
-  fakeApi.handlers['GET /crystals'] = createPendingResponse;
+  const app = await renderGuide([AMETHYST]);
+  app.fakeApi.handlers['GET /crystals'] = createDeferredHandler();
 
-  await renderApp(services);
+  await restartApp(app);
 
   expect(screen.getByText('Amethyst')).toBeOnTheScreen();
   expect(screen.queryByText("You're offline")).not.toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { appForegrounded } from '@/store/lifecycleSlice';
 import { setDeviceTime } from '../support/deviceClock';
 import { buildLiveSession, createTimestamp } from '../support/liveFactories';
-import { renderApp } from '../support/renderApp';
+import { restartOffline } from '../support/renderApp';
 import { renderLiveApp } from '../support/renderLive';
 
 // The device's clock reads 12:00, and by default the session starts at 19:00.
@@ -34,12 +34,10 @@ it('corrects for a device clock that is an hour slow', async () => {
 });
 
 it('keeps the corrected countdown, with the banner, after an offline restart', async () => {
-  const { services, fakeApi } = await renderLiveApp({ serverTime: createTimestamp('13:00') });
-  await screen.findByText(/No replays yet/);
-  await screen.unmountAsync();
-  fakeApi.isReachable = false;
+  const app = await renderLiveApp({ serverTime: createTimestamp('13:00') });
+  await expectCountdown('0:06:00:00');
 
-  await renderApp(services, { location: '/live' });
+  await restartOffline(app, '/live');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   await expectCountdown('0:06:00:00');

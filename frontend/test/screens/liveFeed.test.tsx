@@ -44,7 +44,7 @@ it('keeps the countdown when only the featured products fail to load', async () 
   await renderApp(services, { location: '/live' });
 
   expect(await screen.findByText('We couldn’t load the featured pieces.')).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(await screen.findByRole('timer')).toBeOnTheScreen();
 });
 
 it('offers a reminder when no session is scheduled', async () => {

@@ -4,7 +4,7 @@ import { transferChanged } from '@/store/collection/backupSlice';
 import { selectSettings } from '@/store/settingsSlice';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { SERVER_FAILURE } from '@/test/support/fakeShopServer';
-import { pressButton } from '@/test/support/renderShop';
+import { pressButton } from '@/test/support/pressButton';
 
 const DELETE_DATA = 'DELETE /me/data';
 

@@ -1,6 +1,7 @@
-import { pressButton, renderShop } from '@/test/support/renderShop';
+import { renderShop } from '@/test/support/renderShop';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBasket, buildOneLineBasket, buildProduct } from '@/test/support/shopFactories';
+import { pressButton } from '@/test/support/pressButton';
 
 function renderProduct(fields) {
   const product = buildProduct(fields);

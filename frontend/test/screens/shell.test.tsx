@@ -1,4 +1,4 @@
-import { renderApp } from '@/test/support/renderApp';
+import { renderApp, restartApp } from '@/test/support/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { catalogueLoaded } from '@/store/guide/catalogueSlice';
@@ -17,11 +17,11 @@ it.each([
   ['No', false],
 ])('remembers the consent answer %s after a restart', async (answer, expectedOptIn) => {
   const services = await createTestServices(await startFakeApiServer());
-  await renderApp(services, { settings: {} });
+  const firstStore = await renderApp(services, { settings: {} });
 
   fireEvent.press(await screen.findByRole('button', { name: answer }));
-  screen.unmount();
-  const store = await renderApp(services, { settings: {} });
+
+  const store = await restartApp({ services, store: firstStore }, { settings: {} });
 
   expect(selectSettings(store.getState()).analyticsOptIn).toBe(expectedOptIn);
 });

@@ -1,8 +1,10 @@
-import { pressButton, renderShop, restartOffline } from '@/test/support/renderShop';
+import { renderShop } from '@/test/support/renderShop';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/store/account/sessionThunks';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { SERVER_FAILURE } from '@/test/support/fakeShopServer';
+import { pressButton } from '@/test/support/pressButton';
+import { restartOffline } from '@/test/support/renderApp';
 import { buildBasket, buildPage, buildProduct } from '@/test/support/shopFactories';
 
 const CLUSTER = buildProduct({ title: 'Amethyst cluster' });

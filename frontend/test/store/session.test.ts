@@ -5,11 +5,11 @@ import { updateSettings } from '@/store/settingsSlice';
 import { loadStoredState } from '@/store/startup';
 import { trackUsageEvent } from '@/store/usageEvents';
 import { FakeResponse, startFakeApiServer } from '@/test/support/fakeApiServer';
+import { UNAUTHENTICATED } from '@/test/support/fakeShopServer';
 import { buildCustomer, buildSignInResponse, storeSession } from '@/test/support/session';
 import { createTestServices } from '@/test/support/testServices';
 import { createTestStore } from '@/test/support/testStore';
 
-const UNAUTHENTICATED = new FakeResponse(401, { code: 'UNAUTHENTICATED', message: 'Sign in' });
 const ROTATED_TOKENS = { accessToken: 'rotated-access', refreshToken: 'rotated-refresh' };
 
 /** Starts a signed-in store whose access token the server refuses until it is rotated. */

@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { signIn, signOut } from '@/store/account/sessionThunks';
 import { drawDailyCard, saveDrawAnswer } from '@/store/games/drawThunks';
 import { selectDrawByDate, selectDraws } from '@/store/games/journalSlice';
@@ -9,23 +8,6 @@ import { TEST_PASSWORD } from '../../../backend/dev/testLogins';
 import { stopStore } from './stopStore';
 import { createTestServices } from './testServices';
 import { createTestStore } from './testStore';
-
-export function waitUntil(assertion) {
-  return waitFor(assertion, { timeout: 20_000 });
-}
-
-/** Makes every later write to `table` fail as it does on a full device. */
-export async function failWritesTo(services, table) {
-  const connection = await services.openSqlConnection();
-  const { runAsync } = connection;
-  return jest
-    .spyOn(connection, 'runAsync')
-    .mockImplementation((sql, params) =>
-      sql.includes(table)
-        ? Promise.reject(new Error('database or disk is full'))
-        : runAsync(sql, params),
-    );
-}
 
 async function launchDevice(services) {
   const store = createTestStore(services);

@@ -1,5 +1,4 @@
 import { renderApp } from './renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { writeDraw } from '@/database/dailyDrawRepository';
 import { createDatabase } from '@/database/Database';
 import { setDeviceTime } from './deviceClock';
@@ -26,8 +25,4 @@ export async function renderGames(
     settings: { analyticsOptIn: false, ...settings },
   });
   return { fakeApi, services, store };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

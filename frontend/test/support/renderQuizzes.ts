@@ -1,6 +1,7 @@
-import { pressButton, renderGames } from './renderGames';
+import { renderGames } from './renderGames';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAttemptResult, buildQuizList, PRIZE_ATTEMPT_ROUTE } from './socialFactories';
+import { pressButton } from './pressButton';
 
 /** Accepts renderGames's options. */
 export function renderQuizzes(location, { handlers, ...options } = {}) {

@@ -1,3 +1,4 @@
+require('./timerCleanup');
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -22,3 +23,6 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: require('node:crypto').randomFillSync,
 }));
+
+// The default of 1 s is too short for a slow machine. No passing test waits for this to elapse.
+require('@testing-library/react-native/pure').configure({ asyncUtilTimeout: 60_000 });

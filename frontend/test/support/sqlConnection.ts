@@ -34,3 +34,13 @@ export async function createSqlConnection() {
     withTransactionAsync: (task) => mutex.runExclusive(() => runTransaction(task)),
   };
 }
+
+/** Makes later writes fail as they do on a full device: all of them, or those to `tableName`. */
+export async function failDatabaseWrites(services, tableName = '') {
+  const connection = await services.openSqlConnection();
+  const { runAsync } = connection;
+  connection.runAsync = (sql, params) =>
+    sql.includes(tableName)
+      ? Promise.reject(new Error('database or disk is full'))
+      : runAsync(sql, params);
+}

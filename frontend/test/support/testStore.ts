@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { baseApi } from '@/api/baseApi';
 import { createStore } from '@/store/createStore';
 import { registerCleanup } from './cleanup';
@@ -16,8 +17,20 @@ function disposeStore(store) {
   store.dispatch(baseApi.util.resetApiState());
 }
 
+/**
+ * Loading a route can block the event loop for many seconds. That would time out a request in
+ * flight, or send the next one on a connection that the server has closed.
+ */
+function configureHttpClient(store) {
+  store.dispatch((_dispatch, _getState, { httpClient }) => {
+    httpClient.defaults.timeout = 0;
+    httpClient.defaults.httpAgent = new Agent({ keepAlive: false });
+  });
+}
+
 export function createTestStore(services) {
   const store = createStore(services);
+  configureHttpClient(store);
   registerCleanup(() => disposeStore(store));
   return store;
 }

@@ -1,12 +1,9 @@
-import {
-  createBackupHandlers,
-  pressButton,
-  renderCollection,
-} from '@/test/support/collection/renderCollection';
+import { createBackupHandlers, renderCollection } from '@/test/support/collection/renderCollection';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { buildCollectionItem, getPhotoIds } from '@/test/support/collection/collectionFactory';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
+import { pressButton } from '@/test/support/pressButton';
 import { buildCustomer, buildSignInResponse } from '@/test/support/session';
 import { submitSignInForm } from '@/test/support/signInForm';
 

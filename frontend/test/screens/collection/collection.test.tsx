@@ -1,10 +1,8 @@
-import {
-  failDatabaseWrites,
-  pressButton,
-  renderCollection,
-} from '@/test/support/collection/renderCollection';
+import { renderCollection } from '@/test/support/collection/renderCollection';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCrystal } from '@/test/support/crystalFactory';
+import { pressButton } from '@/test/support/pressButton';
+import { failDatabaseWrites } from '@/test/support/sqlConnection';
 
 function renderItems(items, options) {
   return renderCollection({

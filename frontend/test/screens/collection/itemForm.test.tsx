@@ -1,10 +1,8 @@
-import {
-  failDatabaseWrites,
-  pressButton,
-  renderCollection,
-} from '@/test/support/collection/renderCollection';
+import { renderCollection } from '@/test/support/collection/renderCollection';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pickDate } from '@/test/support/FakeDatePicker';
+import { pressButton } from '@/test/support/pressButton';
+import { failDatabaseWrites } from '@/test/support/sqlConnection';
 
 const DRAFT_NOTICE = 'We kept the entry you hadn’t saved.';
 

@@ -1,7 +1,8 @@
-import { pressButton, renderCollection } from '@/test/support/collection/renderCollection';
+import { renderCollection } from '@/test/support/collection/renderCollection';
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPhotoUri, getPhotoIds } from '@/test/support/collection/collectionFactory';
+import { pressButton } from '@/test/support/pressButton';
 
 function openForm() {
   return renderCollection({ location: '/collection/edit?customName=Geode' });

@@ -1,12 +1,9 @@
-import {
-  createBackupHandlers,
-  pressButton,
-  renderCollection,
-} from '@/test/support/collection/renderCollection';
+import { createBackupHandlers, renderCollection } from '@/test/support/collection/renderCollection';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { selectRestoreOffer } from '@/store/collection/backupSlice';
 import { buildCollectionItem } from '@/test/support/collection/collectionFactory';
+import { pressButton } from '@/test/support/pressButton';
 import { submitSignInForm } from '@/test/support/signInForm';
 
 const OFFER_MESSAGE = 'Your backup has 1 piece that this phone doesn’t have yet.';

@@ -1,6 +1,7 @@
-import { pressButton, renderCollection } from '@/test/support/collection/renderCollection';
+import { renderCollection } from '@/test/support/collection/renderCollection';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addToWishlist, setStockAlert } from '@/store/collection/wishlistThunks';
+import { pressButton } from '@/test/support/pressButton';
 import { buildPage, buildProduct } from '@/test/support/shopFactories';
 
 const location = '/collection?tab=wishlist';

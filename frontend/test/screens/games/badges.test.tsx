@@ -1,7 +1,8 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectUnseenBadges } from '@/store/games/badgeSlice';
 import { buildDraw, buildStreakDraws, TEST_TODAY } from '@/test/support/gamesFactory';
+import { pressButton } from '@/test/support/pressButton';
 import { openShareCard } from '@/test/support/shareCard';
 
 it('opens the criteria of a badge from the list', async () => {

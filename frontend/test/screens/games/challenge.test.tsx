@@ -1,4 +1,4 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { setDeviceTime } from '@/test/support/deviceClock';
@@ -8,9 +8,9 @@ import {
   TEST_TODAY,
   TEST_WEEK,
 } from '@/test/support/gamesFactory';
-import { renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/pressButton';
+import { restartOffline } from '@/test/support/renderApp';
 import { openShareCard } from '@/test/support/shareCard';
-import { stopStore } from '@/test/support/stopStore';
 
 const LOCATION = '/games/challenge';
 const DRAW_GOAL = { type: 'drawCards', targetCount: 3 };
@@ -35,13 +35,11 @@ function renderChallenge(goal, options) {
 }
 
 async function restartOfflineAt(isoTime) {
-  const { fakeApi, services, store } = await renderChallenge(DRAW_GOAL);
+  const app = await renderChallenge(DRAW_GOAL);
   await screen.findByText('Going green');
   await screen.unmountAsync();
-  await stopStore(store);
-  fakeApi.isReachable = false;
   setDeviceTime(isoTime);
-  await renderApp(services, { location: LOCATION });
+  await restartOffline(app, LOCATION);
   await screen.findByText("You're offline");
 }
 

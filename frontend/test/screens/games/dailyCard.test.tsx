@@ -1,13 +1,14 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { selectDailyQuestions, selectDraws } from '@/store/games/journalSlice';
 import { setDeviceTime } from '@/test/support/deviceClock';
 import { FakeResponse } from '@/test/support/fakeApiServer';
-import { failWritesTo } from '@/test/support/gamesDevice';
 import { buildDraw, buildStreakDraws, TEST_YESTERDAY } from '@/test/support/gamesFactory';
+import { pressButton } from '@/test/support/pressButton';
 import { openShareCard } from '@/test/support/shareCard';
+import { failDatabaseWrites } from '@/test/support/sqlConnection';
 
 const SERVER_ERROR = new FakeResponse(503, { code: 'UNAVAILABLE', message: 'Back in a moment.' });
 
@@ -52,7 +53,7 @@ describe('drawing', () => {
 
   it('leaves the card face down if it cannot be saved', async () => {
     const { services } = await renderDailyCard();
-    await failWritesTo(services, 'daily_draws');
+    await failDatabaseWrites(services, 'daily_draws');
 
     await pressButton('Draw my card');
 
@@ -101,7 +102,7 @@ describe('answering', () => {
 
   it('keeps typed text that could not be saved', async () => {
     const { services } = await typeAnswer('Worth keeping');
-    await failWritesTo(services, 'daily_draws');
+    await failDatabaseWrites(services, 'daily_draws');
     await pressButton('Save');
     await screen.findByText(/storage is full/);
 

@@ -1,7 +1,8 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { FakeResponse } from '@/test/support/fakeApiServer';
+import { pressButton } from '@/test/support/pressButton';
 import { buildCustomer } from '@/test/support/session';
 import { buildPage } from '@/test/support/shopFactories';
 import { buildFriend } from '@/test/support/socialFactories';

@@ -1,7 +1,8 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { screen } from '@testing-library/react-native';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { buildChallenge, buildDraw, TEST_WEEK } from '@/test/support/gamesFactory';
+import { pressButton } from '@/test/support/pressButton';
 
 describe('the Guide', () => {
   it('opens the hub from its header', async () => {

@@ -1,10 +1,9 @@
 import { renderGames } from '@/test/support/renderGames';
-import { cleanupAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { TEST_NOW, TEST_WEEK } from '@/test/support/gamesFactory';
-import { renderApp } from '@/test/support/renderApp';
+import { restartOffline } from '@/test/support/renderApp';
 import { openShareCard } from '@/test/support/shareCard';
 import { buildLeaderboardEntries } from '@/test/support/socialFactories';
-import { stopStore } from '@/test/support/stopStore';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
@@ -49,13 +48,10 @@ it('dates a closed week', async () => {
 });
 
 it('shows the cached ranks after an offline restart', async () => {
-  const { fakeApi, services, store } = await renderLeaderboard();
+  const app = await renderLeaderboard();
   await screen.findByText('This week');
-  await cleanupAsync();
-  await stopStore(store);
-  fakeApi.isReachable = false;
 
-  await renderApp(services, { location: '/games/leaderboard' });
+  await restartOffline(app, '/games/leaderboard');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('2nd, You, 30 points')).toBeOnTheScreen();

@@ -2,18 +2,17 @@ import { renderWithCatalogue } from '@/test/support/renderWithCatalogue';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { buildCrystal } from '@/test/support/crystalFactory';
+import { setDeviceTime } from '@/test/support/deviceClock';
 import { openShareCard } from '@/test/support/shareCard';
 
 async function renderCalendar({ now = new Date(2027, 0, 8, 9), crystals = [] } = {}) {
-  jest.useFakeTimers({ now, advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  setDeviceTime(now.toISOString());
   await renderWithCatalogue(crystals, { location: '/games/moon' });
   await screen.findByRole('heading', { name: 'Moon calendar' });
 }
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const getSelectedDay = () => screen.getByRole('radio', { checked: true });
-
-afterEach(() => jest.useRealTimers());
 
 it('opens on today', async () => {
   await renderCalendar({ now: new Date(2027, 0, 8, 9) });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { quizApi } from '@/api/quizApi';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { buildCrystal, buildCrystalPhoto } from '@/test/support/crystalFactory';
-import { pressButton } from '@/test/support/renderGames';
+import { pressButton } from '@/test/support/pressButton';
 import { openShareCard } from '@/test/support/shareCard';
 import { buildQuizList } from '@/test/support/socialFactories';
 

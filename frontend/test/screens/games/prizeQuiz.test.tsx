@@ -1,6 +1,5 @@
 import { finishPrizeQuiz, renderQuizzes, selectOption } from '@/test/support/renderQuizzes';
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '@/test/support/renderGames';
 import { buildPrize } from '@/test/support/shopFactories';
 import { buildShopSettings } from '@/test/support/shopSettingsFactory';
 import { submitSignInForm } from '@/test/support/signInForm';
@@ -13,6 +12,7 @@ import {
 } from '@/test/support/socialFactories';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { TEST_NOW, TEST_WEEK } from '@/test/support/gamesFactory';
+import { pressButton } from '@/test/support/pressButton';
 
 function renderListWithEntry(remainingAttemptCount) {
   const entry = { quizId: 'prize-1', bestAttempt: buildAttemptResult(), remainingAttemptCount };

@@ -5,6 +5,7 @@ import { ResultShareCard } from '@/components/games/share/ResultShareCard';
 import { ShareCardButton } from '@/components/games/share/ShareCardButton';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { PHOTO_LOAD_TIMEOUT_MS } from '@/hooks/useShareCardPhotos';
+import { registerCleanup } from '@/test/support/cleanup';
 import { buildCrystal, buildCrystalPhoto } from '@/test/support/crystalFactory';
 import { renderComponent } from '@/test/support/renderComponent';
 import {
@@ -70,7 +71,8 @@ describe('capture', () => {
   it.each([2, 2.625, 3])(
     'produces 1080 × 1350 pixels at a pixel ratio of %d',
     async (pixelRatio) => {
-      jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+      const pixelRatioSpy = jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+      registerCleanup(() => pixelRatioSpy.mockRestore());
       await openCard(buildResultCard());
       expect(getShareCard()).toHaveStyle({ width: 1080 / pixelRatio, height: 1350 / pixelRatio });
 
@@ -200,6 +202,7 @@ describe('appearance', () => {
     const lightTree = JSON.stringify(screen.toJSON());
 
     jest.mocked(useColorScheme).mockReturnValue('dark');
+    registerCleanup(() => jest.mocked(useColorScheme).mockReturnValue('light'));
     screen.rerender(buildCrystalCard(props));
 
     expect(JSON.stringify(screen.toJSON())).toBe(lightTree);

@@ -1,5 +1,5 @@
-import { renderApp } from '@/test/support/renderApp';
-import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { restartApp } from '@/test/support/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FOLKLORE_DISCLAIMER } from '@/constants/copy';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { pickDate } from '@/test/support/FakeDatePicker';
@@ -43,11 +43,10 @@ describe('without a birth date', () => {
   });
 
   it('keeps a picked date after a restart', async () => {
-    const { services } = await renderStarSign(null);
+    const app = await renderStarSign(null);
     await pickDate('Date of birth', new Date(1990, 6, 23));
 
-    await cleanupAsync();
-    await renderApp(services, { location });
+    await restartApp(app, { location });
 
     expect(await screen.findByText('23 July 1990')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
-import { pressButton, renderGames } from '@/test/support/renderGames';
+import { renderGames } from '@/test/support/renderGames';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { insertJournalAccount } from '@/database/journalAccountRepository';
 import { buildStreakDraws, TEST_TODAY, TEST_YESTERDAY } from '@/test/support/gamesFactory';
+import { pressButton } from '@/test/support/pressButton';
 import { buildOneLineBasket, buildPage, buildPrize } from '@/test/support/shopFactories';
 import { submitSignInForm } from '@/test/support/signInForm';
 

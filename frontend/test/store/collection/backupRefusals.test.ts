@@ -76,7 +76,7 @@ describe('when the account has 10,000 items', () => {
     await device.runBackup();
     const otherItems = Array.from({ length: 9999 }, () => buildCollectionItem());
     for (const items of splitIntoBatches(otherItems, 1000)) {
-      await device.httpClient.put('/backup/collection', { items, wishlist: [] }, { timeout: 0 });
+      await device.httpClient.put('/backup/collection', { items, wishlist: [] });
     }
     device.requestRoutes = [];
     return { device, existingId };

@@ -1,5 +1,6 @@
 import { failWithNetworkError, setUpBackupBackend } from '@/test/support/collection/backupBackend';
 import { getPhotoIds } from '@/test/support/collection/collectionFactory';
+import { setDeviceTime } from '@/test/support/deviceClock';
 
 const DOWNLOAD_ROUTE = 'GET /backup/photos/';
 
@@ -68,9 +69,11 @@ it('keeps a newer edit, and keeps it pending', async () => {
 });
 
 it('keeps an added photo when another device’s later edit wins', async () => {
+  setDeviceTime('2026-07-01T09:00:00Z');
   const { id, oldDevice, device } = await createBackup();
   await device.runRestore();
   await device.editItem(id, { addedPhotos: ['side'] });
+  setDeviceTime('2026-07-01T10:00:00Z');
   await oldDevice.editItem(id, { notes: 'Later edit' });
   await oldDevice.runBackup();
 

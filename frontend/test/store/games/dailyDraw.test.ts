@@ -1,9 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
 import { selectDailyQuestions } from '@/store/games/journalSlice';
 import { appForegrounded, connectionRestored } from '@/store/lifecycleSlice';
 import { buildCrystal } from '@/test/support/crystalFactory';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
-import { startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
+import { startGamesDevice } from '@/test/support/gamesDevice';
 
 const DATE = '2025-06-01';
 const crystals = Array.from({ length: 100 }, (_, index) =>
@@ -36,7 +37,7 @@ it('keeps a draw and its answer after a restart', async () => {
 });
 
 it('asks a downloaded question offline, although no game was opened before', async () => {
-  await waitUntil(() => expect(selectDailyQuestions(device.getState())).toHaveLength(1));
+  await waitFor(() => expect(selectDailyQuestions(device.getState())).toHaveLength(1));
   fakeApi.isReachable = false;
   const restartedDevice = await device.restartApp();
 
@@ -74,7 +75,7 @@ describe('for a customer', () => {
 
     device.dispatch(connectionRestored());
 
-    await waitUntil(() => expect(fakeApi.drawsByCustomerId.rowan).toMatchObject([{ date: DATE }]));
+    await waitFor(() => expect(fakeApi.drawsByCustomerId.rowan).toMatchObject([{ date: DATE }]));
   });
 
   it('sends an empty upload on foreground, which awards a deferred prize', async () => {
@@ -83,7 +84,7 @@ describe('for a customer', () => {
 
     device.dispatch(appForegrounded());
 
-    await waitUntil(() =>
+    await waitFor(() =>
       expect(fakeApi.getRequests('POST /daily-draws')).toMatchObject([{ body: { draws: [] } }]),
     );
   });

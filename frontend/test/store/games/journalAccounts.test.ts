@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
 import { selectOwnerId } from '@/store/account/sessionSlice';
 import { declineGuestDraws, importGuestDraws, saveDrawAnswer } from '@/store/games/drawThunks';
@@ -5,7 +6,7 @@ import { selectImportableDrawCount } from '@/store/games/journalSlice';
 import { createDeferredHandler } from '@/test/support/deferredHandler';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
-import { startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
+import { startGamesDevice } from '@/test/support/gamesDevice';
 import { buildDraw } from '@/test/support/gamesFactory';
 import { buildPage } from '@/test/support/shopFactories';
 
@@ -40,7 +41,7 @@ async function switchAccountDuringRequest(route, response) {
   fakeApi.handlers[route] = originalHandler;
   await device.signOut();
   const signInPromise = device.signIn('isla');
-  await waitUntil(() => expect(selectOwnerId(device.getState())).toBe('customer:isla'));
+  await waitFor(() => expect(selectOwnerId(device.getState())).toBe('customer:isla'));
   deferredHandler.sendResponse(response);
   await signInPromise;
 }

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
 import {
   selectJournalSyncError,
@@ -6,7 +7,7 @@ import {
 } from '@/store/games/journalSlice';
 import { startBackendProcess } from '@/test/support/backendProcess';
 import { setDeviceTime } from '@/test/support/deviceClock';
-import { startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
+import { startGamesDevice } from '@/test/support/gamesDevice';
 import { listDatesEndingOn } from '@/test/support/gamesFactory';
 import { formatLocalDate } from '@/utils/localDate';
 
@@ -152,7 +153,5 @@ it('erases the journal from both phones after “Delete my data”', async () =>
   await firstDevice.dispatch(deleteCustomerData());
   await secondDevice.syncJournal();
 
-  await waitUntil(() =>
-    expect([...listDates(firstDevice), ...listDates(secondDevice)]).toEqual([]),
-  );
+  await waitFor(() => expect([...listDates(firstDevice), ...listDates(secondDevice)]).toEqual([]));
 });

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { addToWishlist, removeFromWishlist } from '@/store/collection/wishlistThunks';
 import { selectCompletedChallenges } from '@/store/games/activitySlice';
 import { recordCrystalView, recordQuizResult } from '@/store/games/activityThunks';
@@ -6,7 +7,7 @@ import { markBadgesSeen } from '@/store/games/badgeThunks';
 import { connectionRestored } from '@/store/lifecycleSlice';
 import { setDeviceTime } from '@/test/support/deviceClock';
 import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
-import { startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
+import { startGamesDevice } from '@/test/support/gamesDevice';
 import { buildChallenge, TEST_NOW, TEST_TODAY } from '@/test/support/gamesFactory';
 
 const QUIZ_OUTCOME = { quizId: 'quiz-1', kind: 'photo', score: 6, total: 10 };
@@ -15,7 +16,7 @@ const getBadge = (device, badgeId) =>
   selectBadges(device.getState()).find(({ id }) => id === badgeId);
 const listUnseenBadgeIds = (device) => selectUnseenBadges(device.getState()).map(({ id }) => id);
 const waitForBadge = (device, badgeId) =>
-  waitUntil(() => expect(listUnseenBadgeIds(device)).toContain(badgeId));
+  waitFor(() => expect(listUnseenBadgeIds(device)).toContain(badgeId));
 
 async function startDevice(handlers) {
   setDeviceTime(TEST_NOW);
@@ -91,5 +92,5 @@ it('credits activity from before the challenge was downloaded', async () => {
   fakeApi.isReachable = true;
   device.dispatch(connectionRestored());
 
-  await waitUntil(() => expect(selectCompletedChallenges(device.getState())).toHaveLength(1));
+  await waitFor(() => expect(selectCompletedChallenges(device.getState())).toHaveLength(1));
 });

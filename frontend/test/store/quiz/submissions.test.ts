@@ -1,13 +1,15 @@
+import { waitFor } from '@testing-library/react-native';
 import { generatedApi } from '@/api/generated/endpoints';
 import { customerDataDeleted } from '@/store/account/accountActions';
 import { selectRecordedActivity } from '@/store/games/activitySlice';
 import { finishQuiz } from '@/store/quiz/quizThunks';
 import { selectSubmission, selectSubmissions } from '@/store/quiz/submissionSlice';
 import { sendSubmissions } from '@/store/quiz/submissionThunks';
+import { setDeviceTime } from '@/test/support/deviceClock';
 import { FakeResponse } from '@/test/support/fakeApiServer';
 import { startFakeGamesServer } from '@/test/support/fakeGamesServer';
-import { failWritesTo, startGamesDevice, waitUntil } from '@/test/support/gamesDevice';
-import { TEST_WEEK } from '@/test/support/gamesFactory';
+import { startGamesDevice } from '@/test/support/gamesDevice';
+import { TEST_NOW, TEST_WEEK } from '@/test/support/gamesFactory';
 import {
   buildAttemptResult,
   buildPracticeQuiz,
@@ -15,6 +17,7 @@ import {
   buildQuizList,
   PRIZE_ATTEMPT_ROUTE,
 } from '@/test/support/socialFactories';
+import { failDatabaseWrites } from '@/test/support/sqlConnection';
 
 let fakeApi;
 let device;
@@ -30,6 +33,7 @@ async function finishPrizeQuizOffline() {
 }
 
 beforeEach(async () => {
+  setDeviceTime(TEST_NOW);
   fakeApi = await startFakeGamesServer({
     handlers: { [PRIZE_ATTEMPT_ROUTE]: buildAttemptResult({ score: 1 }) },
   });
@@ -37,7 +41,7 @@ beforeEach(async () => {
 });
 
 it('downloads the quizzes before any quiz screen opens', async () => {
-  await waitUntil(() => expect(fakeApi.getRequests('GET /quizzes')).not.toHaveLength(0));
+  await waitFor(() => expect(fakeApi.getRequests('GET /quizzes')).not.toHaveLength(0));
 });
 
 it('downloads missing quizzes after a sign-in', async () => {
@@ -46,7 +50,7 @@ it('downloads missing quizzes after a sign-in', async () => {
   await device.signIn('rowan');
 
   const selectQuizQuery = generatedApi.endpoints.listQuizzes.select();
-  await waitUntil(() => expect(selectQuizQuery(device.getState()).data).toEqual(buildQuizList()));
+  await waitFor(() => expect(selectQuizQuery(device.getState()).data).toEqual(buildQuizList()));
 });
 
 describe('a guest’s prize answers', () => {
@@ -100,11 +104,11 @@ describe('a customer’s answers', () => {
 
     await device.restartApp();
 
-    await waitUntil(() => expect(listSentAnswers()).toEqual([[2, 3]]));
+    await waitFor(() => expect(listSentAnswers()).toEqual([[2, 3]]));
   });
 
   it('are sent when they cannot be stored', async () => {
-    await failWritesTo(device.services, 'quiz_submissions');
+    await failDatabaseWrites(device.services, 'quiz_submissions');
 
     await finishPrizeQuiz();
 

@@ -1,5 +1,5 @@
 import { renderApp } from '../renderApp';
-import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { selectCollectionItems } from '@/store/collection/collectionSlice';
 import { buildCrystal } from '../crystalFactory';
 import { startFakeApiServer } from '../fakeApiServer';
@@ -53,15 +53,4 @@ export async function renderCollection({
       store = await renderApp(services, { location: nextLocation });
     },
   };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-/** Makes every later database write fail, until the returned spy is restored. */
-export async function failDatabaseWrites(services) {
-  return jest
-    .spyOn(await services.openSqlConnection(), 'runAsync')
-    .mockRejectedValue(new Error('database or disk is full'));
 }
