@@ -7,7 +7,6 @@ import { convertToApiError } from '@/api/apiError';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -38,14 +37,9 @@ export function ReservationCodeForm(): ReactNode {
 
   return (
     <ScrollContent>
-      <HeroCard className="gap-1">
-        <Text variant="overline" color="accent">
-          Claimed in a live sale?
-        </Text>
-        <Text variant="row" color="onHero" className="pr-16">
-          The code we sent you puts it in your basket.
-        </Text>
-      </HeroCard>
+      <Text color="foregroundMuted">
+        Claimed a piece in a live sale’s chat? Enter the code we sent you to put it in your basket.
+      </Text>
       <ControlledTextField
         control={control}
         name="code"
@@ -59,7 +53,14 @@ export function ReservationCodeForm(): ReactNode {
         onSubmitEditing={() => submitForm()}
       />
       <Button label="Add my claim" isLoading={formState.isSubmitting} onPress={submitForm} />
-      <Notice message="You only need a code once. We’ll remember your chat name, so your next claims go straight to your basket." />
+      <HeroCard className="mt-2 gap-1">
+        <Text variant="overline" color="accent">
+          Just this once
+        </Text>
+        <Text variant="row" color="onHero" className="pr-16">
+          We’ll remember your chat name, so your next claims go straight to your basket.
+        </Text>
+      </HeroCard>
     </ScrollContent>
   );
 }
