@@ -54,7 +54,12 @@ export function CardFace({ date, crystal }: CardFaceProps): ReactNode {
         <Text variant="heading" color="onHero" className="text-center">
           {crystal?.name ?? MISSING_CRYSTAL_NAME}
         </Text>
-        <Text variant="caption" color="onHeroMuted" className="text-center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.6}
+          color="onHeroMuted"
+          className="text-center"
+        >
           {crystal ? formatCardCaption(crystal) : 'It isn’t in the guide at the moment.'}
         </Text>
       </View>

@@ -17,9 +17,9 @@ export function FinderNavigationBar({ onPreviousQuestion }: FinderNavigationBarP
   useAndroidBackButton(onPreviousQuestion);
 
   return (
-    <View className="flex-row items-center gap-2 px-gutter pb-3 pt-4">
+    <View className="flex-row items-center gap-3 px-gutter pb-3 pt-4">
       <IconButton icon={ChevronLeft} label="Back" onPress={onPreviousQuestion ?? leaveScreen} />
-      <Text role="heading" variant="section" className="flex-1 text-center">
+      <Text role="heading" variant="section" maxFontSizeMultiplier={1.4} className="flex-1">
         Find your crystal
       </Text>
       <IconButton icon={X} label="Close quiz" onPress={leaveScreen} />

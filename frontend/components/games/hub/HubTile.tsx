@@ -1,16 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
 import { StarField } from '@/components/games/artwork/StarField';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { EnamelArtwork } from '@/types/artwork';
-
-/** Above this font scale, a tile takes a whole row so that its title does not break mid-word. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 interface HubTileProps {
   title: string;
@@ -23,13 +21,13 @@ interface HubTileProps {
 
 export function HubTile({ title, status, href, artwork, children }: HubTileProps): ReactNode {
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card
       aria-label={`${title}. ${status}`}
       onPress={() => router.navigate(href)}
-      className={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-2/5'}
+      className={isTextLarge ? 'w-full' : 'grow basis-2/5'}
     >
       <View className="h-[88px]">
         <LinearGradient

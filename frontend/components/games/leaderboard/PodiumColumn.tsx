@@ -11,6 +11,7 @@ import { formatRank } from '@/utils/leaderboard';
 
 const FIRST_RANK_HEIGHT = 104;
 const HEIGHT_STEP = 20;
+const MAX_FONT_SCALE = 1.3;
 
 interface PodiumColumnProps {
   entry: LeaderboardEntry;
@@ -25,7 +26,13 @@ export function PodiumColumn({ entry, isOwnEntry }: PodiumColumnProps): ReactNod
     <View className="max-w-28 flex-1 items-center gap-1">
       {isLeader && <Icon icon={Crown} color="accent" fill="accent" />}
       <Avatar displayName={displayName} isHighlighted={isLeader} isLarge />
-      <Text variant="captionStrong" color="onHero" numberOfLines={1} className="max-w-full">
+      <Text
+        variant="captionStrong"
+        color="onHero"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={1}
+        className="max-w-full"
+      >
         {isOwnEntry ? 'You' : displayName}
       </Text>
       <View
@@ -41,6 +48,7 @@ export function PodiumColumn({ entry, isOwnEntry }: PodiumColumnProps): ReactNod
         <Text
           variant="caption"
           color={isLeader ? 'onAccent' : 'onHeroMuted'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="text-center"
         >
           {formatCount(points, 'point')}

@@ -33,7 +33,7 @@ export function MoonHero({ moonDay, today, onSelectDate }: MoonHeroProps): React
         <View className="aspect-square w-[46%] shrink">
           <MoonIllustration phaseFraction={moonDay.phaseFraction} />
         </View>
-        <View aria-live="polite" className="min-w-36 flex-1 gap-0.5">
+        <View aria-live="polite" className="min-w-36 flex-1 gap-0.5 pr-2">
           <Text variant="overline" color="accent" maxFontSizeMultiplier={1.4}>
             {isSameDay(moonDay.instant, today) ? 'Today' : formatShortWeekdayDate(moonDay.instant)}
           </Text>

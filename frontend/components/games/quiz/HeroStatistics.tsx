@@ -18,7 +18,7 @@ export function HeroStatistics({ statistics }: HeroStatisticsProps): ReactNode {
           aria-label={`${label}: ${value}`}
           className="flex-1 items-center rounded-control bg-white/10 p-2"
         >
-          <Text variant="section" color="onHero" hasTabularFigures>
+          <Text variant="section" color="onHero" hasTabularFigures className="text-center">
             {value}
           </Text>
           <Text variant="caption" color="onHeroMuted" className="text-center">

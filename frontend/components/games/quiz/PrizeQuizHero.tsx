@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PrizeQuiz, QuizEntry, ShopWeek } from '@/api/generated/endpoints';
@@ -7,6 +8,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { selectSubmissionOutcome } from '@/store/quiz/submissionSlice';
 import { formatClosingTime, formatScore } from '@/utils/quiz';
 import { HeroStatistics } from './HeroStatistics';
@@ -21,13 +23,14 @@ interface PrizeQuizHeroProps {
 }
 
 export function PrizeQuizHero({ quiz, week, entry }: PrizeQuizHeroProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const outcome = useAppSelector((state) => selectSubmissionOutcome(state, quiz.id));
   const { title, description, prizeProduct } = quiz;
 
   return (
     <HeroCard hasMotif={false} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
+      <View className={clsx('gap-3', isTextLarge ? 'flex-col-reverse' : 'flex-row items-center')}>
+        <View className={clsx('gap-1', !isTextLarge && 'flex-1')}>
           <Text variant="overline" color="accent">
             {title}
           </Text>
