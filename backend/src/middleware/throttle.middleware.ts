@@ -26,6 +26,11 @@ export function createFailureThrottle(
   });
 }
 
+/** Throttles a signed-in customer's guesses at a short code. */
+export function createCodeThrottle(): RequestHandler {
+  return createFailureThrottle(10, (_request, response) => response.locals.customerId);
+}
+
 function getAddressKey(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }

@@ -9,7 +9,7 @@ import {
   handleSendFriendRequest,
   handleUnblockCustomer,
 } from '../controllers/friend.controller.ts';
-import { createFailureThrottle } from '../middleware/throttle.middleware.ts';
+import { createCodeThrottle } from '../middleware/throttle.middleware.ts';
 import { idParamsSchema } from '../validators/common.validator.ts';
 import { pageQuerySchema } from '../validators/cursor.validator.ts';
 import {
@@ -20,8 +20,6 @@ import {
 } from '../validators/friend.validator.ts';
 import { leaderboardSchema } from '../validators/leaderboard.validator.ts';
 import { defineRoute } from './defineRoute.ts';
-
-const MAX_FAILED_REQUEST_COUNT = 10;
 
 export const friendRoutes = [
   defineRoute({
@@ -39,12 +37,7 @@ export const friendRoutes = [
     operationId: 'sendFriendRequest',
     summary: 'Sends a request to the owner of an invite code, or accepts theirs.',
     access: 'customer',
-    createMiddleware: () => [
-      createFailureThrottle(
-        MAX_FAILED_REQUEST_COUNT,
-        (_request, response) => response.locals.customerId,
-      ),
-    ],
+    createMiddleware: () => [createCodeThrottle()],
     body: friendRequestBodySchema,
     response: friendSchema,
     controller: handleSendFriendRequest,

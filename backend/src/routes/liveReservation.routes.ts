@@ -2,12 +2,10 @@ import {
   handleListLiveBaskets,
   handleRedeemLiveReservationCode,
 } from '../controllers/liveReservation.controller.ts';
-import { createFailureThrottle } from '../middleware/throttle.middleware.ts';
+import { createCodeThrottle } from '../middleware/throttle.middleware.ts';
 import { createListSchema } from '../validators/common.validator.ts';
 import { codeRedemptionSchema, liveBasketSchema } from '../validators/liveReservation.validator.ts';
 import { defineRoute } from './defineRoute.ts';
-
-const MAX_CODE_FAILURE_COUNT = 10;
 
 export const liveReservationRoutes = [
   defineRoute({
@@ -25,12 +23,7 @@ export const liveReservationRoutes = [
     operationId: 'redeemLiveReservationCode',
     summary: 'Redeems the code of a live reservation, and returns the live baskets.',
     access: 'customer',
-    createMiddleware: () => [
-      createFailureThrottle(
-        MAX_CODE_FAILURE_COUNT,
-        (_request, response) => response.locals.customerId,
-      ),
-    ],
+    createMiddleware: () => [createCodeThrottle()],
     body: codeRedemptionSchema,
     response: createListSchema(liveBasketSchema),
     controller: handleRedeemLiveReservationCode,
