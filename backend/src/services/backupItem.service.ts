@@ -7,6 +7,7 @@ import { ApiError } from '../utils/ApiError.ts';
 import { assertWithinBackupLimit } from '../utils/backupLimit.ts';
 import { mergeItems, recordItemChange } from '../utils/backupMerge.ts';
 import { createPageLimit, slicePage } from '../utils/pagination.ts';
+import { createRowPlaceholders } from '../utils/placeholders.ts';
 import {
   MAX_PHOTO_RECORD_COUNT,
   type BackupItem,
@@ -34,6 +35,15 @@ const getItemQuery = memoizeByDatabase((database) =>
     )
     .prepare(),
 );
+
+const getUpsertStatement = memoizeByDatabase((database) => {
+  const row = createRowPlaceholders(backupItems);
+  return database
+    .insert(backupItems)
+    .values(row)
+    .onConflictDoUpdate({ target: [customerIdColumn, backupItems.id], set: row })
+    .prepare();
+});
 
 /** Refuses input whose `photoHistory` would silently override its `photoIds`. */
 function normalizeItem(input: BackupItemInput): BackupItem {
@@ -63,11 +73,7 @@ function saveItem(context: AppContext, customerId: string, input: BackupItemInpu
     'photos of one piece, past and present',
   );
   updatePhotoReferences(context, customerId, storedItem?.photoIds ?? [], item.photoIds);
-  context.database
-    .insert(backupItems)
-    .values({ ...item, customerId })
-    .onConflictDoUpdate({ target: [customerIdColumn, backupItems.id], set: item })
-    .run();
+  getUpsertStatement(context.database).run({ ...item, customerId });
   return item;
 }
 

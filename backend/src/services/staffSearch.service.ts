@@ -1,15 +1,11 @@
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { memoizeByDatabase, type Database } from '../config/database.ts';
-import { getSearchKey, splitSearchWords } from '../utils/searchText.ts';
-
-function joinSearchText(...values: unknown[]): string {
-  return values.map((value) => getSearchKey(String(value ?? ''))).join(' ');
-}
+import { getRowSearchKeys, splitSearchWords } from '../utils/searchText.ts';
 
 // SQLite's own LIKE and lower() fold only ASCII.
 const registerSearchFunction = memoizeByDatabase(({ $client }) =>
-  $client.function('search_text', { varargs: true, deterministic: true }, joinSearchText),
+  $client.function('search_text', { deterministic: true }, getRowSearchKeys),
 );
 
 /**
@@ -23,7 +19,7 @@ export function createSearchCondition(
 ): SQL | undefined {
   if (!search) return undefined;
   registerSearchFunction(database);
-  const searchText = sql`search_text(${sql.join(columns, sql`, `)})`;
+  const searchText = sql`search_text(concat_ws(char(9), ${sql.join(columns, sql`, `)}))`;
   const conditions = splitSearchWords(search).map((word) => sql`instr(${searchText}, ${word}) > 0`);
   return and(...conditions) ?? sql`false`;
 }
