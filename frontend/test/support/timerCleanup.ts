@@ -1,4 +1,4 @@
-const timers = require('node:timers');
+import timers from 'node:timers';
 
 // A timer outlives its test file, and its error fails whichever file the worker runs next.
 // react-native-actions-sheet, for one, does not cancel its closing timer on unmount.
