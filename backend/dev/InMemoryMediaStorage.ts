@@ -1,4 +1,4 @@
-import type { MediaStorage } from '../src/services/mediaStorage.service.ts';
+import type { MediaStorage } from '../src/services/media/mediaStorage.service.ts';
 
 export class InMemoryMediaStorage implements MediaStorage {
   readonly filesByKey = new Map<string, Buffer>();

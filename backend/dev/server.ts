@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { createAppContext } from '../src/config/context.ts';
 import { runServer } from '../src/lifecycle.ts';
-import { listCrystalPhotos } from '../src/services/crystalPhoto.service.ts';
+import { listCrystalPhotos } from '../src/services/guide/crystalPhoto.service.ts';
 import { loadLaunchContent } from '../src/services/launchContent.service.ts';
 import { createDevEnvironment } from './environment.ts';
 import { seedSampleData } from './sampleData/seedSampleData.ts';

@@ -1,5 +1,5 @@
 import type { AppContext } from '../src/config/context.ts';
-import { createStaffAccount, findStaffByEmail } from '../src/services/staff.service.ts';
+import { createStaffAccount, findStaffByEmail } from '../src/services/staff/staff.service.ts';
 import { TEST_STAFF } from './testStaff.ts';
 
 /** Creates the test staff account unless it exists. */

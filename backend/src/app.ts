@@ -9,7 +9,7 @@ import { dataSecurityHeaders } from './middleware/securityHeaders.middleware.ts'
 import { createApiRouter } from './routes/apiRouter.ts';
 import { API_BASE_PATH } from './routes/apiRoutes.ts';
 import { createMediaRouter } from './routes/mediaRouter.ts';
-import { MEDIA_BASE_PATH } from './services/publicImage.service.ts';
+import { MEDIA_BASE_PATH } from './services/media/publicImage.service.ts';
 
 export function createApp(context: AppContext): Express {
   const app = express();

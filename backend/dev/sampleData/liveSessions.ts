@@ -5,9 +5,12 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subHours } from 'date-fns/subHours';
 import type { AppContext } from '../../src/config/context.ts';
-import { updateLiveReservation } from '../../src/services/liveReservation.service.ts';
-import { recordLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
-import { endLiveSession, scheduleLiveSession } from '../../src/services/liveSession.service.ts';
+import { updateLiveReservation } from '../../src/services/live/liveReservation.service.ts';
+import { recordLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
+import {
+  endLiveSession,
+  scheduleLiveSession,
+} from '../../src/services/live/liveSession.service.ts';
 import { IN_SHOP_TIME_ZONE } from '../../src/utils/shopTime.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE } from '../testLogins.ts';
 import { createPastContext } from './pastContext.ts';

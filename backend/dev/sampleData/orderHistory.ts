@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import type { AppContext } from '../../src/config/context.ts';
-import { addBasketLine, setBasketPoints } from '../../src/services/basketUpdate.service.ts';
-import { startCheckout } from '../../src/services/checkout.service.ts';
-import { requireOrder } from '../../src/services/order.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { importOrder } from '../../src/services/orderImport.service.ts';
-import { appendPointsEntry } from '../../src/services/points.service.ts';
+import { addBasketLine, setBasketPoints } from '../../src/services/basket/basketUpdate.service.ts';
+import { startCheckout } from '../../src/services/basket/checkout.service.ts';
+import { requireOrder } from '../../src/services/orders/order.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { importOrder } from '../../src/services/orders/orderImport.service.ts';
+import { appendPointsEntry } from '../../src/services/basket/points.service.ts';
 import type { NewBasketLine } from '../../src/validators/basket.validator.ts';
 import { TEST_CUSTOMERS } from '../testLogins.ts';
 import { calculateEarnedPoints } from '../website/pricing.ts';

@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { subSeconds } from 'date-fns/subSeconds';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { AppContext } from '../../src/config/context.ts';
-import { upsertProduct } from '../../src/services/product.service.ts';
+import { upsertProduct } from '../../src/services/products/product.service.ts';
 import { COLLECTOR_PRODUCTS } from './deliveries/collectors.ts';
 import { INDIA_PRODUCTS } from './deliveries/india.ts';
 import { MADAGASCAR_PRODUCTS } from './deliveries/madagascar.ts';

@@ -1,5 +1,5 @@
 import type { AppContext } from '../../src/config/context.ts';
-import { upsertCustomer } from '../../src/services/websiteCustomer.service.ts';
+import { upsertCustomer } from '../../src/services/website/websiteCustomer.service.ts';
 import type { WebsiteCustomer } from '../../src/validators/customer.validator.ts';
 
 /** Creates a customer who cannot sign in. */

@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import type { AppContext } from '../config/context.ts';
-import type { Staff } from '../services/staffSession.service.ts';
+import type { Staff } from '../services/staff/staffSession.service.ts';
 
 /** `AdminRequest<'id'>` is a request to a route that has an `:id` parameter. */
 export type AdminRequest<ParameterName extends string = never> = Request<

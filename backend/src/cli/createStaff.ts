@@ -4,8 +4,8 @@ import {
   createStaffAccount,
   findStaffByEmail,
   replaceStaffPassword,
-} from '../services/staff.service.ts';
-import type { StaffContext } from '../services/staffSession.service.ts';
+} from '../services/staff/staff.service.ts';
+import type { StaffContext } from '../services/staff/staffSession.service.ts';
 import { hashPassword } from '../utils/password.ts';
 import { staffEmailSchema, staffNameSchema } from '../validators/staff.validator.ts';
 import { resolveDataDirectory } from './dataDirectory.ts';

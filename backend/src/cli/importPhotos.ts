@@ -6,10 +6,10 @@ import {
   photoImportEnvironmentSchema,
   type PhotoImportEnvironment,
 } from '../config/photoImportEnvironment.ts';
-import { CommonsError, createCommonsClient } from '../services/commonsClient.service.ts';
-import { importCommonsPhotos } from '../services/commonsPhotoImport.service.ts';
-import { loadCrystalContent, readCrystalFiles } from '../services/crystalContent.service.ts';
-import { readPhotoManifest } from '../services/photoManifest.service.ts';
+import { CommonsError, createCommonsClient } from '../services/guide/commonsClient.service.ts';
+import { importCommonsPhotos } from '../services/guide/commonsPhotoImport.service.ts';
+import { loadCrystalContent, readCrystalFiles } from '../services/guide/crystalContent.service.ts';
+import { readPhotoManifest } from '../services/guide/photoManifest.service.ts';
 import { createProgressReporter, formatImportSummary } from './photoImportOutput.ts';
 
 /** Resolves to the process exit code. */

@@ -1,5 +1,5 @@
 import { Presets, SingleBar } from 'cli-progress';
-import type { PhotoImportResult } from '../services/commonsPhotoImport.service.ts';
+import type { PhotoImportResult } from '../services/guide/commonsPhotoImport.service.ts';
 
 interface ProgressReporter {
   reportProgress: (completedCount: number, totalCount: number) => void;

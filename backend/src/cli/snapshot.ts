@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { openReadOnlyDatabase } from '../config/database.ts';
 import { getDatabasePath, getMediaDirectory } from '../config/paths.ts';
-import { createDiskMediaStorage } from '../services/mediaStorage.service.ts';
+import { createDiskMediaStorage } from '../services/media/mediaStorage.service.ts';
 import { createSnapshot, type SnapshotContext } from '../services/snapshot.service.ts';
 import { resolveDataDirectory } from './dataDirectory.ts';
 

@@ -1,6 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import type { Logger } from 'pino';
-import { createDiskMediaStorage, type MediaStorage } from '../services/mediaStorage.service.ts';
+import {
+  createDiskMediaStorage,
+  type MediaStorage,
+} from '../services/media/mediaStorage.service.ts';
 import { openDatabase, type Database } from './database.ts';
 import type { Environment } from './environment.ts';
 import { createLogger } from './logger.ts';

@@ -1,5 +1,5 @@
-import { getCustomer, updateCustomer } from '../services/customer.service.ts';
-import { deleteCustomerData } from '../services/customerData.service.ts';
+import { getCustomer, updateCustomer } from '../services/account/customer.service.ts';
+import { deleteCustomerData } from '../services/account/customerData.service.ts';
 import type { Customer, CustomerUpdate } from '../validators/customer.validator.ts';
 import type { CustomerRequest } from './request.ts';
 

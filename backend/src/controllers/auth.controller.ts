@@ -1,4 +1,4 @@
-import { rotateTokens, signIn, signOut } from '../services/auth.service.ts';
+import { rotateTokens, signIn, signOut } from '../services/account/auth.service.ts';
 import type {
   Credentials,
   RefreshTokenBody,

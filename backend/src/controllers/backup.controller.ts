@@ -1,7 +1,7 @@
 import type { Response } from 'express';
-import { getBackupPage, getBackupSummary, mergeBackup } from '../services/backup.service.ts';
-import { findMissingPhotoIds, readBackupPhoto } from '../services/backupPhoto.service.ts';
-import { storeBackupPhoto } from '../services/backupPhotoUpload.service.ts';
+import { getBackupPage, getBackupSummary, mergeBackup } from '../services/backup/backup.service.ts';
+import { findMissingPhotoIds, readBackupPhoto } from '../services/backup/backupPhoto.service.ts';
+import { storeBackupPhoto } from '../services/backup/backupPhotoUpload.service.ts';
 import type {
   BackupChanges,
   BackupMergeResult,

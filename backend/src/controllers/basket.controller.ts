@@ -1,11 +1,11 @@
-import { getBasket } from '../services/basket.service.ts';
+import { getBasket } from '../services/basket/basket.service.ts';
 import {
   addBasketLine,
   addPrizeToBasket,
   removeBasketLine,
   setBasketLineQty,
   setBasketPoints,
-} from '../services/basketUpdate.service.ts';
+} from '../services/basket/basketUpdate.service.ts';
 import type {
   Basket,
   BasketLineUpdate,

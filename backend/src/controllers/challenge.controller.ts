@@ -1,4 +1,4 @@
-import { ensureCurrentChallenge } from '../services/challenge.service.ts';
+import { ensureCurrentChallenge } from '../services/games/challenge.service.ts';
 import type { Challenge } from '../validators/challenge.validator.ts';
 import type { ApiRequest } from './request.ts';
 

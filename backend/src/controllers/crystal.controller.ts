@@ -1,5 +1,5 @@
 import type { Response } from 'express';
-import { getSerializedCatalogue } from '../services/catalogueCache.service.ts';
+import { getSerializedCatalogue } from '../services/guide/catalogueCache.service.ts';
 import type { ApiRequest } from './request.ts';
 
 export function handleListCrystals({ context, request, response }: ApiRequest): Response {

@@ -1,5 +1,5 @@
-import { listDailyDraws, syncDailyDraws } from '../services/dailyDraw.service.ts';
-import { listDailyQuestions } from '../services/dailyQuestion.service.ts';
+import { listDailyDraws, syncDailyDraws } from '../services/games/dailyDraw.service.ts';
+import { listDailyQuestions } from '../services/games/dailyQuestion.service.ts';
 import type { List, Page } from '../validators/common.validator.ts';
 import type {
   DailyDraw,

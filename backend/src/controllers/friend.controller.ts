@@ -2,11 +2,14 @@ import {
   blockCustomer,
   listBlockedCustomers,
   unblockCustomer,
-} from '../services/customerBlock.service.ts';
-import { listFriends, removeFriend } from '../services/friend.service.ts';
-import { acceptFriendRequest, sendFriendRequest } from '../services/friendRequest.service.ts';
-import { getLeaderboard } from '../services/leaderboard.service.ts';
-import { reportCustomerName } from '../services/nameReport.service.ts';
+} from '../services/friends/customerBlock.service.ts';
+import { listFriends, removeFriend } from '../services/friends/friend.service.ts';
+import {
+  acceptFriendRequest,
+  sendFriendRequest,
+} from '../services/friends/friendRequest.service.ts';
+import { getLeaderboard } from '../services/friends/leaderboard.service.ts';
+import { reportCustomerName } from '../services/friends/nameReport.service.ts';
 import type { IdParams, List, Page } from '../validators/common.validator.ts';
 import type { PageQuery } from '../validators/cursor.validator.ts';
 import type { Friend, FriendRequestBody, PublicCustomer } from '../validators/friend.validator.ts';

@@ -1,5 +1,5 @@
-import { listLiveBaskets } from '../services/liveBasket.service.ts';
-import { redeemLiveReservationCode } from '../services/liveReservationAssignment.service.ts';
+import { listLiveBaskets } from '../services/live/liveBasket.service.ts';
+import { redeemLiveReservationCode } from '../services/live/liveReservationAssignment.service.ts';
 import type { List } from '../validators/common.validator.ts';
 import type { CodeRedemption, LiveBasket } from '../validators/liveReservation.validator.ts';
 import type { CustomerRequest } from './request.ts';

@@ -3,7 +3,7 @@ import {
   getNextLiveSession,
   listReplays,
   listUpcomingLiveSessions,
-} from '../services/liveSessionList.service.ts';
+} from '../services/live/liveSessionList.service.ts';
 import type { List, Page } from '../validators/common.validator.ts';
 import type { PageQuery } from '../validators/cursor.validator.ts';
 import type {

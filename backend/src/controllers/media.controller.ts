@@ -1,6 +1,6 @@
 import type { Response } from 'express';
 import type { AppContext } from '../config/context.ts';
-import { readPublicImage } from '../services/publicImage.service.ts';
+import { readPublicImage } from '../services/media/publicImage.service.ts';
 import { ApiError } from '../utils/ApiError.ts';
 
 export async function handleGetPublicImage(

@@ -1,6 +1,6 @@
-import { registerDevice } from '../services/device.service.ts';
-import { listCustomerNotifications } from '../services/notification.service.ts';
-import { deliverStockAlerts } from '../services/stockAlertDelivery.service.ts';
+import { registerDevice } from '../services/notifications/device.service.ts';
+import { listCustomerNotifications } from '../services/notifications/notification.service.ts';
+import { deliverStockAlerts } from '../services/notifications/stockAlertDelivery.service.ts';
 import type { IdParams, List } from '../validators/common.validator.ts';
 import type { DeviceRegistration } from '../validators/device.validator.ts';
 import type { QueuedNotification } from '../validators/notification.validator.ts';

@@ -1,5 +1,5 @@
-import { startCheckout } from '../services/checkout.service.ts';
-import { getCustomerOrder, listOrders } from '../services/order.service.ts';
+import { startCheckout } from '../services/basket/checkout.service.ts';
+import { getCustomerOrder, listOrders } from '../services/orders/order.service.ts';
 import type { IdParams, Page } from '../validators/common.validator.ts';
 import type { PageQuery } from '../validators/cursor.validator.ts';
 import type { Checkout, CheckoutRequest, Order } from '../validators/order.validator.ts';

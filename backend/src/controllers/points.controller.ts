@@ -1,4 +1,4 @@
-import { listPointsEntries } from '../services/points.service.ts';
+import { listPointsEntries } from '../services/basket/points.service.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { PageQuery } from '../validators/cursor.validator.ts';
 import type { PointsEntry } from '../validators/points.validator.ts';

@@ -1,4 +1,4 @@
-import { listPrizes } from '../services/prizeList.service.ts';
+import { listPrizes } from '../services/prizes/prizeList.service.ts';
 import type { Page } from '../validators/common.validator.ts';
 import type { PageQuery } from '../validators/cursor.validator.ts';
 import type { Prize } from '../validators/prize.validator.ts';

@@ -1,5 +1,5 @@
-import { findLatestDelivery, listProducts } from '../services/productList.service.ts';
-import { getVisibleProduct } from '../services/visibleProduct.service.ts';
+import { findLatestDelivery, listProducts } from '../services/products/productList.service.ts';
+import { getVisibleProduct } from '../services/products/visibleProduct.service.ts';
 import type { IdParams, Page } from '../validators/common.validator.ts';
 import type { LatestDelivery, Product, ProductQuery } from '../validators/product.validator.ts';
 import type { ApiRequest } from './request.ts';

@@ -1,6 +1,6 @@
-import { findLatestPrizeDraw } from '../services/prizeDraw.service.ts';
-import { listQuizzes } from '../services/quiz.service.ts';
-import { listQuizEntries, submitQuizAttempt } from '../services/quizAttempt.service.ts';
+import { findLatestPrizeDraw } from '../services/games/prizeDraw.service.ts';
+import { listQuizzes } from '../services/games/quiz.service.ts';
+import { listQuizEntries, submitQuizAttempt } from '../services/games/quizAttempt.service.ts';
 import type { IdParams, List } from '../validators/common.validator.ts';
 import type {
   LatestPrizeDraw,

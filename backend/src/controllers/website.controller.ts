@@ -1,6 +1,9 @@
-import { receiveWebhook } from '../services/webhook.service.ts';
-import { releaseWebsiteReservation } from '../services/websiteReservation.service.ts';
-import { getWebsiteCheckout, reserveWebsiteStock } from '../services/websiteSale.service.ts';
+import { receiveWebhook } from '../services/website/webhook.service.ts';
+import { releaseWebsiteReservation } from '../services/website/websiteReservation.service.ts';
+import {
+  getWebsiteCheckout,
+  reserveWebsiteStock,
+} from '../services/website/websiteSale.service.ts';
 import type { IdParams } from '../validators/common.validator.ts';
 import { parseInput } from '../validators/parseInput.ts';
 import {

@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { deleteUnreferencedPhotos } from '../services/backupPhoto.service.ts';
-import { deleteDueFiles } from '../services/fileDeletion.service.ts';
+import { deleteUnreferencedPhotos } from '../services/backup/backupPhoto.service.ts';
+import { deleteDueFiles } from '../services/media/fileDeletion.service.ts';
 import type { Job } from './scheduler.ts';
 
 export const backupJobs: Job[] = [

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { ensureCurrentChallenge } from '../services/challenge.service.ts';
-import { runDuePrizeDraws } from '../services/prizeDraw.service.ts';
-import { ensureCurrentQuizzes } from '../services/quizRotation.service.ts';
+import { ensureCurrentChallenge } from '../services/games/challenge.service.ts';
+import { runDuePrizeDraws } from '../services/games/prizeDraw.service.ts';
+import { ensureCurrentQuizzes } from '../services/games/quizRotation.service.ts';
 import type { Job } from './scheduler.ts';
 
 export const gamesJobs: Job[] = [

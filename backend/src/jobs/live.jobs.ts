@@ -1,8 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { deleteInactiveDevices } from '../services/device.service.ts';
-import { endOverdueLiveSessions } from '../services/liveSession.service.ts';
-import { deleteExpiredNotifications } from '../services/notification.service.ts';
-import { deleteExpiredStockAlerts } from '../services/stockAlertDelivery.service.ts';
+import { deleteInactiveDevices } from '../services/notifications/device.service.ts';
+import { endOverdueLiveSessions } from '../services/live/liveSession.service.ts';
+import { deleteExpiredNotifications } from '../services/notifications/notification.service.ts';
+import { deleteExpiredStockAlerts } from '../services/notifications/stockAlertDelivery.service.ts';
 import type { Job } from './scheduler.ts';
 
 export const liveJobs: Job[] = [

@@ -1,5 +1,5 @@
-import { importDirectoryPhotos } from '../services/directoryPhotoImport.service.ts';
-import { readPhotoManifest } from '../services/photoManifest.service.ts';
+import { importDirectoryPhotos } from '../services/guide/directoryPhotoImport.service.ts';
+import { readPhotoManifest } from '../services/guide/photoManifest.service.ts';
 import type { Job } from './scheduler.ts';
 
 export const photoImportJob: Job = {

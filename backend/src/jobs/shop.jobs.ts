@@ -1,4 +1,4 @@
-import { releaseExpiredReservations } from '../services/reservationRelease.service.ts';
+import { releaseExpiredReservations } from '../services/stock/reservationRelease.service.ts';
 import type { Job } from './scheduler.ts';
 
 // Reads do not check deadlines, so this interval is how long they can show an expired reservation.

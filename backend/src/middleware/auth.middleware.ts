@@ -1,7 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
 import type { AppContext } from '../config/context.ts';
-import { verifyAccessToken } from '../services/accessToken.service.ts';
+import { verifyAccessToken } from '../services/account/accessToken.service.ts';
 import { ApiError } from '../utils/ApiError.ts';
 
 /**

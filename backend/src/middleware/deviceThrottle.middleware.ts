@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import type { AppContext } from '../config/context.ts';
-import { isDeviceRegistered } from '../services/device.service.ts';
+import { isDeviceRegistered } from '../services/notifications/device.service.ts';
 import { ApiError } from '../utils/ApiError.ts';
 
 const MAX_HOURLY_REGISTRATION_COUNT = 300;

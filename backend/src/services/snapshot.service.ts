@@ -4,8 +4,8 @@ import type { AppContext } from '../config/context.ts';
 import { openReadOnlyDatabase } from '../config/database.ts';
 import { getDatabasePath, getMediaDirectory } from '../config/paths.ts';
 import { backupPhotos } from '../models/backupPhoto.model.ts';
-import { createDiskMediaStorage, type MediaStorage } from './mediaStorage.service.ts';
-import { listPublicImageKeys } from './publicImage.service.ts';
+import { createDiskMediaStorage, type MediaStorage } from './media/mediaStorage.service.ts';
+import { listPublicImageKeys } from './media/publicImage.service.ts';
 
 const MAX_ATTEMPT_COUNT = 10;
 const COPY_CONCURRENCY = 4;

@@ -1,7 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect, it } from 'vitest';
-import { createAccessToken, verifyAccessToken } from '../../src/services/accessToken.service.ts';
-import { deleteCustomer } from '../../src/services/websiteCustomer.service.ts';
+import {
+  createAccessToken,
+  verifyAccessToken,
+} from '../../src/services/account/accessToken.service.ts';
+import { deleteCustomer } from '../../src/services/website/websiteCustomer.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createTestContext, TEST_START_TIME } from '../support/testServer.ts';
 

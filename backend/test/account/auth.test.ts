@@ -1,7 +1,7 @@
 import bcrypt from 'bcrypt';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { refreshTokens } from '../../src/models/refreshToken.model.ts';
-import { verifyAccessToken } from '../../src/services/accessToken.service.ts';
+import { verifyAccessToken } from '../../src/services/account/accessToken.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { startTestServer } from '../support/testServer.ts';
 

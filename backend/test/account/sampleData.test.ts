@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { seedSampleData } from '../../dev/sampleData/seedSampleData.ts';
 import { TEST_CUSTOMERS, TEST_LIVE_RESERVATION_CODE, TEST_PASSWORD } from '../../dev/testLogins.ts';
 import { products } from '../../src/models/product.model.ts';
-import { releaseExpiredReservations } from '../../src/services/reservationRelease.service.ts';
+import { releaseExpiredReservations } from '../../src/services/stock/reservationRelease.service.ts';
 import { listFlaggedOrders } from '../shop/support/shopState.ts';
 import { createTestContext } from '../support/testServer.ts';
 import { startSampleServer } from './support/sampleServer.ts';

@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createSectionRouter } from '../../src/admin/sectionRouter.ts';
-import { createAccessToken } from '../../src/services/accessToken.service.ts';
+import { createAccessToken } from '../../src/services/account/accessToken.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { AdminBrowser } from './support/AdminBrowser.ts';

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { loadCrystalContent, readCrystalFiles } from '../../src/services/crystalContent.service.ts';
-import { listCrystalPhotos } from '../../src/services/crystalPhoto.service.ts';
-import { findCrystal } from '../../src/services/crystalStaff.service.ts';
+import {
+  loadCrystalContent,
+  readCrystalFiles,
+} from '../../src/services/guide/crystalContent.service.ts';
+import { listCrystalPhotos } from '../../src/services/guide/crystalPhoto.service.ts';
+import { findCrystal } from '../../src/services/guide/crystalStaff.service.ts';
 import { createStaffPhoto, listPhotoTitles } from '../guide/support/photoFactory.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { buildJpeg } from '../support/imageFactory.ts';

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { requireCustomer } from '../../src/services/customerLookup.service.ts';
+import { requireCustomer } from '../../src/services/account/customerLookup.service.ts';
 import {
   findChatHandleOwnerId,
   linkChatHandle,
-} from '../../src/services/liveReservationAssignment.service.ts';
-import { listCustomerNotifications } from '../../src/services/notification.service.ts';
+} from '../../src/services/live/liveReservationAssignment.service.ts';
+import { listCustomerNotifications } from '../../src/services/notifications/notification.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { adjustPoints } from '../support/orderFactory.ts';

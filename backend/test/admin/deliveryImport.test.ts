@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { findProduct } from '../../src/services/product.service.ts';
-import { adjustStock } from '../../src/services/stockAdjustment.service.ts';
+import { findProduct } from '../../src/services/products/product.service.ts';
+import { adjustStock } from '../../src/services/stock/stockAdjustment.service.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { listAuditDescriptions, startAdminServer } from './support/adminServer.ts';

@@ -2,13 +2,19 @@ import { describe, expect, it } from 'vitest';
 import {
   ensureCurrentChallenge,
   listScheduledChallenges,
-} from '../../src/services/challenge.service.ts';
+} from '../../src/services/games/challenge.service.ts';
 import {
   listDailyQuestions,
   loadDailyQuestions,
-} from '../../src/services/dailyQuestion.service.ts';
-import { findQuizQuestion, listQuizQuestions } from '../../src/services/quizQuestion.service.ts';
-import { listScheduledQuizzes, scheduleQuiz } from '../../src/services/quizSchedule.service.ts';
+} from '../../src/services/games/dailyQuestion.service.ts';
+import {
+  findQuizQuestion,
+  listQuizQuestions,
+} from '../../src/services/games/quizQuestion.service.ts';
+import {
+  listScheduledQuizzes,
+  scheduleQuiz,
+} from '../../src/services/games/quizSchedule.service.ts';
 import { createQuestions } from '../games/support/quizFactory.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import {

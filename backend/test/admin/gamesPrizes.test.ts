@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { findPrize } from '../../src/services/prize.service.ts';
+import { findPrize } from '../../src/services/prizes/prize.service.ts';
 import { getShopSettings } from '../../src/services/shopSettings.service.ts';
-import { findWeeklyPrizeProduct } from '../../src/services/weeklyPrize.service.ts';
+import { findWeeklyPrizeProduct } from '../../src/services/games/weeklyPrize.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

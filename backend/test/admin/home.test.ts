@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
-import { registerDevice } from '../../src/services/device.service.ts';
-import { extendLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
+import { registerDevice } from '../../src/services/notifications/device.service.ts';
+import { extendLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { linkChatHandle } from '../../src/services/liveReservationAssignment.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { linkChatHandle } from '../../src/services/live/liveReservationAssignment.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createLiveSession } from '../support/liveSessionFactory.ts';

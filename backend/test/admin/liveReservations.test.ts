@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { startCheckout } from '../../src/services/checkout.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { startCheckout } from '../../src/services/basket/checkout.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { startLiveSession } from '../../src/services/liveSession.service.ts';
+import { startLiveSession } from '../../src/services/live/liveSession.service.ts';
 import { createEndedLiveSession, createLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { listAuditDescriptions, startAdminServer } from './support/adminServer.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
-import { adjustStock } from '../../src/services/stockAdjustment.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
+import { adjustStock } from '../../src/services/stock/stockAdjustment.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

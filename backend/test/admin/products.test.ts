@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { findProduct, requireProduct, upsertProduct } from '../../src/services/product.service.ts';
-import { adjustStock } from '../../src/services/stockAdjustment.service.ts';
+import {
+  findProduct,
+  requireProduct,
+  upsertProduct,
+} from '../../src/services/products/product.service.ts';
+import { adjustStock } from '../../src/services/stock/stockAdjustment.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { revokeAllStaffSessions } from '../../src/services/staffSession.service.ts';
+import { revokeAllStaffSessions } from '../../src/services/staff/staffSession.service.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startAdminServer } from './support/adminServer.ts';

@@ -3,7 +3,7 @@ import { request as createRequest } from 'node:http';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { backupPhotos } from '../../src/models/backupPhoto.model.ts';
-import { createAccessToken } from '../../src/services/accessToken.service.ts';
+import { createAccessToken } from '../../src/services/account/accessToken.service.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import {
   buildItem,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { backupRoutes } from '../../src/routes/backup.routes.ts';
-import { deleteCustomerBackup } from '../../src/services/backup.service.ts';
+import { deleteCustomerBackup } from '../../src/services/backup/backup.service.ts';
 import { buildItem, buildWishlistItem, deleteItem } from './support/backupFactory.ts';
 import { createBackupClient, runCleanup, startBackupServer } from './support/backupServer.ts';
 

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, it } from 'vitest';
 import { CONTENT_DIRECTORY } from '../../src/config/paths.ts';
-import { readCrystalFiles } from '../../src/services/crystalContent.service.ts';
+import { readCrystalFiles } from '../../src/services/guide/crystalContent.service.ts';
 import {
   chakraSchema,
   colourSchema,

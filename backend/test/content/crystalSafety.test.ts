@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readCrystalFiles } from '../../src/services/crystalContent.service.ts';
+import { readCrystalFiles } from '../../src/services/guide/crystalContent.service.ts';
 
 /** A minimum: an entry may warn of further hazards. */
 const CRYSTAL_IDS_BY_HAZARD = {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readCrystalFiles } from '../../src/services/crystalContent.service.ts';
+import { readCrystalFiles } from '../../src/services/guide/crystalContent.service.ts';
 import { findHealthClaim } from '../../src/utils/healthClaims.ts';
 
 const SECTIONS = ['formation', 'care', 'fakeChecks', 'folklore'];

@@ -1,14 +1,20 @@
 import { hash } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { crystalPhotos } from '../../src/models/crystalPhoto.model.ts';
-import { getSerializedCatalogue } from '../../src/services/catalogueCache.service.ts';
+import { getSerializedCatalogue } from '../../src/services/guide/catalogueCache.service.ts';
 import {
   getCommonsTitle,
   isCommonsPageUrl,
   MAX_TITLES_PER_QUERY,
-} from '../../src/services/commonsImageInfo.service.ts';
-import { loadCrystalContent, readCrystalFiles } from '../../src/services/crystalContent.service.ts';
-import { listPendingPhotos, readPhotoManifest } from '../../src/services/photoManifest.service.ts';
+} from '../../src/services/guide/commonsImageInfo.service.ts';
+import {
+  loadCrystalContent,
+  readCrystalFiles,
+} from '../../src/services/guide/crystalContent.service.ts';
+import {
+  listPendingPhotos,
+  readPhotoManifest,
+} from '../../src/services/guide/photoManifest.service.ts';
 import { createTestContext } from '../support/testServer.ts';
 
 const crystals = readCrystalFiles();

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
-import { createAccessToken } from '../../src/services/accessToken.service.ts';
-import { deleteCustomer } from '../../src/services/websiteCustomer.service.ts';
+import { createAccessToken } from '../../src/services/account/accessToken.service.ts';
+import { deleteCustomer } from '../../src/services/website/websiteCustomer.service.ts';
 import { createSignedInCustomer } from '../support/serverProcess.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { sendOperation } from './support/operationRequest.ts';

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 import { expect, it } from 'vitest';
-import { getStockLevel } from '../../src/services/stock.service.ts';
+import { getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { createProduct } from '../support/productFactory.ts';
 import {
   createDataDirectory,

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { getStockLevel } from '../../src/services/stock.service.ts';
+import { getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { buildItem } from '../backup/support/backupFactory.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

@@ -5,7 +5,7 @@ import {
   readChallengeFile,
   scheduleChallenge,
   unscheduleChallenge,
-} from '../../src/services/challenge.service.ts';
+} from '../../src/services/games/challenge.service.ts';
 import { addCalendarDays } from '../../src/utils/calendarDate.ts';
 import { challengeContentSchema } from '../../src/validators/challenge.validator.ts';
 import { createTestContext, startTestServer } from '../support/testServer.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { MAX_FRIEND_COUNT } from '../../src/services/friend.service.ts';
-import { sendFriendRequest } from '../../src/services/friendRequest.service.ts';
+import { MAX_FRIEND_COUNT } from '../../src/services/friends/friend.service.ts';
+import { sendFriendRequest } from '../../src/services/friends/friendRequest.service.ts';
 import { startGamesServer } from './support/gamesServer.ts';
 
 const listFriends = async (player) => (await player.getBody('/friends')).items;

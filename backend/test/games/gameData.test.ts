@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { customers } from '../../src/models/customer.model.ts';
-import { deleteCustomerGameData } from '../../src/services/gameData.service.ts';
-import { runDuePrizeDraws } from '../../src/services/prizeDraw.service.ts';
+import { deleteCustomerGameData } from '../../src/services/games/gameData.service.ts';
+import { runDuePrizeDraws } from '../../src/services/games/prizeDraw.service.ts';
 import { startGamesServer } from './support/gamesServer.ts';
 import { createQuestions } from './support/quizFactory.ts';
 

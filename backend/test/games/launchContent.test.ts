@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { readChallengeFile } from '../../src/services/challenge.service.ts';
-import { readCrystalFiles } from '../../src/services/crystalContent.service.ts';
-import { readDailyQuestionFile } from '../../src/services/dailyQuestion.service.ts';
+import { readChallengeFile } from '../../src/services/games/challenge.service.ts';
+import { readCrystalFiles } from '../../src/services/guide/crystalContent.service.ts';
+import { readDailyQuestionFile } from '../../src/services/games/dailyQuestion.service.ts';
 import { loadLaunchContent } from '../../src/services/launchContent.service.ts';
-import { readPhotoManifest } from '../../src/services/photoManifest.service.ts';
-import { readQuizQuestionFile } from '../../src/services/quizQuestion.service.ts';
+import { readPhotoManifest } from '../../src/services/guide/photoManifest.service.ts';
+import { readQuizQuestionFile } from '../../src/services/games/quizQuestion.service.ts';
 import { findHealthClaim } from '../../src/utils/healthClaims.ts';
 import { MAX_CRYSTAL_TARGET_COUNT } from '../../src/validators/challenge.validator.ts';
 import {

@@ -1,7 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { customers } from '../../src/models/customer.model.ts';
-import { listNameReports, resolveNameReport } from '../../src/services/nameReport.service.ts';
+import {
+  listNameReports,
+  resolveNameReport,
+} from '../../src/services/friends/nameReport.service.ts';
 import { startGamesServer } from './support/gamesServer.ts';
 
 describe('blocking', () => {

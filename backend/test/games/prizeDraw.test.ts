@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { gamesJobs } from '../../src/jobs/games.jobs.ts';
 import { prizes } from '../../src/models/prize.model.ts';
-import { setWeeklyPrize } from '../../src/services/weeklyPrize.service.ts';
+import { setWeeklyPrize } from '../../src/services/games/weeklyPrize.service.ts';
 import { addCalendarDays } from '../../src/utils/calendarDate.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startGamesServer } from './support/gamesServer.ts';

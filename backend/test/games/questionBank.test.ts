@@ -4,13 +4,13 @@ import {
   loadDailyQuestions,
   MAX_DAILY_QUESTION_COUNT,
   saveDailyQuestion,
-} from '../../src/services/dailyQuestion.service.ts';
+} from '../../src/services/games/dailyQuestion.service.ts';
 import {
   findQuizQuestion,
   listQuizQuestions,
   loadQuizQuestions,
   saveQuizQuestion,
-} from '../../src/services/quizQuestion.service.ts';
+} from '../../src/services/games/quizQuestion.service.ts';
 import { quizQuestionContentSchema } from '../../src/validators/quizQuestion.validator.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { createTestContext, startTestServer } from '../support/testServer.ts';

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { loadQuizQuestions, saveQuizQuestion } from '../../src/services/quizQuestion.service.ts';
-import { scheduleQuiz } from '../../src/services/quizSchedule.service.ts';
+import {
+  loadQuizQuestions,
+  saveQuizQuestion,
+} from '../../src/services/games/quizQuestion.service.ts';
+import { scheduleQuiz } from '../../src/services/games/quizSchedule.service.ts';
 import { addCalendarDays } from '../../src/utils/calendarDate.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { createTestContext } from '../support/testServer.ts';

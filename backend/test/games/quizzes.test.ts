@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { setWeeklyPrize } from '../../src/services/weeklyPrize.service.ts';
+import { setWeeklyPrize } from '../../src/services/games/weeklyPrize.service.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startGamesServer } from './support/gamesServer.ts';
 import { buildAnswers, createQuestions, findCurrentQuiz } from './support/quizFactory.ts';

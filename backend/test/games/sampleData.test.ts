@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { seedGames } from '../../dev/sampleData/games.ts';
 import { TEST_CUSTOMERS } from '../../dev/testLogins.ts';
-import { listWeeklyPrizes } from '../../src/services/weeklyPrize.service.ts';
+import { listWeeklyPrizes } from '../../src/services/games/weeklyPrize.service.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startGamesServer } from './support/gamesServer.ts';
 import { createQuestions } from './support/quizFactory.ts';

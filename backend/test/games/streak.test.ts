@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { listDailyDraws, syncDailyDraws } from '../../src/services/dailyDraw.service.ts';
+import { listDailyDraws, syncDailyDraws } from '../../src/services/games/dailyDraw.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createTestContext } from '../support/testServer.ts';
 import { buildDraws } from './support/drawFactory.ts';

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { createCommonsClient } from '../../src/services/commonsClient.service.ts';
+import { createCommonsClient } from '../../src/services/guide/commonsClient.service.ts';
 import { startCommonsMock } from './support/commonsMock.ts';
 
 /** Returns middleware that responds with `status` until one second after its first request. */

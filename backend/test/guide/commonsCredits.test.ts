@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listCrystalPhotos } from '../../src/services/crystalPhoto.service.ts';
+import { listCrystalPhotos } from '../../src/services/guide/crystalPhoto.service.ts';
 import { importFromMock, startCommonsMock } from './support/commonsMock.ts';
 import { buildManifestPhoto } from './support/photoFactory.ts';
 

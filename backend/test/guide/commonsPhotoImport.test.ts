@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isAllowedDownloadUrl } from '../../src/services/commonsImageInfo.service.ts';
+import { isAllowedDownloadUrl } from '../../src/services/guide/commonsImageInfo.service.ts';
 import { createTestContext } from '../support/testServer.ts';
 import { importFromMock, startCommonsMock } from './support/commonsMock.ts';
 import { buildManifestPhoto, listPhotoTitles } from './support/photoFactory.ts';

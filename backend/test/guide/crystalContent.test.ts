@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { crystals } from '../../src/models/crystal.model.ts';
-import { listCrystals } from '../../src/services/catalogue.service.ts';
-import { loadCrystalContent } from '../../src/services/crystalContent.service.ts';
+import { listCrystals } from '../../src/services/guide/catalogue.service.ts';
+import { loadCrystalContent } from '../../src/services/guide/crystalContent.service.ts';
 import { crystalContentSchema } from '../../src/validators/crystal.validator.ts';
 import { buildCrystalContent, createCrystal } from '../support/crystalFactory.ts';
 import { createTestContext, TEST_START_TIME } from '../support/testServer.ts';

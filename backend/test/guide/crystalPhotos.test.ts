@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import {
   removeCrystalPhoto,
   reorderCrystalPhotos,
-} from '../../src/services/crystalPhoto.service.ts';
+} from '../../src/services/guide/crystalPhoto.service.ts';
 import { createTestContext } from '../support/testServer.ts';
 import { createStaffPhoto, listPhotoTitles } from './support/photoFactory.ts';
 

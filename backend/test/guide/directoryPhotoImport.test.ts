@@ -2,14 +2,17 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { photoImportJob } from '../../src/jobs/photoImport.job.ts';
-import { listCrystals } from '../../src/services/catalogue.service.ts';
+import { listCrystals } from '../../src/services/guide/catalogue.service.ts';
 import {
   listCrystalPhotos,
   removeCrystalPhoto,
   reorderCrystalPhotos,
-} from '../../src/services/crystalPhoto.service.ts';
-import { importDirectoryPhotos } from '../../src/services/directoryPhotoImport.service.ts';
-import { listPendingPhotos, readPhotoManifest } from '../../src/services/photoManifest.service.ts';
+} from '../../src/services/guide/crystalPhoto.service.ts';
+import { importDirectoryPhotos } from '../../src/services/guide/directoryPhotoImport.service.ts';
+import {
+  listPendingPhotos,
+  readPhotoManifest,
+} from '../../src/services/guide/photoManifest.service.ts';
 import { createCrystal } from '../support/crystalFactory.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.ts';

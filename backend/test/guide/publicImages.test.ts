@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createDiskMediaStorage } from '../../src/services/mediaStorage.service.ts';
-import { readPublicImage, storePublicImage } from '../../src/services/publicImage.service.ts';
+import { createDiskMediaStorage } from '../../src/services/media/mediaStorage.service.ts';
+import { readPublicImage, storePublicImage } from '../../src/services/media/publicImage.service.ts';
 import { buildImage, buildJpeg } from '../support/imageFactory.ts';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.ts';
 import { createTestContext, startTestServer } from '../support/testServer.ts';

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import {
   deleteCustomerNotificationData,
   queueCustomerNotification,
-} from '../../src/services/notification.service.ts';
+} from '../../src/services/notifications/notification.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { startTestServer, TEST_START_TIME } from '../support/testServer.ts';
 import { advanceClock, runLiveJobsAfter } from './support/liveJobs.ts';

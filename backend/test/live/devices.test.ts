@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { stockAlerts } from '../../src/models/stockAlert.model.ts';
-import { deleteCustomerNotificationData } from '../../src/services/notification.service.ts';
+import { deleteCustomerNotificationData } from '../../src/services/notifications/notification.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { createDeviceClient, startServerWithDevice } from './support/deviceServer.ts';

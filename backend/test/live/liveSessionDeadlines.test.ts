@@ -4,7 +4,7 @@ import {
   cancelLiveSession,
   endLiveSession,
   updateLiveSession,
-} from '../../src/services/liveSession.service.ts';
+} from '../../src/services/live/liveSession.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

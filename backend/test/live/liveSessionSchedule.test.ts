@@ -5,9 +5,9 @@ import {
   scheduleLiveSession,
   startLiveSession,
   updateLiveSession,
-} from '../../src/services/liveSession.service.ts';
-import { getNextLiveSession } from '../../src/services/liveSessionList.service.ts';
-import { requireLiveSession } from '../../src/services/liveSessionLookup.service.ts';
+} from '../../src/services/live/liveSession.service.ts';
+import { getNextLiveSession } from '../../src/services/live/liveSessionList.service.ts';
+import { requireLiveSession } from '../../src/services/live/liveSessionLookup.service.ts';
 import { liveSessionInputSchema } from '../../src/validators/liveSession.validator.ts';
 import { createEndedLiveSession, createLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { closeLiveReservation } from '../../src/services/liveReservation.service.ts';
-import { cancelLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
+import { closeLiveReservation } from '../../src/services/live/liveReservation.service.ts';
+import { cancelLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
 import { startWithLiveReservation } from '../shop/support/liveReservation.ts';
 
 it.each(['purchased', 'removed', 'expired'])(

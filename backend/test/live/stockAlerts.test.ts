@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';
 import { createProduct, updateProduct } from '../support/productFactory.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { InMemoryMediaStorage } from '../../dev/InMemoryMediaStorage.ts';
-import { createDiskMediaStorage } from '../../src/services/mediaStorage.service.ts';
+import { createDiskMediaStorage } from '../../src/services/media/mediaStorage.service.ts';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.ts';
 
 describe.each([

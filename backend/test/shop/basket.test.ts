@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { addBasketLine } from '../../src/services/basketUpdate.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { addBasketLine } from '../../src/services/basket/basketUpdate.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createEndedLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct, updateProduct } from '../support/productFactory.ts';
 import { startShopServer } from './support/shopServer.ts';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { findCheckoutByToken } from '../../src/services/checkout.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { findCheckoutByToken } from '../../src/services/basket/checkout.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createProduct, updateProduct } from '../support/productFactory.ts';
 import { startShopServer } from './support/shopServer.ts';
 import { adjustWebsiteStock, advanceTime, getTimeAfter } from './support/shopState.ts';

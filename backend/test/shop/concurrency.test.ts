@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getStockLevel } from '../../src/services/stock.service.ts';
+import { getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startShopServer } from './support/shopServer.ts';

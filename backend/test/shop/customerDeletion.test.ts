@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { customers } from '../../src/models/customer.model.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { releaseCustomerReservations } from '../../src/services/reservationRelease.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { releaseCustomerReservations } from '../../src/services/stock/reservationRelease.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { requireOrder } from '../../src/services/order.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { resolveFlaggedOrder } from '../../src/services/orderFlag.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { requireOrder } from '../../src/services/orders/order.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { resolveFlaggedOrder } from '../../src/services/orders/orderFlag.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { adjustPoints, createOrder } from '../support/orderFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startWithPendingOrder } from './support/pendingOrder.ts';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { unlinkChatHandle } from '../../src/services/liveReservationAssignment.service.ts';
+import { unlinkChatHandle } from '../../src/services/live/liveReservationAssignment.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { startShopServer } from './support/shopServer.ts';

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { requireLiveReservation } from '../../src/services/liveReservation.service.ts';
-import { extendLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
-import { endLiveSession } from '../../src/services/liveSession.service.ts';
+import { requireLiveReservation } from '../../src/services/live/liveReservation.service.ts';
+import { extendLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
+import { endLiveSession } from '../../src/services/live/liveSession.service.ts';
 import { updateShopSettings } from '../../src/services/shopSettings.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createEndedLiveSession, createLiveSession } from '../support/liveSessionFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

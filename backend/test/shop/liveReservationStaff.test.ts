@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { cancelLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
-import { createWebsiteReservation } from '../../src/services/websiteReservation.service.ts';
+import { cancelLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
+import { createWebsiteReservation } from '../../src/services/website/websiteReservation.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createEndedLiveSession } from '../support/liveSessionFactory.ts';

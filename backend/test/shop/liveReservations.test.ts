@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { requireLiveReservation } from '../../src/services/liveReservation.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { getAvailableStock, getStockLevel } from '../../src/services/stock.service.ts';
+import { requireLiveReservation } from '../../src/services/live/liveReservation.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { getAvailableStock, getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createEndedLiveSession } from '../support/liveSessionFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { shopJobs } from '../../src/jobs/shop.jobs.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { findPrize } from '../../src/services/prize.service.ts';
-import { getStockLevel } from '../../src/services/stock.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { findPrize } from '../../src/services/prizes/prize.service.ts';
+import { getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { adjustPoints, createOrder } from '../support/orderFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { createTestContext } from '../support/testServer.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { importOrder } from '../../src/services/orderImport.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { importOrder } from '../../src/services/orders/orderImport.service.ts';
 import { startWithPendingOrder } from './support/pendingOrder.ts';
 import { startShopServer } from './support/shopServer.ts';
 

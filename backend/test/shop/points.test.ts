@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { adjustPoints } from '../support/orderFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { assignPrizeProduct, shipPrize } from '../../src/services/prizeStaff.service.ts';
-import { getAvailableStock, getStockLevel } from '../../src/services/stock.service.ts';
+import { assignPrizeProduct, shipPrize } from '../../src/services/prizes/prizeStaff.service.ts';
+import { getAvailableStock, getStockLevel } from '../../src/services/stock/stock.service.ts';
 import { createPrize } from '../support/prizeFactory.ts';
 import { createProduct } from '../support/productFactory.ts';
 import { TEST_START_TIME } from '../support/testServer.ts';

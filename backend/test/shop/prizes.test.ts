@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { getAvailableStock } from '../../src/services/stock.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { getAvailableStock } from '../../src/services/stock/stock.service.ts';
 import { createOrder } from '../support/orderFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';
 import { createProduct } from '../support/productFactory.ts';

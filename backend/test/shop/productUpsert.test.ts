@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { requireProduct, upsertProduct } from '../../src/services/product.service.ts';
-import { getImageUrl, storeProductImage } from '../../src/services/publicImage.service.ts';
-import { getVisibleProduct } from '../../src/services/visibleProduct.service.ts';
+import { requireProduct, upsertProduct } from '../../src/services/products/product.service.ts';
+import { getImageUrl, storeProductImage } from '../../src/services/media/publicImage.service.ts';
+import { getVisibleProduct } from '../../src/services/products/visibleProduct.service.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import { buildProductInput, createProduct, updateProduct } from '../support/productFactory.ts';
 import { createTestContext, startTestServer } from '../support/testServer.ts';

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
-import { addPrizeToBasket } from '../../src/services/basketUpdate.service.ts';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { listProducts } from '../../src/services/productList.service.ts';
+import { addPrizeToBasket } from '../../src/services/basket/basketUpdate.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { listProducts } from '../../src/services/products/productList.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { adjustPoints, createOrder } from '../support/orderFactory.ts';
 import { createPrize } from '../support/prizeFactory.ts';

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { applyOrderEvent } from '../../src/services/orderEvent.service.ts';
-import { getAvailableStock, getStockLevel } from '../../src/services/stock.service.ts';
-import { adjustStock } from '../../src/services/stockAdjustment.service.ts';
-import { getVisibleProduct } from '../../src/services/visibleProduct.service.ts';
-import { createWebsiteReservation } from '../../src/services/websiteReservation.service.ts';
+import { applyOrderEvent } from '../../src/services/orders/orderEvent.service.ts';
+import { getAvailableStock, getStockLevel } from '../../src/services/stock/stock.service.ts';
+import { adjustStock } from '../../src/services/stock/stockAdjustment.service.ts';
+import { getVisibleProduct } from '../../src/services/products/visibleProduct.service.ts';
+import { createWebsiteReservation } from '../../src/services/website/websiteReservation.service.ts';
 import { createCustomer } from '../support/customerFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';

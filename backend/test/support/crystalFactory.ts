@@ -1,5 +1,5 @@
 import amethyst from '../../content/crystals/amethyst.json';
-import { loadCrystalContent } from '../../src/services/crystalContent.service.ts';
+import { loadCrystalContent } from '../../src/services/guide/crystalContent.service.ts';
 
 export function buildCrystalContent(overrides = {}) {
   return { ...amethyst, aliases: [], similarCrystals: [], ...overrides };

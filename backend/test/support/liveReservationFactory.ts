@@ -1,4 +1,4 @@
-import { recordLiveReservation } from '../../src/services/liveReservationStaff.service.ts';
+import { recordLiveReservation } from '../../src/services/live/liveReservationStaff.service.ts';
 import { newLiveReservationSchema } from '../../src/validators/liveReservation.validator.ts';
 import { createEndedLiveSession } from './liveSessionFactory.ts';
 

@@ -1,7 +1,7 @@
-import { addBasketLine } from '../../src/services/basketUpdate.service.ts';
-import { startCheckout } from '../../src/services/checkout.service.ts';
-import { requireOrder } from '../../src/services/order.service.ts';
-import { appendPointsEntry } from '../../src/services/points.service.ts';
+import { addBasketLine } from '../../src/services/basket/basketUpdate.service.ts';
+import { startCheckout } from '../../src/services/basket/checkout.service.ts';
+import { requireOrder } from '../../src/services/orders/order.service.ts';
+import { appendPointsEntry } from '../../src/services/basket/points.service.ts';
 
 /** Adds `product` to the customer's basket, checks out and returns the pending order's row. */
 export function createOrder(context, customer, product, qty = 1) {

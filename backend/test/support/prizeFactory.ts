@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { awardPrize } from '../../src/services/prize.service.ts';
+import { awardPrize } from '../../src/services/prizes/prize.service.ts';
 
 /** Awards a streak prize. Pass null as `product` for one that staff have yet to assign. */
 export function createPrize(context, customer, product, overrides = {}) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
-import { upsertProduct } from '../../src/services/product.service.ts';
+import { upsertProduct } from '../../src/services/products/product.service.ts';
 
 /** Returns the input for a product that has been public for a day. */
 export function buildProductInput(context, overrides = {}) {

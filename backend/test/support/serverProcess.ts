@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 import { createAppContext } from '../../src/config/context.ts';
 import { parseEnvironment } from '../../src/config/environment.ts';
 import { BACKEND_DIRECTORY } from '../../src/config/paths.ts';
-import { createAccessToken } from '../../src/services/accessToken.service.ts';
+import { createAccessToken } from '../../src/services/account/accessToken.service.ts';
 import { buildWebhookHeaders } from '../website/support/websiteServer.ts';
 import { createCustomer } from './customerFactory.ts';
 import { createTemporaryDirectory } from './temporaryDirectory.ts';

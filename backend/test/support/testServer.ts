@@ -7,7 +7,7 @@ import { InMemoryMediaStorage } from '../../dev/InMemoryMediaStorage.ts';
 import { createApp } from '../../src/app.ts';
 import { openDatabase } from '../../src/config/database.ts';
 import { createHttpServer } from '../../src/httpServer.ts';
-import { createAccessToken } from '../../src/services/accessToken.service.ts';
+import { createAccessToken } from '../../src/services/account/accessToken.service.ts';
 
 export const TEST_START_TIME = '2027-01-08T12:00:00.000Z';
 

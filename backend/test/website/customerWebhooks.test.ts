@@ -1,6 +1,6 @@
 import bcrypt from 'bcrypt';
 import { describe, expect, it } from 'vitest';
-import { deleteDueFiles } from '../../src/services/fileDeletion.service.ts';
+import { deleteDueFiles } from '../../src/services/media/fileDeletion.service.ts';
 import { buildJpeg } from '../support/imageFactory.ts';
 import { createLiveReservation } from '../support/liveReservationFactory.ts';
 import { createOrder } from '../support/orderFactory.ts';

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { customers } from '../../src/models/customer.model.ts';
 import { deferredWebhookEvents } from '../../src/models/webhook.model.ts';
-import { listOrders } from '../../src/services/order.service.ts';
-import { requireProduct } from '../../src/services/product.service.ts';
-import { receiveWebhook } from '../../src/services/webhook.service.ts';
+import { listOrders } from '../../src/services/orders/order.service.ts';
+import { requireProduct } from '../../src/services/products/product.service.ts';
+import { receiveWebhook } from '../../src/services/website/webhook.service.ts';
 import { createTestContext } from '../support/testServer.ts';
 import {
   buildCustomerEvent,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { addBasketLine, setBasketPoints } from '../../src/services/basketUpdate.service.ts';
-import { startCheckout } from '../../src/services/checkout.service.ts';
+import { addBasketLine, setBasketPoints } from '../../src/services/basket/basketUpdate.service.ts';
+import { startCheckout } from '../../src/services/basket/checkout.service.ts';
 import {
   buildCustomerEvent,
   buildEvent,

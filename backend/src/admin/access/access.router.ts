@@ -2,7 +2,7 @@ import express, { Router, type NextFunction, type Request } from 'express';
 import { z } from 'zod';
 import { convertToApiError } from '../../middleware/error.middleware.ts';
 import { createSignInThrottles } from '../../middleware/throttle.middleware.ts';
-import { verifyStaffCredentials } from '../../services/staff.service.ts';
+import { verifyStaffCredentials } from '../../services/staff/staff.service.ts';
 import { credentialsSchema } from '../../validators/auth.validator.ts';
 import { ADMIN_BASE_PATH, SIGN_IN_PATH } from '../adminPaths.ts';
 import type { AdminResponse } from '../adminTypes.ts';

@@ -5,7 +5,7 @@ import {
   resumeStaffSession,
   revokeStaffSession,
   type Staff,
-} from '../../services/staffSession.service.ts';
+} from '../../services/staff/staffSession.service.ts';
 import { SIGN_IN_PATH } from '../adminPaths.ts';
 import type { AdminResponse } from '../adminTypes.ts';
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import type { AuditCategory } from '../../models/auditEntry.model.ts';
-import { listAuditEntries } from '../../services/audit.service.ts';
+import { listAuditEntries } from '../../services/staff/audit.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 

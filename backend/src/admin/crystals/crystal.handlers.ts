@@ -4,7 +4,7 @@ import {
   saveCrystal,
   searchCrystals,
   type CrystalFilter,
-} from '../../services/crystalStaff.service.ts';
+} from '../../services/guide/crystalStaff.service.ts';
 import type { CrystalContent } from '../../validators/crystal.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createEditForm } from '../forms/editForm.ts';

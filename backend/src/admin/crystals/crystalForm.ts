@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createCrystalId } from '../../services/crystalStaff.service.ts';
+import { createCrystalId } from '../../services/guide/crystalStaff.service.ts';
 import {
   crystalContentSchema,
   hazardKindSchema,

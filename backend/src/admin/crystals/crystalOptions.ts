@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { AppContext } from '../../config/context.ts';
-import { findCrystal, listCrystalNames } from '../../services/crystalStaff.service.ts';
+import { findCrystal, listCrystalNames } from '../../services/guide/crystalStaff.service.ts';
 import {
   chakraSchema,
   colourSchema,

@@ -4,14 +4,14 @@ import {
   listCrystalPhotos,
   removeCrystalPhoto,
   serializeCrystalPhoto,
-} from '../../services/crystalPhoto.service.ts';
+} from '../../services/guide/crystalPhoto.service.ts';
 import {
   moveCrystalPhotoUp,
   requireCrystalPhoto,
   updatePhotoCredit,
   uploadCrystalPhoto,
-} from '../../services/crystalPhotoStaff.service.ts';
-import { requireCrystal } from '../../services/crystalStaff.service.ts';
+} from '../../services/guide/crystalPhotoStaff.service.ts';
+import { requireCrystal } from '../../services/guide/crystalStaff.service.ts';
 import { rejectHealthClaim } from '../../validators/common.validator.ts';
 import { photoCreditSchema } from '../../validators/photoCredit.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';

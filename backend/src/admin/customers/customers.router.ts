@@ -1,16 +1,16 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { requireCustomer } from '../../services/customerLookup.service.ts';
+import { requireCustomer } from '../../services/account/customerLookup.service.ts';
 import {
   addCustomerChatHandle,
   adjustCustomerPoints,
   getCustomerProfile,
   removeCustomerChatHandle,
   searchCustomers,
-} from '../../services/customerStaff.service.ts';
-import { searchLiveReservations } from '../../services/liveReservationSearch.service.ts';
-import { searchOrders } from '../../services/orderSearch.service.ts';
-import { listPointsEntries } from '../../services/points.service.ts';
+} from '../../services/staff/customerStaff.service.ts';
+import { searchLiveReservations } from '../../services/live/liveReservationSearch.service.ts';
+import { searchOrders } from '../../services/orders/orderSearch.service.ts';
+import { listPointsEntries } from '../../services/basket/points.service.ts';
 import { DEFAULT_LIST_QUERY } from '../../utils/numberedPage.ts';
 import { pageQuerySchema } from '../../validators/cursor.validator.ts';
 import { chatHandleSchema } from '../../validators/liveReservation.validator.ts';

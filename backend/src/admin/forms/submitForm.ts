@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import type { Request } from 'express';
 import type { z } from 'zod';
-import { recordAuditEntry, type NewAuditEntry } from '../../services/audit.service.ts';
-import { runSubmissionOnce } from '../../services/formSubmission.service.ts';
+import { recordAuditEntry, type NewAuditEntry } from '../../services/staff/audit.service.ts';
+import { runSubmissionOnce } from '../../services/staff/formSubmission.service.ts';
 import { ApiError } from '../../utils/ApiError.ts';
 import type { AdminResponse, Flash } from '../adminTypes.ts';
 import { assertFormCurrent } from './editForm.ts';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { saveDailyQuestion } from '../../services/dailyQuestion.service.ts';
+import { saveDailyQuestion } from '../../services/games/dailyQuestion.service.ts';
 import {
   requireDailyQuestion,
   searchDailyQuestions,
-} from '../../services/questionStaff.service.ts';
+} from '../../services/games/questionStaff.service.ts';
 import { dailyQuestionContentSchema } from '../../validators/dailyQuestion.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { checkboxField } from '../forms/fields.ts';

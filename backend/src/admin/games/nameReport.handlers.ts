@@ -1,6 +1,6 @@
 import type { NameReportResolution } from '../../models/nameReport.model.ts';
-import { listNameReports, resolveNameReport } from '../../services/nameReport.service.ts';
-import { HIDDEN_NAME_REPLACEMENT } from '../../services/publicCustomer.service.ts';
+import { listNameReports, resolveNameReport } from '../../services/friends/nameReport.service.ts';
+import { HIDDEN_NAME_REPLACEMENT } from '../../services/friends/publicCustomer.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 import { submitAction } from '../forms/submitForm.ts';

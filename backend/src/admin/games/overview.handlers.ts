@@ -1,9 +1,9 @@
 import type { AppContext } from '../../config/context.ts';
-import { listNameReports } from '../../services/nameReport.service.ts';
-import { searchPrizes } from '../../services/prizeSearch.service.ts';
-import { getStaffProduct } from '../../services/productStaffList.service.ts';
+import { listNameReports } from '../../services/friends/nameReport.service.ts';
+import { searchPrizes } from '../../services/prizes/prizeSearch.service.ts';
+import { getStaffProduct } from '../../services/products/productStaffList.service.ts';
 import { getShopSettings, updateShopSettings } from '../../services/shopSettings.service.ts';
-import { listWeekPlans } from '../../services/weekPlan.service.ts';
+import { listWeekPlans } from '../../services/games/weekPlan.service.ts';
 import { DEFAULT_LIST_QUERY } from '../../utils/numberedPage.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { submitAction } from '../forms/submitForm.ts';

@@ -3,8 +3,8 @@ import {
   searchPrizes,
   type PrizeFilter,
   type StaffPrize,
-} from '../../services/prizeSearch.service.ts';
-import { assignPrizeProduct, shipPrize } from '../../services/prizeStaff.service.ts';
+} from '../../services/prizes/prizeSearch.service.ts';
+import { assignPrizeProduct, shipPrize } from '../../services/prizes/prizeStaff.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';
 import { submitAction, type SubmissionResult } from '../forms/submitForm.ts';

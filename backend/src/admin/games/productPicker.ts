@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { ProductRow } from '../../models/product.model.ts';
-import { suggestLiveProducts } from '../../services/liveSuggestion.service.ts';
-import { requireProduct } from '../../services/product.service.ts';
-import { getStaffProduct } from '../../services/productStaffList.service.ts';
+import { suggestLiveProducts } from '../../services/live/liveSuggestion.service.ts';
+import { requireProduct } from '../../services/products/product.service.ts';
+import { getStaffProduct } from '../../services/products/productStaffList.service.ts';
 import type { AdminResponse } from '../adminTypes.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { parseListQuery } from '../forms/listQuery.ts';

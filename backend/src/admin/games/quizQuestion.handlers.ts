@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { QuizQuestionRow } from '../../models/quizQuestion.model.ts';
-import { requireQuizQuestion } from '../../services/questionStaff.service.ts';
-import { listQuizQuestions, saveQuizQuestion } from '../../services/quizQuestion.service.ts';
+import { requireQuizQuestion } from '../../services/games/questionStaff.service.ts';
+import { listQuizQuestions, saveQuizQuestion } from '../../services/games/quizQuestion.service.ts';
 import { idSchema } from '../../validators/common.validator.ts';
 import {
   quizKindSchema,

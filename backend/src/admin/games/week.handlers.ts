@@ -1,11 +1,11 @@
-import { scheduleChallenge, unscheduleChallenge } from '../../services/challenge.service.ts';
-import { listQuizQuestions } from '../../services/quizQuestion.service.ts';
-import { setWeeklyPrize } from '../../services/weeklyPrize.service.ts';
+import { scheduleChallenge, unscheduleChallenge } from '../../services/games/challenge.service.ts';
+import { listQuizQuestions } from '../../services/games/quizQuestion.service.ts';
+import { setWeeklyPrize } from '../../services/games/weeklyPrize.service.ts';
 import {
   getWeekPlan,
   setQuestionScheduled,
   type WeekPlan,
-} from '../../services/weekPlan.service.ts';
+} from '../../services/games/weekPlan.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm, type FormState } from '../forms/formState.ts';
 import { parseFilter, parseListQuery } from '../forms/listQuery.ts';

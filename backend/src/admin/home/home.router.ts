@@ -1,8 +1,8 @@
 import { Router } from 'express';
-import { listExpiringLiveReservations } from '../../services/liveReservationSearch.service.ts';
-import { getNextLiveSession } from '../../services/liveSessionList.service.ts';
-import { searchOrders } from '../../services/orderSearch.service.ts';
-import { listDailyUsage, listOutOfStockDemand } from '../../services/shopReport.service.ts';
+import { listExpiringLiveReservations } from '../../services/live/liveReservationSearch.service.ts';
+import { getNextLiveSession } from '../../services/live/liveSessionList.service.ts';
+import { searchOrders } from '../../services/orders/orderSearch.service.ts';
+import { listDailyUsage, listOutOfStockDemand } from '../../services/staff/shopReport.service.ts';
 import { DEFAULT_LIST_QUERY } from '../../utils/numberedPage.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm } from '../forms/formState.ts';

@@ -1,4 +1,4 @@
-import type { DailyUsage } from '../../services/shopReport.service.ts';
+import type { DailyUsage } from '../../services/staff/shopReport.service.ts';
 import type { UsageEventName } from '../../validators/usageEvent.validator.ts';
 
 const MIN_AXIS_MAXIMUM = 10;

@@ -4,9 +4,9 @@ import {
   searchLiveReservations,
   sumLiveReservations,
   type LiveReservationDetail,
-} from '../../services/liveReservationSearch.service.ts';
-import { recordLiveReservation } from '../../services/liveReservationStaff.service.ts';
-import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
+} from '../../services/live/liveReservationSearch.service.ts';
+import { recordLiveReservation } from '../../services/live/liveReservationStaff.service.ts';
+import { requireLiveSession } from '../../services/live/liveSessionLookup.service.ts';
 import { formatPrice } from '../../utils/money.ts';
 import { qtySchema } from '../../validators/basket.validator.ts';
 import { rejectHealthClaim } from '../../validators/common.validator.ts';

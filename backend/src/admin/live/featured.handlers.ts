@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import type { LiveSessionRow } from '../../models/liveSession.model.ts';
-import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
+import { requireLiveSession } from '../../services/live/liveSessionLookup.service.ts';
 import {
   addFeaturedProducts,
   moveFeaturedProductFirst,
   removeFeaturedProduct,
-} from '../../services/liveSessionStaff.service.ts';
+} from '../../services/live/liveSessionStaff.service.ts';
 import {
   serializeLiveProduct,
   suggestLiveProducts,
-} from '../../services/liveSuggestion.service.ts';
-import { requireProduct } from '../../services/product.service.ts';
+} from '../../services/live/liveSuggestion.service.ts';
+import { requireProduct } from '../../services/products/product.service.ts';
 import { idSchema } from '../../validators/common.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createListField } from '../forms/fields.ts';

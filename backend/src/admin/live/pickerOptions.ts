@@ -4,13 +4,13 @@ import {
   getCustomerProfile,
   searchCustomers,
   type CustomerProfile,
-} from '../../services/customerStaff.service.ts';
-import { findChatHandleOwnerId } from '../../services/liveReservationAssignment.service.ts';
+} from '../../services/staff/customerStaff.service.ts';
+import { findChatHandleOwnerId } from '../../services/live/liveReservationAssignment.service.ts';
 import {
   suggestLiveProducts,
   suggestUnlinkedChatHandles,
   type LiveProduct,
-} from '../../services/liveSuggestion.service.ts';
+} from '../../services/live/liveSuggestion.service.ts';
 import { chatHandleSchema } from '../../validators/liveReservation.validator.ts';
 
 const MAX_SUGGESTION_COUNT = 4;

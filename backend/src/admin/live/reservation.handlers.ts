@@ -1,17 +1,17 @@
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
-import type { NewAuditEntry } from '../../services/audit.service.ts';
+import type { NewAuditEntry } from '../../services/staff/audit.service.ts';
 import {
   getLiveReservationDetail,
   searchLiveReservations,
   type LiveReservationDetail,
   type LiveReservationFilter,
-} from '../../services/liveReservationSearch.service.ts';
+} from '../../services/live/liveReservationSearch.service.ts';
 import {
   cancelLiveReservation,
   extendLiveReservation,
-} from '../../services/liveReservationStaff.service.ts';
-import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
+} from '../../services/live/liveReservationStaff.service.ts';
+import { requireLiveSession } from '../../services/live/liveSessionLookup.service.ts';
 import { IN_SHOP_TIME_ZONE } from '../../utils/shopTime.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm, type FormState } from '../forms/formState.ts';

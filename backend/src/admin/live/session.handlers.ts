@@ -1,16 +1,16 @@
 import type { AppContext } from '../../config/context.ts';
 import type { LiveSessionRow } from '../../models/liveSession.model.ts';
-import type { NewAuditEntry } from '../../services/audit.service.ts';
+import type { NewAuditEntry } from '../../services/staff/audit.service.ts';
 import {
   cancelLiveSession,
   endLiveSession,
   scheduleLiveSession,
   startLiveSession,
   updateLiveSession,
-} from '../../services/liveSession.service.ts';
-import { listUpcomingLiveSessions } from '../../services/liveSessionList.service.ts';
-import { requireLiveSession } from '../../services/liveSessionLookup.service.ts';
-import { searchClosedLiveSessions } from '../../services/liveSessionStaff.service.ts';
+} from '../../services/live/liveSession.service.ts';
+import { listUpcomingLiveSessions } from '../../services/live/liveSessionList.service.ts';
+import { requireLiveSession } from '../../services/live/liveSessionLookup.service.ts';
+import { searchClosedLiveSessions } from '../../services/live/liveSessionStaff.service.ts';
 import { liveSessionInputSchema } from '../../validators/liveSession.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createEditForm } from '../forms/editForm.ts';

@@ -1,12 +1,12 @@
 import { Router } from 'express';
 import type { AppContext } from '../../config/context.ts';
 import type { OrderFlag, OrderRow } from '../../models/order.model.ts';
-import { getCustomerProfile } from '../../services/customerStaff.service.ts';
-import { listOrderLines, requireOrder } from '../../services/order.service.ts';
-import { resolveFlaggedOrder } from '../../services/orderFlag.service.ts';
-import { searchOrders, type OrderFilter } from '../../services/orderSearch.service.ts';
-import { requireProduct } from '../../services/product.service.ts';
-import { findStaffThumbnailUrl } from '../../services/staffThumbnail.service.ts';
+import { getCustomerProfile } from '../../services/staff/customerStaff.service.ts';
+import { listOrderLines, requireOrder } from '../../services/orders/order.service.ts';
+import { resolveFlaggedOrder } from '../../services/orders/orderFlag.service.ts';
+import { searchOrders, type OrderFilter } from '../../services/orders/orderSearch.service.ts';
+import { requireProduct } from '../../services/products/product.service.ts';
+import { findStaffThumbnailUrl } from '../../services/staff/staffThumbnail.service.ts';
 import { flagResolutionSchema } from '../../validators/order.validator.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createForm, type FormState } from '../forms/formState.ts';

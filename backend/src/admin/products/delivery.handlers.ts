@@ -2,8 +2,8 @@ import {
   requireDelivery,
   rescheduleDelivery,
   searchDeliveries,
-} from '../../services/deliveryStaff.service.ts';
-import { searchStaffProducts } from '../../services/productStaffList.service.ts';
+} from '../../services/products/deliveryStaff.service.ts';
+import { searchStaffProducts } from '../../services/products/productStaffList.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { createEditForm } from '../forms/editForm.ts';
 import type { FormState } from '../forms/formState.ts';

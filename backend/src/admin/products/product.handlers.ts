@@ -1,9 +1,13 @@
 import type { ProductRow } from '../../models/product.model.ts';
-import { requireProduct } from '../../services/product.service.ts';
-import { addProduct, addProductImages, editProduct } from '../../services/productStaff.service.ts';
-import { searchStaffProducts } from '../../services/productStaffList.service.ts';
-import { getAvailableStock } from '../../services/stock.service.ts';
-import { adjustStock } from '../../services/stockAdjustment.service.ts';
+import { requireProduct } from '../../services/products/product.service.ts';
+import {
+  addProduct,
+  addProductImages,
+  editProduct,
+} from '../../services/products/productStaff.service.ts';
+import { searchStaffProducts } from '../../services/products/productStaffList.service.ts';
+import { getAvailableStock } from '../../services/stock/stock.service.ts';
+import { adjustStock } from '../../services/stock/stockAdjustment.service.ts';
 import { formatPrice } from '../../utils/money.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import { listCrystalOptions } from '../crystals/crystalOptions.ts';

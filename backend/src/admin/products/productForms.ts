@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ProductRow } from '../../models/product.model.ts';
-import type { ReleaseTimes } from '../../services/deliveryStaff.service.ts';
-import { MAX_PRODUCT_IMAGE_COUNT } from '../../services/productStaff.service.ts';
+import type { ReleaseTimes } from '../../services/products/deliveryStaff.service.ts';
+import { MAX_PRODUCT_IMAGE_COUNT } from '../../services/products/productStaff.service.ts';
 import { idSchema } from '../../validators/common.validator.ts';
 import { priceMinorSchema, stockDeltaSchema } from '../../validators/product.validator.ts';
 import {

@@ -1,5 +1,8 @@
-import { getStaffProduct, type ProductStatus } from '../../services/productStaffList.service.ts';
-import { getCardImageUrl } from '../../services/publicImage.service.ts';
+import {
+  getStaffProduct,
+  type ProductStatus,
+} from '../../services/products/productStaffList.service.ts';
+import { getCardImageUrl } from '../../services/media/publicImage.service.ts';
 import type { AdminResponse } from '../adminTypes.ts';
 import { listCrystalOptions } from '../crystals/crystalOptions.ts';
 import { createEditForm } from '../forms/editForm.ts';

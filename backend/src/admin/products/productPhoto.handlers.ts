@@ -1,13 +1,13 @@
 import pMap from 'p-map';
 import type { AppContext } from '../../config/context.ts';
-import type { NewAuditEntry } from '../../services/audit.service.ts';
-import { requireProduct } from '../../services/product.service.ts';
+import type { NewAuditEntry } from '../../services/staff/audit.service.ts';
+import { requireProduct } from '../../services/products/product.service.ts';
 import {
   addProductImages,
   moveProductImageFirst,
   removeProductImage,
-} from '../../services/productStaff.service.ts';
-import { storeProductImage } from '../../services/publicImage.service.ts';
+} from '../../services/products/productStaff.service.ts';
+import { storeProductImage } from '../../services/media/publicImage.service.ts';
 import type { AdminRequest, AdminResponse } from '../adminTypes.ts';
 import type { UploadedFile } from '../forms/fields.ts';
 import { PHOTO_FIELDS_BY_ERROR_CODE } from '../forms/photoField.ts';

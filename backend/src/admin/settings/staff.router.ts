@@ -6,8 +6,8 @@ import {
   listStaff,
   replaceStaffPassword,
   requireStaff,
-} from '../../services/staff.service.ts';
-import { revokeAllStaffSessions } from '../../services/staffSession.service.ts';
+} from '../../services/staff/staff.service.ts';
+import { revokeAllStaffSessions } from '../../services/staff/staffSession.service.ts';
 import { hashPassword } from '../../utils/password.ts';
 import { passwordChangeSchema } from '../../validators/staff.validator.ts';
 import { startSession } from '../access/staffSession.middleware.ts';

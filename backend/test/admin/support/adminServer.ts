@@ -1,5 +1,5 @@
-import { listAuditEntries } from '../../../src/services/audit.service.ts';
-import { createStaffAccount } from '../../../src/services/staff.service.ts';
+import { listAuditEntries } from '../../../src/services/staff/audit.service.ts';
+import { createStaffAccount } from '../../../src/services/staff/staff.service.ts';
 import { DEFAULT_LIST_QUERY } from '../../../src/utils/numberedPage.ts';
 import { startTestServer } from '../../support/testServer.ts';
 import { AdminBrowser } from './AdminBrowser.ts';

@@ -1,5 +1,5 @@
-import { applyOrderEvent } from '../../../src/services/orderEvent.service.ts';
-import { adjustStock } from '../../../src/services/stockAdjustment.service.ts';
+import { applyOrderEvent } from '../../../src/services/orders/orderEvent.service.ts';
+import { adjustStock } from '../../../src/services/stock/stockAdjustment.service.ts';
 import { createOrder } from '../../support/orderFactory.ts';
 
 /** Creates an order that is paid after it expired and the website sold all of `product`. */

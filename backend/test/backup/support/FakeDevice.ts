@@ -1,6 +1,9 @@
-import { getBackupPage, mergeBackup } from '../../../src/services/backup.service.ts';
-import { findMissingPhotoIds, readBackupPhoto } from '../../../src/services/backupPhoto.service.ts';
-import { storeBackupPhoto } from '../../../src/services/backupPhotoUpload.service.ts';
+import { getBackupPage, mergeBackup } from '../../../src/services/backup/backup.service.ts';
+import {
+  findMissingPhotoIds,
+  readBackupPhoto,
+} from '../../../src/services/backup/backupPhoto.service.ts';
+import { storeBackupPhoto } from '../../../src/services/backup/backupPhotoUpload.service.ts';
 import { mergeItems, recordItemChange } from '../../../src/utils/backupMerge.ts';
 import { buildItem } from './backupFactory.ts';
 

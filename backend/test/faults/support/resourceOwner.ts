@@ -1,4 +1,4 @@
-import { createAccessToken } from '../../../src/services/accessToken.service.ts';
+import { createAccessToken } from '../../../src/services/account/accessToken.service.ts';
 import { buildItem } from '../../backup/support/backupFactory.ts';
 import { buildDraw } from '../../games/support/drawFactory.ts';
 import { buildAnswers, createQuestions, findCurrentQuiz } from '../../games/support/quizFactory.ts';

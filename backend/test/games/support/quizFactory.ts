@@ -1,5 +1,5 @@
-import { loadQuizQuestions } from '../../../src/services/quizQuestion.service.ts';
-import { ensureCurrentQuizzes } from '../../../src/services/quizRotation.service.ts';
+import { loadQuizQuestions } from '../../../src/services/games/quizQuestion.service.ts';
+import { ensureCurrentQuizzes } from '../../../src/services/games/quizRotation.service.ts';
 
 export function buildQuestion(overrides = {}) {
   return {

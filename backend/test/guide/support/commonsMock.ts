@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import express from 'express';
 import { onTestFinished } from 'vitest';
-import { createCommonsClient } from '../../../src/services/commonsClient.service.ts';
-import { importCommonsPhotos } from '../../../src/services/commonsPhotoImport.service.ts';
+import { createCommonsClient } from '../../../src/services/guide/commonsClient.service.ts';
+import { importCommonsPhotos } from '../../../src/services/guide/commonsPhotoImport.service.ts';
 import { buildJpeg } from '../../support/imageFactory.ts';
 import { createTestContext } from '../../support/testServer.ts';
 

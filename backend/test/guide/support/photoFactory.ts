@@ -1,4 +1,7 @@
-import { addCrystalPhoto, listCrystalPhotos } from '../../../src/services/crystalPhoto.service.ts';
+import {
+  addCrystalPhoto,
+  listCrystalPhotos,
+} from '../../../src/services/guide/crystalPhoto.service.ts';
 import { buildJpeg } from '../../support/imageFactory.ts';
 
 /** Returns a manifest entry for the Commons page `File:<title>.jpg`. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { adjustStock } from '../../../src/services/stockAdjustment.service.ts';
+import { adjustStock } from '../../../src/services/stock/stockAdjustment.service.ts';
 import { startTestServer } from '../../support/testServer.ts';
 
 /** Returns the API of one installation. Its requests are a guest's unless given a `client`. */

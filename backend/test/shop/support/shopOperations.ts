@@ -4,24 +4,24 @@ import { liveReservations } from '../../../src/models/liveReservation.model.ts';
 import { orders } from '../../../src/models/order.model.ts';
 import { prizes } from '../../../src/models/prize.model.ts';
 import { stockReservations } from '../../../src/models/stock.model.ts';
-import { getBasket } from '../../../src/services/basket.service.ts';
+import { getBasket } from '../../../src/services/basket/basket.service.ts';
 import {
   addBasketLine,
   addPrizeToBasket,
   removeBasketLine,
   setBasketLineQty,
   setBasketPoints,
-} from '../../../src/services/basketUpdate.service.ts';
-import { startCheckout } from '../../../src/services/checkout.service.ts';
-import { requireLiveReservation } from '../../../src/services/liveReservation.service.ts';
-import { redeemLiveReservationCode } from '../../../src/services/liveReservationAssignment.service.ts';
-import { cancelLiveReservation } from '../../../src/services/liveReservationStaff.service.ts';
-import { requireOrder } from '../../../src/services/order.service.ts';
-import { applyOrderEvent } from '../../../src/services/orderEvent.service.ts';
-import { resolveFlaggedOrder } from '../../../src/services/orderFlag.service.ts';
-import { assignPrizeProduct, shipPrize } from '../../../src/services/prizeStaff.service.ts';
-import { getAvailableStock } from '../../../src/services/stock.service.ts';
-import { createWebsiteReservation } from '../../../src/services/websiteReservation.service.ts';
+} from '../../../src/services/basket/basketUpdate.service.ts';
+import { startCheckout } from '../../../src/services/basket/checkout.service.ts';
+import { requireLiveReservation } from '../../../src/services/live/liveReservation.service.ts';
+import { redeemLiveReservationCode } from '../../../src/services/live/liveReservationAssignment.service.ts';
+import { cancelLiveReservation } from '../../../src/services/live/liveReservationStaff.service.ts';
+import { requireOrder } from '../../../src/services/orders/order.service.ts';
+import { applyOrderEvent } from '../../../src/services/orders/orderEvent.service.ts';
+import { resolveFlaggedOrder } from '../../../src/services/orders/orderFlag.service.ts';
+import { assignPrizeProduct, shipPrize } from '../../../src/services/prizes/prizeStaff.service.ts';
+import { getAvailableStock } from '../../../src/services/stock/stock.service.ts';
+import { createWebsiteReservation } from '../../../src/services/website/websiteReservation.service.ts';
 import { ApiError } from '../../../src/utils/ApiError.ts';
 import { createLiveReservation } from '../../support/liveReservationFactory.ts';
 import { adjustPoints } from '../../support/orderFactory.ts';

@@ -2,8 +2,8 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { isNotNull } from 'drizzle-orm';
 import { orders } from '../../../src/models/order.model.ts';
 import { restocks } from '../../../src/models/stockAlert.model.ts';
-import { releaseExpiredReservations } from '../../../src/services/reservationRelease.service.ts';
-import { adjustStock } from '../../../src/services/stockAdjustment.service.ts';
+import { releaseExpiredReservations } from '../../../src/services/stock/reservationRelease.service.ts';
+import { adjustStock } from '../../../src/services/stock/stockAdjustment.service.ts';
 
 export function getTimeAfter(context, duration) {
   return new Date(context.getNow().getTime() + milliseconds(duration)).toISOString();

@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import type { DeliveryField, DeliveryValues } from '../../../services/deliveryImport.service.ts';
+import type {
+  DeliveryField,
+  DeliveryValues,
+} from '../../../services/products/deliveryImport.service.ts';
 import { getSearchKey } from '../../../utils/searchText.ts';
 import { priceMinorSchema } from '../../../validators/product.validator.ts';
 import { staffProductShape } from '../../../validators/productStaff.validator.ts';

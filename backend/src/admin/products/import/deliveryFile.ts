@@ -2,7 +2,7 @@ import type {
   DeliveryField,
   ParsedDelivery,
   RowError,
-} from '../../../services/deliveryImport.service.ts';
+} from '../../../services/products/deliveryImport.service.ts';
 import { parseForm } from '../../forms/formState.ts';
 import {
   createDeliveryRowSchema,

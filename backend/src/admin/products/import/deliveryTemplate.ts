@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { addDays } from 'date-fns/addDays';
-import type { DeliveryField } from '../../../services/deliveryImport.service.ts';
+import type { DeliveryField } from '../../../services/products/deliveryImport.service.ts';
 import { formatDate } from '../../rendering/filters.ts';
 import { DELIVERY_COLUMNS, DELIVERY_FIELDS } from './deliveryColumns.ts';
 

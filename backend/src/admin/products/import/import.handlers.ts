@@ -3,7 +3,7 @@ import {
   importDelivery,
   planDeliveryImport,
   type ImportPlan,
-} from '../../../services/deliveryImport.service.ts';
+} from '../../../services/products/deliveryImport.service.ts';
 import { ApiError } from '../../../utils/ApiError.ts';
 import type { AdminRequest, AdminResponse } from '../../adminTypes.ts';
 import { createFilesField, type UploadedFile } from '../../forms/fields.ts';
