@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { expectNoSeriousAxeViolation } from './admin/support';
+import { expectNoSeriousAxeViolation } from './support/axe';
 import { addCollectionItem } from './support/collection';
 import { launchApp, submitSignIn, test } from './support/fixtures';
 

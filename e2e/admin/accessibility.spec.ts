@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
-import { expectNoSeriousAxeViolation, LAPTOP_VIEWPORT, signInAsStaff } from './support';
+import { expectNoSeriousAxeViolation } from '../support/axe';
+import { LAPTOP_VIEWPORT, signInAsStaff } from './support';
 
 /** Each entry is a page's path, then the links to follow from it. */
 const PAGE_SEQUENCES_BY_SECTION = {

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { launchApp, submitSignIn, test } from '../support/fixtures';
 import { fetchCrystals, waitForDatabaseWrites } from '../support/guide';
-import { expectNoSeriousAxeViolation, signInAsStaff } from './support';
+import { expectNoSeriousAxeViolation } from '../support/axe';
+import { signInAsStaff } from './support';
 
 /** Opens the back office in a second tab, beside the app. */
 async function openBackOffice(context, backend, path) {
