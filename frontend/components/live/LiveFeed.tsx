@@ -67,7 +67,8 @@ export function LiveFeed(): ReactNode {
           <ReplayListFooter list={replayList} />
         </View>
       }
-      onEndReached={replayList.loadNextPage}
+      // After a failure the end is still in view, which would otherwise retry without pause.
+      onEndReached={replayList.error ? undefined : replayList.loadNextPage}
       // The default would scroll the hero away when a new replay arrives above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakeResponse } from '../support/fakeApiServer';
 import { createLiveDevice } from '../support/liveDevice';
 import { buildReplay } from '../support/liveFactories';
 import { renderApp } from '../support/renderApp';
@@ -75,4 +76,22 @@ it('says when a linked replay does not exist', async () => {
   await renderLiveApp({ location: '/replays/unknown', replays: [buildReplay()] });
 
   expect(await screen.findByText('This replay isn’t available')).toBeOnTheScreen();
+});
+
+it('does not request older replays again by itself after a failure', async () => {
+  const { services, fakeApi } = await createLiveDevice();
+  const getOlderPage = jest.fn(
+    () => new FakeResponse(500, { code: 'INTERNAL_ERROR', message: 'Something went wrong.' }),
+  );
+  fakeApi.handlers['GET /live/replays'] = ({ query }) =>
+    query.cursor ? getOlderPage() : buildPage([buildReplay()], 'page-2');
+  await renderApp(services, { location: '/live' });
+  const replayRow = await screen.findByRole('button', { name: /^Play New year live/ });
+  fireEvent(replayRow, 'endReached');
+  const retryNotice = await screen.findByText('We couldn’t load older replays.');
+
+  await act(async () => fireEvent(replayRow, 'endReached'));
+
+  expect(retryNotice).toBeOnTheScreen();
+  expect(getOlderPage).toHaveBeenCalledTimes(1);
 });
