@@ -15,7 +15,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 export default function FeaturedProductsScreen(): ReactNode {
   const { currentData: session, error, refetch } = useGetLastLiveSessionQuery();
 
-  function renderPlaceholder(): ReactNode {
+  function renderFallback(): ReactNode {
     if (session === undefined && error) {
       return <ErrorState title="We couldn’t load these pieces" error={error} onRetry={refetch} />;
     }
@@ -38,7 +38,7 @@ export default function FeaturedProductsScreen(): ReactNode {
       {session?.featuredProducts.length ? (
         <FeaturedProductGrid session={session} onRefresh={refetch} />
       ) : (
-        <ScrollContent>{renderPlaceholder()}</ScrollContent>
+        <ScrollContent>{renderFallback()}</ScrollContent>
       )}
     </Screen>
   );

@@ -24,7 +24,7 @@ export default function PrivacyScreen(): ReactNode {
         <SectionHeader title="Deleting your data" />
         <AccountDataSection />
         <ListGroup>
-          <WebsiteLinkRow linkName="accountDeletionUrl" />
+          <WebsiteLinkRow linkName="accountDeletionUrl" subtitle="On our website" />
           <WebsiteLinkRow linkName="privacyUrl" />
         </ListGroup>
       </ScrollContent>

@@ -1,12 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { SignInForm } from '@/components/account/SignInForm';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { MessageHero } from '@/components/ui/MessageHero';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useGoBack } from '@/hooks/useGoBack';
 import {
@@ -37,14 +36,10 @@ export default function SignInScreen(): ReactNode {
       <ScrollContent>
         <OfflineBanner />
         {hasSessionExpired && <Notice message="Please sign in again. Your basket is saved." />}
-        <HeroCard className="gap-1">
-          <Text variant="overline" color="accent">
-            Your website account
-          </Text>
-          <Text variant="row" color="onHero" className="pr-16">
-            Spend your points and see new deliveries first.
-          </Text>
-        </HeroCard>
+        <MessageHero
+          overline="Your website account"
+          message="Spend your points and see new deliveries first."
+        />
         <SignInForm />
       </ScrollContent>
     </Screen>

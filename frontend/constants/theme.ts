@@ -73,6 +73,8 @@ export const RADII = { control: 10, card: 16, hero: 24, 'tab-bar': 28 } as const
 
 export const SCREEN_PADDING = 20;
 export const CARD_GAP = 12;
+export const COLLAPSING_HEADER_HEIGHT = 64;
 export const TAB_BAR_HEIGHT = 66;
 export const ICON_STROKE_WIDTH = 1.8;
+export const PHOTO_FADE_DURATION_MS = 180;
 export const FLOATING_SHADOW = '0 6px 24px rgba(14, 23, 21, 0.16)';

@@ -12,7 +12,7 @@ import {
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
-/** Every list is empty for a guest. `orders` and `prizes` hold the pages loaded so far. */
+/** Every list is empty for a guest. `orders` and `prizes` contain the pages loaded so far. */
 interface AccountOverview {
   customer: Customer | undefined;
   liveBaskets: LiveBasket[];

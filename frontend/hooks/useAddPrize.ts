@@ -4,12 +4,19 @@ import { addPrizeToBasket } from '@/store/shop/basketThunks';
 import { useAppDispatch } from './useAppStore';
 
 interface AddPrizeControl {
-  /** Adds the prize to the basket. The outcome appears in a toast. */
+  /** Adds the prize to the basket. A failure appears in a toast. */
   addPrize: () => Promise<void>;
   isAdding: boolean;
 }
 
-export function useAddPrize(prizeId: string): AddPrizeControl {
+function showAddedToast(): void {
+  showSuccessToast('Added. It’s free with your next order.');
+}
+
+export function useAddPrize(
+  prizeId: string,
+  onAdded: () => void = showAddedToast,
+): AddPrizeControl {
   const dispatch = useAppDispatch();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -17,7 +24,7 @@ export function useAddPrize(prizeId: string): AddPrizeControl {
     setIsAdding(true);
     const basket = await dispatch(addPrizeToBasket(prizeId));
     setIsAdding(false);
-    if (basket) showSuccessToast('Added. It’s free with your next order.');
+    if (basket) onAdded();
   }
 
   return { addPrize, isAdding };

@@ -11,7 +11,7 @@ interface AnswerDraft {
   commitDraft: () => Promise<void>;
 }
 
-/** Holds an edit of the answer of `draw`. It also saves on unmount and when the app is left. */
+/** Buffers an edit of the answer of `draw`. It also saves on unmount and when the app is left. */
 export function useAnswerDraft(draw: JournalDraw): AnswerDraft {
   const dispatch = useAppDispatch();
   const [draftText, setDraftText] = useState<string | null>(null);

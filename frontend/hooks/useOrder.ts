@@ -5,7 +5,7 @@ import { playSuccessHaptic } from '@/services/haptics';
 import { refreshShopData } from '@/store/shop/checkoutThunks';
 import { useAppDispatch } from './useAppStore';
 
-const POLLING_INTERVAL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 
 const { useQueryState, useQuerySubscription } = shopApi.endpoints.getOrder;
 
@@ -27,7 +27,7 @@ export function useOrder(id: string): OrderQuery {
   const { refetch } = useQuerySubscription(
     { id },
     {
-      pollingInterval: status === 'pending' ? POLLING_INTERVAL_MS : 0,
+      pollingInterval: status === 'pending' ? POLL_INTERVAL_MS : 0,
       skipPollingIfUnfocused: true,
     },
   );

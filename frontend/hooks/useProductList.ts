@@ -4,15 +4,13 @@ import type { Product } from '@/api/generated/endpoints';
 import { useListProductsInfiniteQuery } from '@/api/shopApi';
 import { selectIsOffline } from '@/store/lifecycleSlice';
 import { selectUnfilteredProducts } from '@/store/shop/productSelectors';
+import { getPagingState, type PagingState } from '@/utils/pagingState';
 import { filterProducts, type ProductQuery } from '@/utils/productFilters';
 import { useAppSelector } from './useAppStore';
 
-export interface ProductList {
+export interface ProductList extends PagingState {
   /** Undefined while there is nothing to show. */
   products: Product[] | undefined;
-  error: unknown;
-  hasNextPage: boolean;
-  loadNextPage: () => void;
   refreshProducts: () => unknown;
 }
 
@@ -24,8 +22,8 @@ export function useProductList(query: ProductQuery | null): ProductList {
   const isOffline = useAppSelector(selectIsOffline);
   const unfilteredProducts = useAppSelector(selectUnfilteredProducts);
   // Not `data`, which keeps the previous account's products after the cache is reset.
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useListProductsInfiniteQuery(query ?? skipToken);
+  const productsQuery = useListProductsInfiniteQuery(query ?? skipToken);
+  const { currentData, refetch } = productsQuery;
 
   function getProducts(): Product[] | undefined {
     if (!query) return [];
@@ -37,11 +35,7 @@ export function useProductList(query: ProductQuery | null): ProductList {
 
   return {
     products: getProducts(),
-    error: isFetching ? undefined : error,
-    hasNextPage,
-    loadNextPage: () => {
-      if (hasNextPage && !isFetching) void fetchNextPage();
-    },
+    ...getPagingState(productsQuery),
     refreshProducts: () => query && refetch(),
   };
 }

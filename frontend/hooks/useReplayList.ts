@@ -1,26 +1,20 @@
 import { listPageItems } from '@/api/cursorPaging';
 import type { Replay } from '@/api/generated/endpoints';
 import { useListReplaysInfiniteQuery } from '@/api/liveApi';
+import { getPagingState, type PagingState } from '@/utils/pagingState';
 
-export interface ReplayList {
+export interface ReplayList extends PagingState {
   /** Undefined until the first page has loaded. */
   replays: Replay[] | undefined;
-  error: unknown;
-  hasNextPage: boolean;
-  loadNextPage: () => void;
   refreshReplays: () => unknown;
 }
 
 export function useReplayList(): ReplayList {
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useListReplaysInfiniteQuery();
+  const replaysQuery = useListReplaysInfiniteQuery();
+  const { currentData, isFetching, refetch } = replaysQuery;
   return {
     replays: currentData && listPageItems(currentData),
-    error: isFetching ? undefined : error,
-    hasNextPage,
-    loadNextPage: () => {
-      if (hasNextPage && !isFetching) void fetchNextPage();
-    },
+    ...getPagingState(replaysQuery),
     refreshReplays: () => (isFetching ? undefined : refetch()),
   };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DailyCardPrompt } from '@/components/games/daily/DailyCardPrompt';
-import { GamesButton } from '@/components/games/hub/GamesButton';
+import { GamesButton } from '@/components/games/overview/GamesButton';
 import { CatalogueGate } from '@/components/guide/CatalogueGate';
 import { CrystalBrowser } from '@/components/guide/list/CrystalBrowser';
 import { GuideSkeleton } from '@/components/guide/list/GuideSkeleton';

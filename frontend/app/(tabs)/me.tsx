@@ -18,11 +18,11 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsSignedIn } from '@/store/account/sessionSlice';
 
 export default function AccountScreen(): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const { customer, liveBaskets, orders, prizes, friends, hasError, refreshOverview } =
     useAccountOverview();
-  useScrollToTop(scrollRef);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
@@ -30,7 +30,7 @@ export default function AccountScreen(): ReactNode {
       {/* The key returns the list to its top at sign-in and sign-out. */}
       <ScrollContent
         key={String(isSignedIn)}
-        ref={scrollRef}
+        ref={scrollViewRef}
         onRefresh={isSignedIn ? refreshOverview : undefined}
       >
         <OfflineBanner detail={customer && 'This may be out of date.'} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { BadgeCelebration } from '@/components/games/badges/BadgeCelebration';
-import { BadgesTile } from '@/components/games/hub/BadgesTile';
-import { ChallengeTile } from '@/components/games/hub/ChallengeTile';
-import { DailyCardHero } from '@/components/games/hub/DailyCardHero';
-import { DiscoveryTiles } from '@/components/games/hub/DiscoveryTiles';
-import { WeeklyTiles } from '@/components/games/hub/WeeklyTiles';
+import { BadgesTile } from '@/components/games/overview/BadgesTile';
+import { ChallengeTile } from '@/components/games/overview/ChallengeTile';
+import { DailyCardHero } from '@/components/games/overview/DailyCardHero';
+import { DiscoveryTiles } from '@/components/games/overview/DiscoveryTiles';
+import { WeeklyTiles } from '@/components/games/overview/WeeklyTiles';
 import { FolkloreDisclaimer } from '@/components/ui/FolkloreDisclaimer';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';

@@ -1,22 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { MissingProductState } from '@/components/shop/detail/MissingProductState';
 import { ProductDetail } from '@/components/shop/detail/ProductDetail';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAppDispatch } from '@/hooks/useAppStore';
 import { useProduct } from '@/hooks/useProduct';
-import { trackUsageEvent } from '@/store/usageEvents';
 
 export default function ProductScreen(): ReactNode {
-  const dispatch = useAppDispatch();
   const { id, liveSessionId } = useLocalSearchParams<{ id: string; liveSessionId?: string }>();
   const { product, isUnavailable, error, refetch } = useProduct(id);
-
-  useEffect(() => {
-    if (product?.id) dispatch(trackUsageEvent('product_viewed'));
-  }, [dispatch, product?.id]);
 
   if (!product) {
     return (

@@ -3,6 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { ReplayDetail } from '@/components/live/ReplayDetail';
+import { ReplaySkeleton } from '@/components/live/ReplaySkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -11,8 +12,6 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useReplay } from '@/hooks/useReplay';
 import { openExternalLink } from '@/store/linkThunks';
@@ -31,14 +30,7 @@ export default function ReplayScreen(): ReactNode {
         <ErrorState title="We couldn’t load this replay" error={error} onRetry={retryLoading} />
       );
     }
-    if (replay === undefined) {
-      return (
-        <Skeleton className="gap-3">
-          <SkeletonBlock className="aspect-[3/4] rounded-card" />
-          <SkeletonBlock className="h-5 w-2/3 rounded-full" />
-        </Skeleton>
-      );
-    }
+    if (replay === undefined) return <ReplaySkeleton />;
     return (
       <EmptyState
         icon={VideoOff}

@@ -6,7 +6,7 @@ import { z } from 'zod/v3';
 import { convertToApiError } from '@/api/apiError';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { MessageHero } from '@/components/ui/MessageHero';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -50,17 +50,14 @@ export function ReservationCodeForm(): ReactNode {
         autoCorrect={false}
         maxLength={MAX_CODE_LENGTH}
         enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
       />
       <Button label="Add my claim" isLoading={formState.isSubmitting} onPress={submitForm} />
-      <HeroCard className="mt-2 gap-1">
-        <Text variant="overline" color="accent">
-          Just this once
-        </Text>
-        <Text variant="row" color="onHero" className="pr-16">
-          We’ll remember your chat name, so your next claims go straight to your basket.
-        </Text>
-      </HeroCard>
+      <MessageHero
+        overline="Just this once"
+        message="We’ll remember your chat name, so your next claims go straight to your basket."
+        className="mt-2"
+      />
     </ScrollContent>
   );
 }

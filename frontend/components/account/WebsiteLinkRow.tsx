@@ -11,16 +11,21 @@ const WEBSITE_LINKS = {
   contactUrl: { title: 'Contact us', icon: Mail },
   returnsUrl: { title: 'Returns', icon: Undo2 },
   privacyUrl: { title: 'Privacy policy', icon: FileText },
-  accountDeletionUrl: { title: 'Delete my account', subtitle: 'On our website', icon: UserRoundX },
+  accountDeletionUrl: { title: 'Delete my account', icon: UserRoundX },
 };
 
 interface WebsiteLinkRowProps {
   linkName: keyof typeof WEBSITE_LINKS;
+  subtitle?: string;
 }
 
-export function WebsiteLinkRow({ linkName }: WebsiteLinkRowProps): ReactNode {
+export function WebsiteLinkRow({ linkName, subtitle }: WebsiteLinkRowProps): ReactNode {
   const dispatch = useAppDispatch();
   return (
-    <ListRow {...WEBSITE_LINKS[linkName]} onPress={() => dispatch(openWebsiteLink(linkName))} />
+    <ListRow
+      {...WEBSITE_LINKS[linkName]}
+      subtitle={subtitle}
+      onPress={() => dispatch(openWebsiteLink(linkName))}
+    />
   );
 }

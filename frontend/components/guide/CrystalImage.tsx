@@ -3,10 +3,9 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Crystal } from '@/api/generated/endpoints';
+import { PHOTO_FADE_DURATION_MS } from '@/constants/theme';
 import type { IllustratedCrystal } from '@/utils/illustration/types';
 import { CrystalIllustration } from './illustration/CrystalIllustration';
-
-const FADE_IN_DURATION_MS = 180;
 
 interface CrystalImageProps {
   crystal: IllustratedCrystal & Pick<Crystal, 'photos'>;
@@ -31,7 +30,7 @@ export function CrystalImage({ crystal, size, className }: CrystalImageProps): R
           source={photoUrl}
           recyclingKey={photoUrl}
           cachePolicy="memory-disk"
-          transition={FADE_IN_DURATION_MS}
+          transition={PHOTO_FADE_DURATION_MS}
           contentFit="cover"
           onError={() =>
             setFailedUrls([...failedUrls.filter((url) => candidateUrls.includes(url)), photoUrl])

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import type { LiveSession } from '@/api/generated/endpoints';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
-import { useServerClock } from '@/hooks/useServerClock';
-import { formatRelativeTime } from '@/utils/liveSessions';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { Countdown } from './Countdown';
 import { ReminderActions } from './ReminderActions';
 
@@ -13,9 +12,7 @@ interface CountdownHeroProps {
 }
 
 export function CountdownHero({ session }: CountdownHeroProps): ReactNode {
-  const startTime = useServerClock((nowMs) =>
-    formatRelativeTime(new Date(session.startsAt), new Date(nowMs)),
-  );
+  const startTime = useRelativeTime(session.startsAt);
   return (
     <HeroCard className="gap-4">
       <View className="gap-1.5">

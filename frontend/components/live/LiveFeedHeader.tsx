@@ -5,8 +5,8 @@ import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { LiveOverview } from '@/hooks/useLiveOverview';
 import { FeaturedSection } from './FeaturedSection';
+import { LiveReservationCard } from './LiveReservationCard';
 import { NoSessionHero } from './NoSessionHero';
-import { ReservationCard } from './ReservationCard';
 import { SessionHero } from './SessionHero';
 import { UpcomingSection } from './UpcomingSection';
 
@@ -28,7 +28,7 @@ export function LiveFeedHeader({ overview }: LiveFeedHeaderProps): ReactNode {
     <View className="gap-3 px-gutter">
       {nextSession ? <SessionHero session={nextSession} /> : <NoSessionHero />}
       {liveBaskets.map((basket) => (
-        <ReservationCard key={basket.liveSessionId} basket={basket} />
+        <LiveReservationCard key={basket.liveSessionId} basket={basket} />
       ))}
       {lastSession === undefined && featuredPlaceholder}
       {lastSession && <FeaturedSection session={lastSession} />}

@@ -2,26 +2,19 @@ import type { ReactNode } from 'react';
 import { CrystalImage } from '@/components/guide/CrystalImage';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
-import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { setStockAlert } from '@/store/collection/wishlistThunks';
+import { useSetStockAlert } from '@/hooks/useSetStockAlert';
 import type { WishlistItem } from '@/types/collection';
+import { getCrystalName } from '@/utils/collection/collectionEntries';
 
 interface StockAlertRowProps {
   item: WishlistItem;
 }
 
 export function StockAlertRow({ item }: StockAlertRowProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const setStockAlert = useSetStockAlert();
   const crystal = useCrystal(item.crystalId);
-  const { requestPermission } = useNotificationPermission();
-  const name = crystal?.name ?? item.crystalId;
-
-  async function handleChange(isOn: boolean): Promise<void> {
-    if (isOn && !(await requestPermission())) return;
-    await dispatch(setStockAlert(item.crystalId, isOn));
-  }
+  const name = getCrystalName(item.crystalId, crystal);
 
   return (
     <ListRow
@@ -35,7 +28,7 @@ export function StockAlertRow({ item }: StockAlertRowProps): ReactNode {
         <Switch
           label={`Stock alert for ${name}`}
           isOn={item.notifyOnStock}
-          onChange={handleChange}
+          onChange={(isOn) => setStockAlert(item.crystalId, isOn)}
         />
       }
     />

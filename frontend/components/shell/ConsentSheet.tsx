@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
+import { MessageHero } from '@/components/ui/MessageHero';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -55,14 +55,10 @@ export function ConsentSheet(): ReactNode {
       }
     >
       {!isTextLarge && (
-        <HeroCard className="gap-1">
-          <Text variant="overline" color="accent">
-            An honest guide
-          </Text>
-          <Text variant="row" color="onHero" className="pr-16">
-            What each stone is, how to care for it and how to spot a fake.
-          </Text>
-        </HeroCard>
+        <MessageHero
+          overline="An honest guide"
+          message="What each stone is, how to care for it and how to spot a fake."
+        />
       )}
       <Notice icon={BookOpen} message={FOLKLORE_DISCLAIMER} />
     </Sheet>

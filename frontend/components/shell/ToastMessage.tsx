@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ToastMessageProps {
   message: string;
@@ -12,9 +13,7 @@ interface ToastMessageProps {
 }
 
 export function ToastMessage({ message, isError }: ToastMessageProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View

@@ -4,10 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Product } from '@/api/generated/endpoints';
 import { CrystalImage } from '@/components/guide/CrystalImage';
+import { PHOTO_FADE_DURATION_MS } from '@/constants/theme';
 import { useCrystal } from '@/hooks/useCrystal';
 import { ProductPlaceholder } from './ProductPlaceholder';
-
-const FADE_IN_DURATION_MS = 180;
 
 interface ProductImageProps {
   /** A product, a basket or order line, or a prize's product. */
@@ -41,7 +40,7 @@ export function ProductImage({
           source={imageUrl}
           recyclingKey={imageUrl}
           cachePolicy="memory-disk"
-          transition={FADE_IN_DURATION_MS}
+          transition={PHOTO_FADE_DURATION_MS}
           onError={() => setFailedUrl(imageUrl)}
           style={StyleSheet.absoluteFill}
         />

@@ -10,7 +10,7 @@ interface QuickAddButtonProps {
   control: AddToBasketControl;
 }
 
-/** Adds one unit, or opens the basket once that holds every unit in stock. */
+/** Adds one unit, or opens the basket once that contains every unit in stock. */
 export function QuickAddButton({ title, control }: QuickAddButtonProps): ReactNode {
   const router = useRouter();
 

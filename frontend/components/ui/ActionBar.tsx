@@ -9,7 +9,7 @@ interface ActionBarProps {
   className?: string;
 }
 
-/** Holds a pushed screen's main buttons below its scrolling content and above the keyboard. */
+/** Positions a pushed screen's main buttons below its scrolling content and above the keyboard. */
 export function ActionBar({ children, className }: ActionBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (

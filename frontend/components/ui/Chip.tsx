@@ -9,7 +9,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
-  role?: 'checkbox' | 'radio' | 'button';
+  role?: 'checkbox' | 'button';
   icon?: LucideIcon;
   /** Shown before the label, for example a colour swatch. */
   leading?: ReactNode;

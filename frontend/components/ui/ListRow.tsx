@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

@@ -5,13 +5,12 @@ import { SkeletonBlock } from './SkeletonBlock';
 
 interface ListSkeletonProps {
   rowCount?: number;
-  className?: string;
 }
 
 /** The loading state of a list whose rows have a thumbnail and two lines of text. */
-export function ListSkeleton({ rowCount = 5, className }: ListSkeletonProps): ReactNode {
+export function ListSkeleton({ rowCount = 5 }: ListSkeletonProps): ReactNode {
   return (
-    <Skeleton className={className}>
+    <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3 py-2">
           <SkeletonBlock className="h-14 w-14 rounded-xl" />

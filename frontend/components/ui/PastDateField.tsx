@@ -1,9 +1,8 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { setHours } from 'date-fns/setHours';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { formatFullDate } from '@/utils/dateFormatting';
@@ -11,9 +10,8 @@ import { formatLocalDate, parseLocalDate } from '@/utils/localDate';
 import { Button } from './Button';
 import { FormField, type FormFieldProps } from './FormField';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { PickerButton } from './PickerButton';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const EARLIEST_DATE = new Date(1900, 0, 1);
@@ -42,7 +40,6 @@ export function PastDateField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickerDate, setPickerDate] = useState(() => new Date());
   const { label } = fieldProps;
-  const valueText = value ? formatFullDate(parseLocalDate(value)) : 'Choose a date';
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -71,22 +68,15 @@ export function PastDateField({
 
   return (
     <FormField {...fieldProps}>
-      <View className="flex-row items-center rounded-control border border-border bg-surface">
-        <Pressable
-          role="button"
-          aria-label={`${label}: ${valueText}`}
-          onPress={openPicker}
-          className="min-h-12 flex-1 flex-row items-center gap-2.5 px-3.5 active:opacity-60"
-        >
-          <Icon icon={CalendarDays} size={18} color="foregroundMuted" />
-          <Text color={value ? 'foreground' : 'foregroundMuted'} className="shrink">
-            {valueText}
-          </Text>
-        </Pressable>
-        {value !== null && (
-          <IconButton icon={X} label="Clear date" variant="plain" onPress={() => onChange(null)} />
-        )}
-      </View>
+      <PickerButton
+        label={label}
+        valueText={value ? formatFullDate(parseLocalDate(value)) : null}
+        placeholder="Choose a date"
+        leading={<Icon icon={CalendarDays} size={18} color="foregroundMuted" />}
+        clearLabel="Clear date"
+        onPress={openPicker}
+        onClear={() => onChange(null)}
+      />
       {Platform.OS === 'android' ? (
         isPickerOpen && <DatePicker {...pickerProps} onChange={confirmDate} />
       ) : (

@@ -2,13 +2,12 @@ import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PHOTO_FADE_DURATION_MS } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsOffline } from '@/store/lifecycleSlice';
 import type { Photo } from '@/types/photo';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const FADE_IN_DURATION_MS = 180;
 
 interface PhotoImageProps {
   photo: Photo;
@@ -58,7 +57,7 @@ export function PhotoImage({ photo, isZoomable, isCompact, onLoad }: PhotoImageP
       recyclingKey={sourceUrl}
       cachePolicy="memory-disk"
       allowDownscaling={!isZoomable}
-      transition={FADE_IN_DURATION_MS}
+      transition={PHOTO_FADE_DURATION_MS}
       onLoad={onLoad}
       onError={() => setFailedUrls([...failedUrls, sourceUrl])}
       draggable={false}

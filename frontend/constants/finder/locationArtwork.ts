@@ -2,7 +2,7 @@ import type { ArtworkLayer, LayeredArtwork } from '@/types/artwork';
 import { createEllipsePath, createStarPath } from '@/utils/svgPaths';
 
 /** Returns a crystal point. `transform` positions the centre of its base. */
-function createCrystalLayers(transform: string, fill: string): ArtworkLayer[] {
+function createCrystalPointLayers(transform: string, fill: string): ArtworkLayer[] {
   return [
     { d: 'M-8 0-10-24 0-36 10-24 8 0Z', fill },
     { d: 'M-8 0-10-24 0-36-4-22-3 0Z', fill: '#FFFFFF', opacity: 0.45 },
@@ -19,7 +19,7 @@ export const LOCATION_ARTWORK = {
     layers: [
       { d: 'M0 0H160V14Q80 22 0 14Z', fill: '#41648A' },
       { d: 'M0 10Q80 18 160 10', stroke: '#E6C07C' },
-      ...createCrystalLayers('translate(78 78) rotate(12) scale(1.5)', '#E58A55'),
+      ...createCrystalPointLayers('translate(78 78) rotate(12) scale(1.5)', '#E58A55'),
       { d: 'M44 54H116L112 94 80 108 48 94Z', fill: '#36587E' },
       { d: 'M49 59H111L107.5 91 80 103 52.5 91ZM50 66H110', stroke: '#E6C07C' },
       { d: createEllipsePath(49, 59, 2.6) + createEllipsePath(111, 59, 2.6), fill: '#E6C07C' },
@@ -43,7 +43,7 @@ export const LOCATION_ARTWORK = {
         fill: '#3F7A55',
       },
       { d: 'M95 81H113L110 94H98Z', fill: '#BC6A48' },
-      ...createCrystalLayers('translate(61 94)', '#D9A23E'),
+      ...createCrystalPointLayers('translate(61 94)', '#D9A23E'),
     ],
   },
   bedside: {
@@ -60,7 +60,7 @@ export const LOCATION_ARTWORK = {
       { d: 'M30 97H130V120H30Z', fill: '#6B4A3E' },
       { d: 'M26 95H134', stroke: '#94694F', strokeWidth: 6 },
       { d: `M38 120V104H122V120${createEllipsePath(80, 112, 2)}`, stroke: '#B58E68' },
-      ...createCrystalLayers('translate(102 92)', '#A784D8'),
+      ...createCrystalPointLayers('translate(102 92)', '#A784D8'),
     ],
   },
   desk: {
@@ -73,8 +73,8 @@ export const LOCATION_ARTWORK = {
       { d: 'M30 48H88V88H30Z', fill: '#F7F4EA', stroke: '#2F423C', strokeWidth: 4 },
       { d: 'M39 59H62M39 68H79M39 76H72', stroke: '#B4C4BA', strokeWidth: 3 },
       { d: 'M27 90H91L96 97H22Z', fill: '#E0E2DC' },
-      ...createCrystalLayers('translate(123 97) rotate(18) scale(0.65)', '#3F9A82'),
-      ...createCrystalLayers('translate(113 98)', '#4FB096'),
+      ...createCrystalPointLayers('translate(123 97) rotate(18) scale(0.65)', '#3F9A82'),
+      ...createCrystalPointLayers('translate(113 98)', '#4FB096'),
     ],
   },
 } satisfies Record<string, LayeredArtwork>;

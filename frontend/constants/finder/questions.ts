@@ -64,7 +64,7 @@ export const FINDER_QUESTIONS: FinderQuestion[] = [
   {
     prompt: 'Where will your crystal live?',
     answers: [
-      // These two weights exceed all others combined, because an unsuitable stone would be damaged.
+      // These two weights exceed all others combined: an unsuitable crystal would be damaged.
       { label: 'In my pocket', artwork: LOCATION_ARTWORK.pocket, tagWeights: { durable: 100 } },
       {
         label: 'In the sunshine',

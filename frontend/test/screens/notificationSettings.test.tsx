@@ -90,7 +90,7 @@ it('turns on the stock alert of a wished crystal', async () => {
   const { store, fakeApi } = await renderSettings();
   await act(() => store.dispatch(addToWishlist('amethyst')));
 
-  await pressControl('switch', 'Stock alert for amethyst');
+  await pressControl('switch', 'Stock alert for Amethyst');
 
   await waitFor(() =>
     expect(fakeApi.getRequests(REGISTRATION_ROUTE)).toMatchObject([

@@ -1,24 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { WishlistButton } from '@/components/collection/wishlist/WishlistButton';
 import { CrystalActionBar } from '@/components/guide/detail/CrystalActionBar';
 import { CrystalDetail } from '@/components/guide/detail/CrystalDetail';
 import { MissingCrystalScreen } from '@/components/guide/detail/MissingCrystalScreen';
 import { Screen } from '@/components/ui/Screen';
-import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
 import { useRecordCrystalView } from '@/hooks/useRecordCrystalView';
-import { trackUsageEvent } from '@/store/usageEvents';
 
 export default function CrystalDetailScreen(): ReactNode {
-  const dispatch = useAppDispatch();
   const { id } = useLocalSearchParams<{ id: string }>();
   const crystal = useCrystal(id);
 
   useRecordCrystalView(crystal?.id);
-  useEffect(() => {
-    if (crystal?.id) dispatch(trackUsageEvent('crystal_viewed'));
-  }, [dispatch, crystal?.id]);
 
   if (!crystal) return <MissingCrystalScreen />;
 

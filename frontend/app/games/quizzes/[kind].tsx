@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useListQuizzesQuery } from '@/api/quizApi';
-import { QuizPlayer, type QuizPlayerProps } from '@/components/games/quiz/QuizPlayer';
+import { QuizPlayer } from '@/components/games/quiz/QuizPlayer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -10,15 +10,13 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useOpenQuiz } from '@/hooks/useOpenQuiz';
 
 export default function QuizScreen(): ReactNode {
   const router = useRouter();
   const { kind } = useLocalSearchParams<{ kind: string }>();
   const { data: quizList, error, refetch } = useListQuizzesQuery();
-  // Kept in state, so that a new week's quizzes cannot replace the questions mid-attempt.
-  const [openQuiz, setOpenQuiz] = useState<QuizPlayerProps>();
-  const quiz = quizList?.items.find((item) => item.kind === kind);
-  if (quizList && quiz && openQuiz?.quiz.kind !== kind) setOpenQuiz({ quiz, week: quizList.week });
+  const openQuiz = useOpenQuiz(quizList, kind);
 
   function renderFallback(): ReactNode {
     if (error)

@@ -9,7 +9,7 @@ import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useHasWeekClosed } from '@/hooks/useHasWeekClosed';
+import { useOpenWeekData } from '@/hooks/useOpenWeekData';
 import { openWebsiteLink } from '@/store/linkThunks';
 import { listPrizeQuizRules } from '@/utils/prizeQuizRules';
 
@@ -17,7 +17,7 @@ export default function PrizeQuizRulesScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { data: quizList } = useListQuizzesQuery();
   const { data: shopSettings, isError, refetch } = useGetShopSettingsQuery();
-  const openQuizList = useHasWeekClosed(quizList?.week) ? undefined : quizList;
+  const openQuizList = useOpenWeekData(quizList);
   const prizeQuiz = openQuizList?.items.find((quiz) => quiz.kind === 'prize');
 
   return (

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactNode } from 'react';
 import { convertToApiError } from '@/api/apiError';
-import { CheckoutResultSkeleton } from '@/components/shop/checkout/CheckoutResultSkeleton';
+import { OrderSkeleton } from '@/components/shop/OrderSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -15,7 +15,7 @@ interface MissingOrderStateProps {
 export function MissingOrderState({ error, onRetry }: MissingOrderStateProps): ReactNode {
   const router = useRouter();
 
-  if (!error) return <CheckoutResultSkeleton />;
+  if (!error) return <OrderSkeleton />;
   if (convertToApiError(error).status !== 404) {
     return <ErrorState title="We couldn’t load this order" error={error} onRetry={onRetry} />;
   }

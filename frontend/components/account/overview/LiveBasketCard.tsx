@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useServerClock } from '@/hooks/useServerClock';
 import { sumLineQty } from '@/utils/basket';
 import { formatCount } from '@/utils/counts';
-import { formatRelativeTime } from '@/utils/liveSessions';
 import { formatMoney } from '@/utils/money';
 import { formatTimeRemaining } from '@/utils/timeRemaining';
 
@@ -24,9 +24,7 @@ export function LiveBasketCard({ basket }: LiveBasketCardProps): ReactNode {
   const router = useRouter();
   const { expiresAt, lines, subtotalMinor, title } = basket;
   const timeRemaining = useServerClock((nowMs) => formatTimeRemaining(expiresAt, nowMs) ?? '');
-  const deadlineText = useServerClock((nowMs) =>
-    formatRelativeTime(new Date(expiresAt), new Date(nowMs)),
-  );
+  const deadlineText = useRelativeTime(expiresAt);
 
   if (!timeRemaining) return null;
 

@@ -7,6 +7,7 @@ import { PointsBalance } from '@/components/account/points/PointsBalance';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { getNameInitial } from '@/utils/displayName';
 
 interface ProfileBannerProps {
   customer: Customer;
@@ -15,14 +16,12 @@ interface ProfileBannerProps {
 export function ProfileBanner({ customer }: ProfileBannerProps): ReactNode {
   const router = useRouter();
   const { displayName, email, pointsBalance } = customer;
-  // Destructuring reads a whole code point, where an index would split a surrogate pair.
-  const [initial] = displayName.toUpperCase();
   return (
     <HeroCard className="gap-4">
       <View className="flex-row items-center gap-3">
         <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-accent">
           <Text variant="section" color="onAccent">
-            {initial}
+            {getNameInitial(displayName)}
           </Text>
         </View>
         <View accessible className="flex-1">

@@ -7,23 +7,23 @@ import { signOut } from '@/store/account/sessionThunks';
 
 export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   return (
     <>
       <Button
         label="Sign out"
         variant="secondary"
         icon={LogOut}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsConfirmationOpen(true)}
       />
       <ConfirmSheet
-        isOpen={isConfirming}
+        isOpen={isConfirmationOpen}
         title="Sign out?"
         message="Your collection and wishlist stay on this phone. Your basket, points and prizes are saved with your account."
         confirmLabel="Yes, sign out"
         cancelLabel="Stay signed in"
         onConfirm={() => dispatch(signOut())}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsConfirmationOpen(false)}
       />
     </>
   );

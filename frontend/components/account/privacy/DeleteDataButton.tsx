@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { deleteCustomerData } from '@/store/account/dataDeletionThunks';
-import { selectTransfer } from '@/store/collection/backupSlice';
+import { selectIsTransferRunning } from '@/store/collection/backupSlice';
 import { selectIsOffline } from '@/store/lifecycleSlice';
 
 type Deletion =
@@ -20,7 +20,7 @@ export function DeleteDataButton(): ReactNode {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   // A running backup would upload its remaining items after the deletion.
-  const isTransferRunning = useAppSelector((state) => selectTransfer(state)?.status === 'running');
+  const isTransferRunning = useAppSelector(selectIsTransferRunning);
   const [deletion, setDeletion] = useState<Deletion>({ status: 'idle' });
 
   async function deleteData(): Promise<void> {

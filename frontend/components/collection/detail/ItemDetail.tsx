@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CollapsingHeader, HEADER_HEIGHT } from '@/components/guide/detail/CollapsingHeader';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { CollapsingHeader } from '@/components/ui/CollapsingHeader';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import { selectPhotoUris } from '@/store/collection/photoSlice';
 import type { CollectionEntry } from '@/utils/collection/collectionEntries';
 import { ItemArticle } from './ItemArticle';
@@ -17,12 +17,8 @@ interface ItemDetailProps {
 
 /** Fills the free height of a full-bleed Screen, so an ActionBar can follow it. */
 export function ItemDetail({ entry }: ItemDetailProps): ReactNode {
-  const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_RATIO);
-  const { top } = useSafeAreaInsets();
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.set(contentOffset.y);
-  });
+  const { galleryHeight, collapseOffset, scrollOffset, handleScroll } =
+    useCollapsingHeader(GALLERY_HEIGHT_RATIO);
   const photoUris = useAppSelector(selectPhotoUris);
   const { photoIds } = entry.item;
   const photos = useMemo(
@@ -35,7 +31,7 @@ export function ItemDetail({ entry }: ItemDetailProps): ReactNode {
       <CollapsingHeader
         title={entry.name}
         scrollOffset={scrollOffset}
-        collapseOffset={galleryHeight - top - HEADER_HEIGHT}
+        collapseOffset={collapseOffset}
         hasPhoto={photos.length > 0}
       />
       <Animated.ScrollView onScroll={handleScroll}>

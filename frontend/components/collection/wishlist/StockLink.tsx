@@ -22,7 +22,7 @@ interface StockLinkProps {
   crystalId: string;
 }
 
-/** Says how many pieces of a crystal the shop has, and links to them. */
+/** Shows the count of in-stock products of `crystalId`, and links to them. */
 export function StockLink({ crystalId }: StockLinkProps): ReactNode {
   const router = useRouter();
   const { currentData } = useListProductsInfiniteQuery({ crystalId, inStockOnly: true });

@@ -14,7 +14,6 @@ import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { selectWishlistItems } from '@/store/collection/wishlistSlice';
-import { setStockAlert } from '@/store/collection/wishlistThunks';
 import type { WishlistItem } from '@/types/collection';
 import { WishlistCard } from './WishlistCard';
 
@@ -30,11 +29,6 @@ export function Wishlist(): ReactNode {
   });
   useScrollToTop(listRef);
 
-  async function changeAlert(crystalId: string, isOn: boolean): Promise<void> {
-    if (isOn && !(await requestPermission())) return;
-    await dispatch(setStockAlert(crystalId, isOn));
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -42,7 +36,7 @@ export function Wishlist(): ReactNode {
       keyExtractor={(item) => item.crystalId}
       renderItem={({ item }) => (
         <View className="pb-3">
-          <WishlistCard item={item} onAlertChange={changeAlert} />
+          <WishlistCard item={item} />
         </View>
       )}
       ListHeaderComponent={

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCrystal } from '@/hooks/useCrystal';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useSetStockAlert } from '@/hooks/useSetStockAlert';
 import { removeFromWishlist } from '@/store/collection/wishlistThunks';
 import type { WishlistItem } from '@/types/collection';
 import { getCrystalName } from '@/utils/collection/collectionEntries';
@@ -19,15 +20,12 @@ import { StockLink } from './StockLink';
 
 interface WishlistCardProps {
   item: WishlistItem;
-  onAlertChange: (crystalId: string, isOn: boolean) => void;
 }
 
-export function WishlistCard({
-  item: { crystalId, notifyOnStock },
-  onAlertChange,
-}: WishlistCardProps): ReactNode {
+export function WishlistCard({ item: { crystalId, notifyOnStock } }: WishlistCardProps): ReactNode {
   const dispatch = useAppDispatch();
   const router = useRouter();
+  const setStockAlert = useSetStockAlert();
   const isTextLarge = useIsTextLarge();
   const crystal = useCrystal(crystalId);
   const name = getCrystalName(crystalId, crystal);
@@ -72,7 +70,7 @@ export function WishlistCard({
         <Switch
           label={`Tell me when ${name} comes in`}
           isOn={notifyOnStock}
-          onChange={(isOn) => onAlertChange(crystalId, isOn)}
+          onChange={(isOn) => setStockAlert(crystalId, isOn)}
         />
       </View>
     </ListGroup>

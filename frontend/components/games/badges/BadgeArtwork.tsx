@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
+import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 import { BADGE_FRAME_PATHS } from '@/constants/enamel/badgeFrames';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Badge } from '@/types/badge';
+import { isBadgeEarned } from '@/utils/badges';
 import { convertToLineArt } from '@/utils/enamelShapes';
-import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
-import { EnamelPin } from '@/components/games/artwork/EnamelPin';
 
 const LINE_ALPHA_HEX = 'AA';
 
@@ -21,7 +22,7 @@ export function BadgeArtwork({ badge, className }: BadgeArtworkProps): ReactNode
   const colors = useThemeColors();
   const framePath = BADGE_FRAME_PATHS[badge.category];
 
-  if (badge.earnedOn !== null) {
+  if (isBadgeEarned(badge)) {
     return (
       <View className={className}>
         <EnamelPin artwork={badge.artwork} framePath={framePath} />

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import type { Badge } from '@/types/badge';
-import { formatBadgeStatus, getBadgeProgress } from '@/utils/badges';
+import { formatBadgeStatus, getBadgeProgress, isBadgeEarned } from '@/utils/badges';
 
 interface BadgeProgressProps {
   badge: Badge;
@@ -13,7 +13,7 @@ interface BadgeProgressProps {
 
 /** The earned date of `badge`, or a progress bar until it is earned. */
 export function BadgeProgress({ badge }: BadgeProgressProps): ReactNode {
-  if (badge.earnedOn !== null)
+  if (isBadgeEarned(badge))
     return <Tag tone="success" icon={Check} label={formatBadgeStatus(badge)} />;
   return (
     <View className="flex-row items-center gap-3 self-stretch">

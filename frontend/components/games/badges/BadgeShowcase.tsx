@@ -7,18 +7,18 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
+import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
 import { StarField } from '@/components/games/artwork/StarField';
 import { HeroCard } from '@/components/ui/HeroCard';
 import type { Badge } from '@/types/badge';
 import { createSunburstPath } from '@/utils/enamelShapes';
 import { BadgeArtwork } from './BadgeArtwork';
-import { EnamelLayers } from '@/components/games/artwork/EnamelLayers';
-import { SparkleBurst } from '@/components/games/artwork/SparkleBurst';
 
 const SUNBURST_LAYERS = [
   { d: createSunburstPath(72, 76, 98, 84, 90, 84), strokeWidth: 0.6, opacity: 0.6 },
 ];
-const WINDOW_HEIGHT_FRACTION = 0.25;
+const WINDOW_HEIGHT_RATIO = 0.25;
 const ENTRANCE_DELAY_MS = 150;
 
 interface BadgeShowcaseProps {
@@ -27,7 +27,7 @@ interface BadgeShowcaseProps {
 
 /** Presents an earned badge with a spring entrance and sparkles. */
 export function BadgeShowcase({ badge }: BadgeShowcaseProps): ReactNode {
-  const badgeSize = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const badgeSize = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [

@@ -3,8 +3,8 @@ import type { ChallengeGoal } from '@/api/generated/endpoints';
 import type { ProgressRingProps } from '@/components/games/artwork/ProgressRing';
 import { COLLECTION_ARTWORK } from '@/constants/enamel/collectionArtwork';
 import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
+import { GAME_ARTWORK } from '@/constants/enamel/gameArtwork';
 import { GUIDE_ARTWORK } from '@/constants/enamel/guideArtwork';
-import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
 import { QUIZ_ARTWORK } from '@/constants/enamel/quizArtwork';
 import type { ChallengeProgress } from '@/hooks/useWeeklyChallenge';
 import type { EnamelArtwork } from '@/types/artwork';
@@ -41,7 +41,7 @@ export const GOAL_PRESENTATIONS: Record<ChallengeGoal['type'], GoalPresentation>
     href: '/games/daily-card',
   },
   addCollectionItems: {
-    artwork: HUB_ARTWORK.threeCrystals,
+    artwork: GAME_ARTWORK.threeCrystals,
     countSuffix: 'added',
     actionLabel: 'Go to my collection',
     href: '/collection',

@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Prize } from '@/api/generated/endpoints';
 import { Button } from '@/components/ui/Button';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useAddPrize } from '@/hooks/useAddPrize';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useBasket } from '@/hooks/useBasket';
 import { playSuccessHaptic } from '@/services/haptics';
 import { selectIsOffline } from '@/store/lifecycleSlice';
-import { addPrizeToBasket } from '@/store/shop/basketThunks';
 import { formatFullDate } from '@/utils/dateFormatting';
 import { PrizePanel } from './PrizePanel';
 
@@ -16,17 +16,10 @@ interface StreakPrizeCardProps {
 
 export function StreakPrizeCard({ prize }: StreakPrizeCardProps): ReactNode {
   const router = useRouter();
-  const dispatch = useAppDispatch();
   const basket = useBasket();
   const isOffline = useAppSelector(selectIsOffline);
-  const [isAdding, setIsAdding] = useState(false);
+  const { addPrize, isAdding } = useAddPrize(prize.id, playSuccessHaptic);
   const { product, expiresAt } = prize;
-
-  async function addPrize(): Promise<void> {
-    setIsAdding(true);
-    if (await dispatch(addPrizeToBasket(prize.id))) playSuccessHaptic();
-    setIsAdding(false);
-  }
 
   if (!product || !expiresAt) {
     return (

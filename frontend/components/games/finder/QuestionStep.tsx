@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { playSelectionHaptic } from '@/services/haptics';
 import type { FinderAnswer, FinderQuestion } from '@/types/crystalFinder';
 import { AnswerTile } from './AnswerTile';
@@ -19,9 +20,7 @@ interface QuestionStepProps {
 export function QuestionStep({ question, selectedAnswer, onSelect }: QuestionStepProps): ReactNode {
   const { prompt, answers } = question;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(prompt);
-  }, [prompt]);
+  useAnnouncement(prompt);
 
   function selectAnswer(answer: FinderAnswer): void {
     playSelectionHaptic();

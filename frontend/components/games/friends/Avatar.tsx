@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { getNameInitial } from '@/utils/displayName';
 
 interface AvatarProps {
   displayName: string;
@@ -11,9 +12,6 @@ interface AvatarProps {
 }
 
 export function Avatar({ displayName, isHighlighted, isLarge }: AvatarProps): ReactNode {
-  // Destructuring reads a whole code point, where an index would split a surrogate pair.
-  const [initial] = displayName.toUpperCase();
-
   return (
     <View
       aria-hidden
@@ -28,7 +26,7 @@ export function Avatar({ displayName, isHighlighted, isLarge }: AvatarProps): Re
         color={isHighlighted ? 'onAccent' : 'accentForeground'}
         allowFontScaling={false}
       >
-        {initial}
+        {getNameInitial(displayName)}
       </Text>
     </View>
   );

@@ -19,7 +19,7 @@ interface FriendMenuProps {
 export function FriendMenu({ friend, onClose }: FriendMenuProps): ReactNode {
   const dispatch = useAppDispatch();
   const [chosenAction, setChosenAction] = useState<FriendAction | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
 
   async function runAction({ endpointName, successMessage }: FriendAction): Promise<void> {
     const { error } = await dispatch(
@@ -33,7 +33,7 @@ export function FriendMenu({ friend, onClose }: FriendMenuProps): ReactNode {
       <Sheet
         title={friend.displayName}
         isOpen={chosenAction === null}
-        onClose={chosenAction ? () => setIsConfirming(true) : onClose}
+        onClose={chosenAction ? () => setIsConfirmationOpen(true) : onClose}
       >
         <ListGroup>
           {FRIEND_ACTIONS.filter(({ statuses }) => statuses.includes(friend.status)).map(
@@ -50,7 +50,7 @@ export function FriendMenu({ friend, onClose }: FriendMenuProps): ReactNode {
       </Sheet>
       {chosenAction && (
         <ConfirmSheet
-          isOpen={isConfirming}
+          isOpen={isConfirmationOpen}
           title={chosenAction.formatQuestion(friend.displayName)}
           message={chosenAction.consequence}
           confirmLabel={chosenAction.label}

@@ -61,7 +61,7 @@ export function FriendRequestForm({ onSent }: FriendRequestFormProps): ReactNode
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
       />
       <Button label="Send request" isLoading={formState.isSubmitting} onPress={submitForm} />
     </>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { EnamelPin } from '@/components/games/artwork/EnamelPin';
-import { HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
+import { GAME_ARTWORK } from '@/constants/enamel/gameArtwork';
 import { createScallopPath } from '@/utils/enamelShapes';
 
 /** Fills its parent with the leaderboard's artwork. */
 export function LeaderboardPin(): ReactNode {
-  return <EnamelPin artwork={HUB_ARTWORK.podium} framePath={createScallopPath(16, 51)} />;
+  return <EnamelPin artwork={GAME_ARTWORK.podium} framePath={createScallopPath(16, 51)} />;
 }

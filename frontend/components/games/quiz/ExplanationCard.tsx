@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import type { SolvedQuizQuestion } from '@/api/generated/endpoints';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ExplanationCardProps {
   question: SolvedQuizQuestion;
@@ -20,9 +20,7 @@ export function ExplanationCard({
   const verdict = isCorrect ? 'That’s right' : 'Not quite';
   const announcement = `${verdict}. Answer: ${options[correctOptionIndex]}. ${explanation}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Card onLayout={onLayout} className="gap-1 p-3.5">

@@ -1,10 +1,11 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type ScrollView } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import type { Quiz, QuizQuestion, SolvedQuizQuestion } from '@/api/generated/endpoints';
 import { FolkloreDisclaimer } from '@/components/ui/FolkloreDisclaimer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { playSelectionHaptic, playSuccessHaptic } from '@/services/haptics';
 import { ExplanationCard } from './ExplanationCard';
 import { OptionButton } from './OptionButton';
@@ -24,15 +25,13 @@ export function QuestionPage({
   selectedIndex,
   onSelect,
 }: QuestionPageProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const { prompt, options } = question;
   const solution = 'correctOptionIndex' in question ? question : undefined;
   const isRevealed = solution !== undefined && selectedIndex !== undefined;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(prompt);
-  }, [prompt]);
+  useAnnouncement(prompt);
 
   function selectOption(optionIndex: number): void {
     if (optionIndex === solution?.correctOptionIndex) playSuccessHaptic();
@@ -41,7 +40,7 @@ export function QuestionPage({
   }
 
   return (
-    <ScrollContent ref={scrollRef}>
+    <ScrollContent ref={scrollViewRef}>
       <Animated.View entering={FadeIn}>
         <View className="gap-3 pt-1">
           {kind === 'photo' && solution && (
@@ -68,7 +67,7 @@ export function QuestionPage({
         <ExplanationCard
           question={solution}
           isCorrect={selectedIndex === solution.correctOptionIndex}
-          onLayout={() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+          onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
         />
       )}
       {kind === 'meanings' && <FolkloreDisclaimer />}

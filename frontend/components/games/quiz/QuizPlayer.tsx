@@ -7,7 +7,7 @@ import { PracticeResult } from './PracticeResult';
 import { PrizeResult } from './PrizeResult';
 import { QuestionSequence } from './QuestionSequence';
 
-export interface QuizPlayerProps {
+interface QuizPlayerProps {
   quiz: Quiz;
   week: ShopWeek;
 }

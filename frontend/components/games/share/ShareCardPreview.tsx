@@ -16,7 +16,7 @@ import {
 
 const ASPECT_RATIO = CARD_WIDTH_PIXELS / CARD_HEIGHT_PIXELS;
 /** Keeps the Share button within the sheet's maximum height on a short screen. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.5;
+const MAX_WINDOW_HEIGHT_RATIO = 0.5;
 const FADE_IN_DURATION_MS = 250;
 
 interface ShareCardPreviewProps {
@@ -40,7 +40,7 @@ export function ShareCardPreview({
   const cardRef = useRef<View>(null);
   const width = Math.min(
     windowSize.width - 2 * SCREEN_PADDING,
-    windowSize.height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO,
+    windowSize.height * MAX_WINDOW_HEIGHT_RATIO * ASPECT_RATIO,
   );
 
   const captureCard = useCallback(() => {

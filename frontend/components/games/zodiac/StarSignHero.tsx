@@ -11,7 +11,7 @@ import { formatSignDates } from '@/utils/zodiac';
 import { ZodiacWheel } from './ZodiacWheel';
 
 /** Leaves room for the birth date field below the card on a short screen. */
-const WHEEL_WINDOW_HEIGHT_FRACTION = 0.25;
+const WHEEL_WINDOW_HEIGHT_RATIO = 0.25;
 const ENTERING_ANIMATION = ZoomInRotate.duration(500);
 
 interface StarSignHeroProps {
@@ -20,7 +20,7 @@ interface StarSignHeroProps {
 }
 
 export function StarSignHero({ sign }: StarSignHeroProps): ReactNode {
-  const wheelHeight = useWindowDimensions().height * WHEEL_WINDOW_HEIGHT_FRACTION;
+  const wheelHeight = useWindowDimensions().height * WHEEL_WINDOW_HEIGHT_RATIO;
   return (
     <HeroCard hasMotif={false} className="gap-3">
       <View>

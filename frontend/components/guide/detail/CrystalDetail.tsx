@@ -1,21 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { RefreshControl, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useReducedMotion,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { RefreshControl, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Crystal } from '@/api/generated/endpoints';
+import { CollapsingHeader } from '@/components/ui/CollapsingHeader';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { refreshCatalogueManually } from '@/store/guide/catalogueThunks';
-import { CollapsingHeader, HEADER_HEIGHT } from './CollapsingHeader';
 import { CrystalArticle } from './CrystalArticle';
 import { CrystalHero } from './CrystalHero';
 
-const HERO_HEIGHT_RATIO = 0.42;
+const GALLERY_HEIGHT_RATIO = 0.42;
 
 interface CrystalDetailProps {
   crystal: Crystal;
@@ -28,16 +25,11 @@ export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): R
   const router = useRouter();
   const dispatch = useAppDispatch();
   const refreshProps = usePullToRefresh(() => dispatch(refreshCatalogueManually()));
-  const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<Animated.ScrollView>(null);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.set(contentOffset.y);
-  });
-  const heroHeight = Math.round(height * HERO_HEIGHT_RATIO);
-  const collapseOffset = heroHeight - top - HEADER_HEIGHT;
+  const { galleryHeight, collapseOffset, scrollOffset, handleScroll } =
+    useCollapsingHeader(GALLERY_HEIGHT_RATIO);
 
   function scrollToSection(sectionOffset: number): void {
     scrollViewRef.current?.scrollTo({
@@ -69,7 +61,7 @@ export function CrystalDetail({ crystal, headerActions }: CrystalDetailProps): R
       >
         <CrystalHero
           crystal={crystal}
-          height={heroHeight}
+          height={galleryHeight}
           scrollOffset={scrollOffset}
           onCreditPress={openPhotoCredits}
         />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { MOHS_STEPS } from '@/constants/mohsScale';
 import { formatHardnessRange, type HardnessRange } from '@/utils/crystalFormatting';
 import { MohsBar } from './MohsBar';
 
-const STEPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 const MAX_FONT_SCALE = 1.4;
 
 // The widths centre the first two labels on hardness 2.5 and 5.5.
@@ -26,7 +26,7 @@ export function MohsScale({ range }: MohsScaleProps): ReactNode {
       aria-label={`${formatHardnessRange(range)} out of 10 on the Mohs scale`}
     >
       <View className="flex-row items-end gap-[3px]">
-        {STEPS.map((step) => (
+        {MOHS_STEPS.map((step) => (
           <View key={step} className="flex-1 gap-1">
             <MohsBar step={step} range={range} />
             <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">

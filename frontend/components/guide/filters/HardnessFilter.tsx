@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { MOHS_STEPS } from '@/constants/mohsScale';
 import {
   FULL_HARDNESS_RANGE,
   getHardnessRange,
@@ -10,8 +11,6 @@ import {
 } from '@/utils/crystalFilters';
 import { FilterSection } from './FilterSection';
 import { HardnessStepper } from './HardnessStepper';
-
-const MOHS_STEPS = Array.from({ length: FULL_HARDNESS_RANGE.hardnessMax }, (_, index) => index + 1);
 
 interface HardnessFilterProps {
   filters: CrystalFilter[];

@@ -17,7 +17,7 @@ export function CrystalIllustration({
   topInset = 0,
 }: CrystalIllustrationProps): ReactNode {
   const isDarkTheme = useColorScheme() === 'dark';
-  // A recycled list row redraws at low priority, so that drawing does not hold up scrolling.
+  // A recycled list row redraws at low priority, so that drawing does not block scrolling.
   const drawnCrystal = useDeferredValue(crystal);
   const scene = useMemo(() => drawCrystal(drawnCrystal), [drawnCrystal]);
   const isSceneStale = drawnCrystal.id !== crystal.id;

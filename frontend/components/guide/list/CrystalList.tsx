@@ -56,7 +56,7 @@ export function CrystalList({
     [isIndexed, matches],
   );
   const letters = useMemo(() => items.filter(isLetterHeading), [items]);
-  const headingIndices = useMemo(
+  const headingIndexes = useMemo(
     () => letters.map((letter) => items.indexOf(letter)),
     [items, letters],
   );
@@ -81,7 +81,7 @@ export function CrystalList({
         renderItem={renderItem}
         keyExtractor={(item) => (isLetterHeading(item) ? item : item.crystal.id)}
         getItemType={(item) => (isLetterHeading(item) ? 'heading' : 'crystal')}
-        stickyHeaderIndices={headingIndices}
+        stickyHeaderIndices={headingIndexes}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems: [firstToken] }) => {
           if (firstToken?.item) setCurrentLetter(getIndexLetter(firstToken.item));

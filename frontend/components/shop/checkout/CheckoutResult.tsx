@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OrderSkeleton } from '@/components/shop/OrderSkeleton';
 import { ProductImage } from '@/components/shop/ProductImage';
 import { TotalsTable } from '@/components/shop/TotalsTable';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -12,7 +13,6 @@ import { useOrder } from '@/hooks/useOrder';
 import { formatMoney } from '@/utils/money';
 import { CheckoutResultActions } from './CheckoutResultActions';
 import { CheckoutResultHero } from './CheckoutResultHero';
-import { CheckoutResultSkeleton } from './CheckoutResultSkeleton';
 
 interface CheckoutResultProps {
   orderId: string;
@@ -27,7 +27,7 @@ export function CheckoutResult({ orderId }: CheckoutResultProps): ReactNode {
         {error ? (
           <ErrorState title="We couldn’t check your payment" error={error} onRetry={refetch} />
         ) : (
-          <CheckoutResultSkeleton />
+          <OrderSkeleton />
         )}
       </ScrollContent>
     );

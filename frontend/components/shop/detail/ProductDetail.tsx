@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
-import { RefreshControl, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useEffect, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Product } from '@/api/generated/endpoints';
 import { WishlistButton } from '@/components/collection/wishlist/WishlistButton';
-import { CollapsingHeader, HEADER_HEIGHT } from '@/components/guide/detail/CollapsingHeader';
 import { BasketButton } from '@/components/shop/BasketButton';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { CollapsingHeader } from '@/components/ui/CollapsingHeader';
 import { RADII } from '@/constants/theme';
 import { useAddToBasket } from '@/hooks/useAddToBasket';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import { useCrystal } from '@/hooks/useCrystal';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { trackUsageEvent } from '@/store/usageEvents';
 import { ProductActions } from './ProductActions';
 import { ProductArticle } from './ProductArticle';
 import { ProductGallery } from './ProductGallery';
@@ -29,16 +32,17 @@ export function ProductDetail({
   liveSessionId,
   onRefresh,
 }: ProductDetailProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const crystal = useCrystal(product.crystalId);
   const control = useAddToBasket(product, liveSessionId);
   const refreshProps = usePullToRefresh(onRefresh);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.set(contentOffset.y);
-  });
-  const galleryHeight = Math.round(height * GALLERY_HEIGHT_RATIO);
+  const { galleryHeight, collapseOffset, scrollOffset, handleScroll } =
+    useCollapsingHeader(GALLERY_HEIGHT_RATIO);
+
+  useEffect(() => {
+    dispatch(trackUsageEvent('product_viewed'));
+  }, [dispatch, product.id]);
 
   return (
     <>
@@ -51,7 +55,7 @@ export function ProductDetail({
           </>
         }
         scrollOffset={scrollOffset}
-        collapseOffset={galleryHeight - top - HEADER_HEIGHT}
+        collapseOffset={collapseOffset}
         hasPhoto={product.imageUrls.length > 0 || Boolean(crystal?.photos.length)}
       />
       <Animated.ScrollView

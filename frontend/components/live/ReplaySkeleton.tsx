@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 
-export function CheckoutResultSkeleton(): ReactNode {
+export function ReplaySkeleton(): ReactNode {
   return (
     <Skeleton className="gap-3">
-      <SkeletonBlock className="h-56 rounded-hero" />
-      <SkeletonBlock className="h-32 rounded-card" />
+      <SkeletonBlock className="aspect-[3/4] rounded-card" />
+      <SkeletonBlock className="h-5 w-2/3 rounded-full" />
     </Skeleton>
   );
 }

@@ -8,21 +8,20 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useServerClock } from '@/hooks/useServerClock';
 import { describeReservedProducts } from '@/utils/liveEvents';
-import { formatRelativeTime } from '@/utils/liveSessions';
 
 interface ReservationCardProps {
   basket: LiveBasket;
 }
 
 /** The customer's reservations from one session. It disappears at their deadline, offline too. */
-export function ReservationCard({ basket }: ReservationCardProps): ReactNode {
+export function LiveReservationCard({ basket }: ReservationCardProps): ReactNode {
   const router = useRouter();
   const { isPermissionMissing, requestPermission } = useNotificationPermission();
-  const deadline = new Date(basket.expiresAt);
-  const deadlineText = useServerClock((nowMs) => formatRelativeTime(deadline, new Date(nowMs)));
-  const hasExpired = useServerClock((nowMs) => nowMs >= deadline.getTime());
+  const deadlineText = useRelativeTime(basket.expiresAt);
+  const hasExpired = useServerClock((nowMs) => nowMs >= Date.parse(basket.expiresAt));
 
   if (hasExpired) return null;
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { EnamelArtwork } from '@/types/artwork';
 
-interface HubTileProps {
+interface GameTileProps {
   title: string;
   status: string;
   href: Href;
@@ -19,7 +19,7 @@ interface HubTileProps {
   children?: ReactNode;
 }
 
-export function HubTile({ title, status, href, artwork, children }: HubTileProps): ReactNode {
+export function GameTile({ title, status, href, artwork, children }: GameTileProps): ReactNode {
   const router = useRouter();
   const isTextLarge = useIsTextLarge();
 

@@ -12,11 +12,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { COLLAPSING_HEADER_HEIGHT } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
-
-export const HEADER_HEIGHT = 64;
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 const FADE_DISTANCE = 24;
 /** The scroll distance from `collapseOffset` until the header covers the screen's own title. */
@@ -67,7 +66,7 @@ export function CollapsingHeader({
     <View
       pointerEvents={isCollapsed ? 'auto' : 'box-none'}
       className="absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 px-gutter"
-      style={{ height: top + HEADER_HEIGHT, paddingTop: top }}
+      style={{ height: top + COLLAPSING_HEADER_HEIGHT, paddingTop: top }}
     >
       {/* A covered screen stays mounted, and would otherwise keep its status bar style. */}
       {hasPhoto && isFocused && !isCollapsed && <StatusBar style="light" />}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectUnseenBadges } from '@/store/games/badgeSlice';
 
-/** Opens the Fun hub. It has a dot while a new badge has not been seen. */
+/** Opens the games screen. It has a dot while a new badge has not been seen. */
 export function GamesButton(): ReactNode {
   const router = useRouter();
   const hasUnseenBadge = useAppSelector((state) => selectUnseenBadges(state).length > 0);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MoonIllustration } from '@/components/games/moon/MoonIllustration';
 import { DAILY_CARD_ARTWORK } from '@/constants/enamel/dailyCardArtwork';
-import { createSignArtwork, HUB_ARTWORK } from '@/constants/enamel/hubArtwork';
+import { createSignArtwork, GAME_ARTWORK } from '@/constants/enamel/gameArtwork';
 import { BACKGROUNDS } from '@/constants/enamel/palette';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useToday';
@@ -13,7 +13,7 @@ import { formatJournalStatus, formatMoonStatus, formatZodiacStatus } from '@/uti
 import { parseLocalDate } from '@/utils/localDate';
 import { getMoonDay } from '@/utils/moonCalendar';
 import { getZodiacSign } from '@/utils/zodiac';
-import { HubTile } from './HubTile';
+import { GameTile } from './GameTile';
 
 const NIGHT_SKY_ARTWORK = { background: BACKGROUNDS.sapphire, layers: [] };
 const JOURNAL_ARTWORK = { ...DAILY_CARD_ARTWORK.quill, background: BACKGROUNDS.emerald };
@@ -26,27 +26,27 @@ export function DiscoveryTiles(): ReactNode {
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <HubTile
+      <GameTile
         title="Find your crystal"
         status="Five quick questions"
         href="/games/crystal-finder"
-        artwork={HUB_ARTWORK.threeCrystals}
+        artwork={GAME_ARTWORK.threeCrystals}
       />
-      <HubTile
+      <GameTile
         title="Moon calendar"
         status={formatMoonStatus(today)}
         href="/games/moon"
         artwork={NIGHT_SKY_ARTWORK}
       >
         <MoonIllustration phaseFraction={getMoonDay(parseLocalDate(today)).phaseFraction} />
-      </HubTile>
-      <HubTile
+      </GameTile>
+      <GameTile
         title="Star sign"
         status={formatZodiacStatus(birthDate, crystals)}
         href="/games/star-sign"
         artwork={createSignArtwork(getZodiacSign(birthDate ?? today))}
       />
-      <HubTile
+      <GameTile
         title="Journal"
         status={formatJournalStatus(draws.length)}
         href="/games/journal"

@@ -13,7 +13,7 @@ import {
 import { createEllipsePath } from '@/utils/svgPaths';
 import { BACKGROUNDS, FACETS, GOLD, INK, IVORY } from './palette';
 
-export const HUB_ARTWORK = {
+export const GAME_ARTWORK = {
   threeCrystals: {
     background: BACKGROUNDS.amethyst,
     layers: [
