@@ -43,7 +43,7 @@ const { result } = concurrently(
       raw: true,
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefix: 'name' },
+  { killOthersOn: ['failure', 'success'], successCondition: 'first', prefix: 'name' },
 );
 
 await result.catch(() => {

@@ -19,6 +19,7 @@ await seedStaff(context);
 const websiteServer = await startFakeWebsite(context.environment);
 
 console.log(`API: ${context.environment.PUBLIC_URL}/api/v1`);
+console.log(`Back office: ${context.environment.PUBLIC_URL}/admin`);
 console.log(`Website: ${context.environment.WEBSITE_URL}`);
 for (const { email } of Object.values(TEST_CUSTOMERS)) {
   console.log(`Test customer: ${email} / ${TEST_PASSWORD}`);
